@@ -1,0 +1,82 @@
+import { foldText } from '../foldText.ts';
+import { readUnitSymbol, type UnitReading } from './unitSymbols.ts';
+
+const DIMENSIONLESS: UnitReading = { dimension: 'none', exponent: 0 };
+const PERCENT: UnitReading = { dimension: 'fraction', exponent: -2 };
+
+/** Units that are not a symbol or a quotient of two symbols. */
+const WHOLE_UNITS = new Map<string, UnitReading>([
+  ...['', '1', 'ratio', 'index', 'indice', 'ph', 'titre', 'titer', 'inr', 'quotient'].map(
+    (spelling): [string, UnitReading] => [spelling, DIMENSIONLESS],
+  ),
+  ...['%', 'vol%', 'rel%', '%hb', '%ngsp', 'prozent', 'percent'].map(
+    (spelling): [string, UnitReading] => [spelling, PERCENT],
+  ),
+  ['‰', { dimension: 'fraction', exponent: -3 }],
+  ['l/l', { dimension: 'fraction', exponent: 0 }],
+  ['g%', { dimension: 'g/l', exponent: 1 }],
+  ['mg%', { dimension: 'g/l', exponent: -2 }],
+  ['ug%', { dimension: 'g/l', exponent: -5 }],
+]);
+
+/** Removes what varies between spellings of one unit. Folding also turns "10³" into "103". */
+function normalizeUnit(unit: string): string {
+  return foldText(unit)
+    .replace(/\{[^}]*\}|[\s[\]()]|\*+$/g, '')
+    .replace(/μ|micro|mc(?=g|l|mol|iu)/g, 'u')
+    .replace(/^[x×*·](?=10)/, '')
+    .replace(/\/1[.,]?73(?:m\^?2|qm|m)?(?:kof)?/, '')
+    .replace(/(?:creatinine?|creatinina|kreatinin|[ck]reat?|h2o|stuhl)\.?$/, '')
+    .replace(/\.|\^(?=3$)/g, '');
+}
+
+function readQuotient(numerator: string, denominator: string): UnitReading[] {
+  return readUnitSymbol(numerator).flatMap((top) =>
+    readUnitSymbol(denominator).map((bottom) => ({
+      dimension: `${top.dimension}/${bottom.dimension}`,
+      exponent: top.exponent - bottom.exponent,
+    })),
+  );
+}
+
+function readNormalizedUnit(unit: string): UnitReading[] {
+  const wholeUnit = WHOLE_UNITS.get(unit);
+  if (wholeUnit !== undefined) return [wholeUnit];
+
+  // A D-dimer number in FEU is about twice that in DDU, so the qualifier is part of the dimension.
+  const qualifier = /feu|ddu/.exec(unit)?.[0];
+  const [numerator = '', denominator, ...rest] = unit.replace(qualifier ?? '', '').split('/');
+  if (rest.length > 0) return [];
+  const readings =
+    denominator === undefined ? readUnitSymbol(numerator) : readQuotient(numerator, denominator);
+  if (qualifier === undefined) return readings;
+  return readings.map((reading) => ({
+    ...reading,
+    dimension: `${reading.dimension} ${qualifier}`,
+  }));
+}
+
+/** Whether `unit` is a spelling that Venula understands. The empty text is the dimensionless unit. */
+export function isKnownUnit(unit: string): boolean {
+  return readNormalizedUnit(normalizeUnit(unit)).length > 0;
+}
+
+const MAX_CACHED_UNIT_COUNT = 1000;
+const readingsByUnit = new Map<string, UnitReading[]>();
+
+/**
+ * Returns every reading of `unit`: `g/l` is a mass concentration or 10^9/L. An unknown unit is a
+ * dimension of its own. Readings are cached, because a record repeats a few units many times.
+ */
+export function parseUnit(unit: string): UnitReading[] {
+  const cachedReadings = readingsByUnit.get(unit);
+  if (cachedReadings !== undefined) return cachedReadings;
+
+  const normalizedUnit = normalizeUnit(unit);
+  const knownReadings = readNormalizedUnit(normalizedUnit);
+  const readings =
+    knownReadings.length > 0 ? knownReadings : [{ dimension: `?${normalizedUnit}`, exponent: 0 }];
+  if (readingsByUnit.size >= MAX_CACHED_UNIT_COUNT) readingsByUnit.clear();
+  readingsByUnit.set(unit, readings);
+  return readings;
+}
