@@ -1,0 +1,3 @@
+export * from './data.ts';
+export * from './lookup.ts';
+export type { Category, LabValue, RangeSource } from './schema.ts';
