@@ -1,3 +1,6 @@
 export * from './data.ts';
 export * from './lookup.ts';
 export type { Category, LabValue, RangeSource } from './schema.ts';
+export { findLabValuesByName } from './matching/findByName.ts';
+export * from './matching/matchLabValue.ts';
+export * from './search.ts';
