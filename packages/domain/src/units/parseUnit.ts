@@ -22,6 +22,7 @@ const WHOLE_UNITS = new Map<string, UnitReading>([
 /** Removes what varies between spellings of one unit. Folding also turns "10³" into "103". */
 function normalizeUnit(unit: string): string {
   return foldText(unit)
+    .replace('/{1.73_m2}', '')
     .replace(/\{[^}]*\}|[\s[\]()]|\*+$/g, '')
     .replace(/μ|micro|mc(?=g|l|mol|iu)/g, 'u')
     .replace(/^[x×*·](?=10)/, '')
