@@ -1,0 +1,2 @@
+export { shutDownOcr } from './recognition/workerPool.ts';
+export { recognizePage, warmUpOcr } from './recognizePage.ts';
