@@ -1,0 +1,29 @@
+import { formatUnit } from '@venula/domain';
+import type { ReactNode } from 'react';
+import { Text } from '../design-system';
+
+interface ValueWithUnitProps {
+  /** From `formatResultValue`, `formatNumber` or `formatRange`. */
+  valueText: string;
+  unit: string;
+  isLarge?: boolean;
+}
+
+export function ValueWithUnit({ valueText, unit, isLarge = false }: ValueWithUnitProps): ReactNode {
+  const unitText = formatUnit(unit);
+  return (
+    <Text variant={isLarge ? 'hero' : 'value'} shrink={1}>
+      {valueText}
+      {unitText !== '' && (
+        <Text
+          variant={isLarge ? 'paragraph' : 'small'}
+          color="textSecondary"
+          letterSpacing={0}
+          lineHeight={isLarge ? '46px' : '22px'}
+        >
+          {` ${unitText}`}
+        </Text>
+      )}
+    </Text>
+  );
+}

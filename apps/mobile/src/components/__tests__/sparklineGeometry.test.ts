@@ -1,0 +1,40 @@
+import { buildDraw, buildResult } from '@venula/domain/testing';
+import { getSparklineGeometry } from '../sparklineGeometry';
+
+const WIDTH = 116;
+
+function buildMeasurement({ date = '2026-01-01', unit = 'ng/mL', ...fields } = {}) {
+  return {
+    draw: buildDraw({ date }),
+    result: buildResult({ value: 50, unit }),
+    verdict: 'in_range',
+    range: { low: 15, high: 150 },
+    ...fields,
+  };
+}
+
+const otherUnitMeasurement = buildMeasurement({ unit: 'pmol/L', verdict: 'unit_differs' });
+
+it('spaces the points in proportion to time', () => {
+  const history = ['2026-01-01', '2026-01-02', '2026-01-05'].map((date) =>
+    buildMeasurement({ date }),
+  );
+
+  expect(getSparklineGeometry(history, WIDTH).points.map(({ x }) => x)).toEqual([8, 33, 108]);
+});
+
+it('leaves out a point in another unit than the latest', () => {
+  const history = [otherUnitMeasurement, buildMeasurement()];
+
+  expect(getSparklineGeometry(history, WIDTH).points).toHaveLength(1);
+});
+
+it('has no band when the latest unit differs from the range', () => {
+  expect(getSparklineGeometry([otherUnitMeasurement], WIDTH).band).toBeNull();
+});
+
+it('extends an open bound to the edge', () => {
+  const history = [buildMeasurement({ range: { low: 30, high: null } })];
+
+  expect(getSparklineGeometry(history, WIDTH).band.top).toBe(0);
+});

@@ -1,0 +1,104 @@
+import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import { useState, type ReactNode } from 'react';
+import { RefreshControl, type ScrollViewProps } from 'react-native';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { YStack } from 'tamagui';
+import { SCREEN_GAP } from '../theme/metrics';
+import { useColors } from '../theme/useColors';
+
+/** A finger's width of scrolling collapses the header. */
+const COLLAPSE_OFFSET = 24;
+/** Leaves room for a field's error text above the keyboard. */
+const FIELD_CLEARANCE = 72;
+
+export interface ScreenContentProps<Item> {
+  /** Stacked with the standard gap. With `list`, they scroll above its items. */
+  children?: ReactNode;
+  /** Makes the screen a virtualised list. */
+  list?: Pick<
+    FlashListProps<Item>,
+    | 'data'
+    | 'renderItem'
+    | 'keyExtractor'
+    | 'getItemType'
+    | 'extraData'
+    | 'numColumns'
+    | 'ItemSeparatorComponent'
+    | 'ListEmptyComponent'
+    | 'ListFooterComponent'
+  >;
+  /** Enables pull to refresh. The spinner shows until the promise settles. */
+  onRefresh?: () => Promise<unknown>;
+}
+
+interface ScreenBodyProps<Item> extends ScreenContentProps<Item> {
+  padding: { top: number; bottom: number; side: number };
+  /** The height of a footer that rides on the keyboard. */
+  footerHeight?: number;
+  onScrolledChange: (isScrolled: boolean) => void;
+}
+
+/** The scrolling part of `TabScreen` and `StackScreen`. */
+export function ScreenBody<Item>({
+  children,
+  list,
+  onRefresh,
+  padding,
+  footerHeight = 0,
+  onScrolledChange,
+}: ScreenBodyProps<Item>): ReactNode {
+  const colors = useColors();
+  const [isRefreshing, setIsRefreshing] = useState(false);
+
+  function startRefresh(): void {
+    setIsRefreshing(true);
+    void onRefresh?.().finally(() => setIsRefreshing(false));
+  }
+
+  const contentPadding = {
+    paddingTop: padding.top,
+    paddingBottom: padding.bottom,
+    paddingHorizontal: padding.side,
+  };
+  const scrollProps = {
+    keyboardShouldPersistTaps: 'handled',
+    scrollEventThrottle: 32,
+    tabIndex: 0,
+    onScroll: (event) => onScrolledChange(event.nativeEvent.contentOffset.y > COLLAPSE_OFFSET),
+    refreshControl: onRefresh && (
+      <RefreshControl
+        refreshing={isRefreshing}
+        onRefresh={startRefresh}
+        progressViewOffset={padding.top}
+        tintColor={colors.accent}
+        colors={[colors.accent]}
+        progressBackgroundColor={colors.surface}
+      />
+    ),
+  } satisfies ScrollViewProps;
+
+  if (list !== undefined) {
+    return (
+      <FlashList
+        {...scrollProps}
+        {...list}
+        automaticallyAdjustKeyboardInsets
+        maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={contentPadding}
+        ListHeaderComponent={<YStack gap={SCREEN_GAP}>{children}</YStack>}
+      />
+    );
+  }
+
+  return (
+    <KeyboardAwareScrollView
+      {...scrollProps}
+      bottomOffset={footerHeight + FIELD_CLEARANCE}
+      contentContainerStyle={{ ...contentPadding, flexGrow: 1 }}
+    >
+      <YStack grow={1} gap={SCREEN_GAP}>
+        {children}
+      </YStack>
+    </KeyboardAwareScrollView>
+  );
+}

@@ -1,0 +1,113 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactNode } from 'react';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { View, YStack } from 'tamagui';
+import { useI18n } from '../../i18n';
+import { IconButton } from '../controls/IconButton';
+import { Text } from '../primitives/Text';
+import { SCREEN_GAP, SCREEN_MARGIN } from '../theme/metrics';
+import { HEADER_HEIGHT, HeaderBar } from './HeaderBar';
+import { ScreenBody, type ScreenContentProps } from './ScreenBody';
+import { useSidePadding } from './useLayout';
+
+interface StackScreenProps<Item> extends ScreenContentProps<Item> {
+  title: string;
+  /** Shows the title large above the content, and in the bar only after scrolling. */
+  isTitleLarge?: boolean;
+  /** Shown beneath a large title. */
+  subtitle?: string;
+  /** `IconButton`s at the end of the bar. */
+  actions?: ReactNode;
+  /** Stays at the bottom, above the keyboard. */
+  footer?: ReactNode;
+  /** Widens the content on a tablet, for `Columns`. */
+  isWide?: boolean;
+}
+
+/** The scaffold of a pushed screen. The first screen of the stack gets no back button. */
+export function StackScreen<Item>({
+  title,
+  isTitleLarge = false,
+  subtitle,
+  actions,
+  footer,
+  isWide,
+  children,
+  ...contentProps
+}: StackScreenProps<Item>): ReactNode {
+  const { t } = useI18n();
+  const navigation = useNavigation();
+  const insets = useSafeAreaInsets();
+  const side = useSidePadding({ isWide });
+  const footerSide = useSidePadding({});
+  const [isScrolled, setIsScrolled] = useState(false);
+  const [footerHeight, setFooterHeight] = useState(0);
+  const padding = {
+    top: insets.top + HEADER_HEIGHT + 4,
+    bottom: SCREEN_MARGIN + (footer ? 0 : insets.bottom),
+    side,
+  };
+
+  return (
+    <View role="main" flex={1} bg="background">
+      <HeaderBar isScrolled={isScrolled} sidePadding={side}>
+        {navigation.canGoBack() && (
+          <IconButton
+            icon="chevron-back"
+            label={t('common.back')}
+            onPress={() => navigation.goBack()}
+          />
+        )}
+        <View flex={1} aria-hidden={isTitleLarge}>
+          {(!isTitleLarge || isScrolled) && (
+            <Text
+              variant="heading"
+              fontSize={17}
+              headingLevel={1}
+              numberOfLines={2}
+              maxFontSizeMultiplier={1.3}
+            >
+              {title}
+            </Text>
+          )}
+        </View>
+        {actions}
+      </HeaderBar>
+      <ScreenBody
+        {...contentProps}
+        padding={padding}
+        footerHeight={footer ? footerHeight : 0}
+        onScrolledChange={setIsScrolled}
+      >
+        {isTitleLarge && (
+          <YStack px="1" gap={2}>
+            <Text variant="display" headingLevel={1}>
+              {title}
+            </Text>
+            {subtitle !== undefined && <Text color="textSecondary">{subtitle}</Text>}
+          </YStack>
+        )}
+        {children}
+      </ScreenBody>
+      {footer && (
+        <KeyboardStickyView
+          offset={{ opened: insets.bottom }}
+          onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
+        >
+          <YStack
+            px={footerSide}
+            pt={SCREEN_GAP}
+            pb={insets.bottom + SCREEN_GAP}
+            gap="2"
+            bg="surface"
+            borderTopWidth={1}
+            borderColor="border"
+          >
+            {footer}
+          </YStack>
+        </KeyboardStickyView>
+      )}
+    </View>
+  );
+}

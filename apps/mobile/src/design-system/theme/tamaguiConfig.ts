@@ -1,0 +1,41 @@
+import { animations } from '@tamagui/config/animations-reanimated';
+import { createV6Config } from '@tamagui/config/v6-base';
+import { createFont, createTamagui } from 'tamagui';
+import { PALETTES } from './colors';
+import { FONT_FAMILIES } from './typography';
+
+const baseConfig = createV6Config({ themes: PALETTES });
+
+function defineFont(family: string) {
+  return createFont({ family, size: baseConfig.fonts.body.size });
+}
+
+export const tamaguiConfig = createTamagui({
+  ...baseConfig,
+  animations,
+  fonts: {
+    body: defineFont(FONT_FAMILIES.body),
+    medium: defineFont(FONT_FAMILIES.medium),
+    semibold: defineFont(FONT_FAMILIES.semibold),
+    bold: defineFont(FONT_FAMILIES.bold),
+    extrabold: defineFont(FONT_FAMILIES.extrabold),
+    mono: defineFont(FONT_FAMILIES.mono),
+  },
+  settings: {
+    ...baseConfig.settings,
+    onlyAllowShorthands: false,
+    // The user can override the system theme.
+    fastSchemeChange: false,
+    shouldAddPrefersColorThemes: false,
+    // `flex` and `position` behave as in React Native's own views.
+    styleCompat: 'react-native',
+    defaultPosition: 'relative',
+  },
+});
+
+type AppConfig = typeof tamaguiConfig;
+
+declare module 'tamagui' {
+  // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- Tamagui reads its types from this interface.
+  interface TamaguiCustomConfig extends AppConfig {}
+}

@@ -1,0 +1,7 @@
+import { defineTranslations } from '../defineTranslations';
+
+export const authTranslations = defineTranslations({
+  en: {},
+  de: {},
+  es: {},
+});

@@ -1,0 +1,7 @@
+import { defineTranslations } from '../defineTranslations';
+
+export const catalogueTranslations = defineTranslations({
+  en: {},
+  de: {},
+  es: {},
+});

@@ -1,0 +1,7 @@
+import { defineTranslations } from '../defineTranslations';
+
+export const contextTranslations = defineTranslations({
+  en: {},
+  de: {},
+  es: {},
+});

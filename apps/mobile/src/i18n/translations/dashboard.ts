@@ -1,0 +1,7 @@
+import { defineTranslations } from '../defineTranslations';
+
+export const dashboardTranslations = defineTranslations({
+  en: {},
+  de: {},
+  es: {},
+});

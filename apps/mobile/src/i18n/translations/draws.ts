@@ -1,0 +1,7 @@
+import { defineTranslations } from '../defineTranslations';
+
+export const drawsTranslations = defineTranslations({
+  en: {},
+  de: {},
+  es: {},
+});

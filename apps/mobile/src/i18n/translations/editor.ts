@@ -1,0 +1,7 @@
+import { defineTranslations } from '../defineTranslations';
+
+export const editorTranslations = defineTranslations({
+  en: {},
+  de: {},
+  es: {},
+});

@@ -1,0 +1,7 @@
+import { defineTranslations } from '../defineTranslations';
+
+export const importTranslations = defineTranslations({
+  en: {},
+  de: {},
+  es: {},
+});

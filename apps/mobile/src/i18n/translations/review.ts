@@ -1,0 +1,7 @@
+import { defineTranslations } from '../defineTranslations';
+
+export const reviewTranslations = defineTranslations({
+  en: {},
+  de: {},
+  es: {},
+});

@@ -1,0 +1,7 @@
+import { defineTranslations } from '../defineTranslations';
+
+export const settingsTranslations = defineTranslations({
+  en: {},
+  de: {},
+  es: {},
+});

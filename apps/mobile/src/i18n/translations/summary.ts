@@ -1,0 +1,7 @@
+import { defineTranslations } from '../defineTranslations';
+
+export const summaryTranslations = defineTranslations({
+  en: {},
+  de: {},
+  es: {},
+});

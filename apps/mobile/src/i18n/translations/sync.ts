@@ -1,0 +1,7 @@
+import { defineTranslations } from '../defineTranslations';
+
+export const syncTranslations = defineTranslations({
+  en: {},
+  de: {},
+  es: {},
+});

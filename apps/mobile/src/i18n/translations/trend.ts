@@ -1,0 +1,7 @@
+import { defineTranslations } from '../defineTranslations';
+
+export const trendTranslations = defineTranslations({
+  en: {},
+  de: {},
+  es: {},
+});

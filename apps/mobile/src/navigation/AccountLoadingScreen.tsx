@@ -1,0 +1,32 @@
+import type { ReactNode } from 'react';
+import { useAccountStatus, useAuthActions } from '../data';
+import { Button, ErrorState, Logo, PlainScreen, SkeletonList, View } from '../design-system';
+import { useI18n } from '../i18n';
+
+/** Shown while a signed-in device has no copy of the record yet. */
+export function AccountLoadingScreen(): ReactNode {
+  const { t } = useI18n();
+  const { status, retry } = useAccountStatus();
+  const { signOut } = useAuthActions();
+  return (
+    <PlainScreen>
+      <View px="1" pb="6">
+        <Logo />
+      </View>
+      {status === 'failed' ? (
+        <ErrorState
+          title={t('common.loadError.title')}
+          message={t('common.loadError.message')}
+          onRetry={retry}
+        >
+          <Button label={t('common.signOut')} variant="plain" onPress={() => void signOut()} />
+        </ErrorState>
+      ) : (
+        <>
+          <SkeletonList rowCount={2} />
+          <SkeletonList rowCount={4} />
+        </>
+      )}
+    </PlainScreen>
+  );
+}

@@ -1,0 +1,28 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import type { ReactNode } from 'react';
+import { useLayout } from '../design-system';
+import { CatalogueScreen } from '../screens/catalogue/CatalogueScreen';
+import { ContextScreen } from '../screens/context/ContextScreen';
+import { DashboardScreen } from '../screens/dashboard/DashboardScreen';
+import { DrawsScreen } from '../screens/draws/DrawsScreen';
+import { SettingsScreen } from '../screens/settings/SettingsScreen';
+import type { TabParamList } from './routes';
+import { TabBar } from './TabBar';
+
+const Tabs = createBottomTabNavigator<TabParamList>();
+
+export function TabNavigator(): ReactNode {
+  const { hasSideRail } = useLayout();
+  return (
+    <Tabs.Navigator
+      tabBar={(props) => <TabBar {...props} />}
+      screenOptions={{ headerShown: false, tabBarPosition: hasSideRail ? 'left' : 'bottom' }}
+    >
+      <Tabs.Screen name="Dashboard" component={DashboardScreen} />
+      <Tabs.Screen name="Draws" component={DrawsScreen} />
+      <Tabs.Screen name="Catalogue" component={CatalogueScreen} />
+      <Tabs.Screen name="Context" component={ContextScreen} />
+      <Tabs.Screen name="Settings" component={SettingsScreen} />
+    </Tabs.Navigator>
+  );
+}

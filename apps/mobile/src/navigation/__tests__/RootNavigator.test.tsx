@@ -1,0 +1,29 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { buildAccountSnapshot, buildProfile } from '@venula/domain/testing';
+import { renderApp } from '../../../test/renderApp';
+
+it('shows no tabs to a visitor', async () => {
+  await renderApp();
+
+  expect(screen.queryByRole('tab')).toBeNull();
+});
+
+it('opens on the dashboard for a patient', async () => {
+  await renderApp(buildAccountSnapshot());
+
+  expect(screen.getByRole('tab', { name: 'Dashboard' })).toBeSelected();
+});
+
+it('selects the pressed tab', async () => {
+  await renderApp(buildAccountSnapshot());
+
+  await fireEvent.press(screen.getByRole('tab', { name: 'Context' }));
+
+  expect(screen.getByRole('tab', { name: 'Context' })).toBeSelected();
+});
+
+it("uses the profile's language", async () => {
+  await renderApp(buildAccountSnapshot({ profile: buildProfile({ language: 'de' }) }));
+
+  expect(await screen.findByRole('tab', { name: 'Einstellungen' })).toBeOnTheScreen();
+});

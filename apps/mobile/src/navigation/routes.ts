@@ -1,0 +1,42 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { StackScreenProps } from '@react-navigation/stack';
+
+export type TabParamList = {
+  Dashboard: undefined;
+  Draws: undefined;
+  Catalogue: undefined;
+  Context: undefined;
+  Settings: undefined;
+};
+
+/** A `labValueId` is the id of a catalogue value or of a custom value. */
+export type RootParamList = {
+  Welcome: undefined;
+  SignIn: undefined;
+  Register: undefined;
+  PasswordReset: { email?: string } | undefined;
+  VisitorCatalogue: undefined;
+  Appearance: undefined;
+  ProfileSetup: undefined;
+  Tabs: NavigatorScreenParams<TabParamList> | undefined;
+  DrawDetail: { drawId: string };
+  DrawEditor: { drawId?: string } | undefined;
+  Trend: { labValueId: string };
+  AllValues: undefined;
+  Summary: { drawId: string };
+  Category: { categoryId: string };
+  LabValue: { labValueId: string };
+  CustomValueEditor: { customValueId?: string } | undefined;
+  ContextEditor: { entryId?: string } | undefined;
+  ImportReport: { source: 'photo' | 'pdf' };
+  ImportPreviousApp: undefined;
+  ImportReview: undefined;
+  Profile: undefined;
+  EmailVerification: undefined;
+  Export: undefined;
+  Privacy: undefined;
+  About: undefined;
+  DeleteAccount: undefined;
+};
+
+export type ScreenProps<Name extends keyof RootParamList> = StackScreenProps<RootParamList, Name>;
