@@ -1,0 +1,98 @@
+import 'react-native-get-random-values';
+import { findLabValue } from '@venula/catalogue';
+import {
+  evaluateRecord,
+  getLocalDate,
+  type AccountSnapshot,
+  type EvaluatedRecord,
+  type IsoDate,
+  type Language,
+} from '@venula/domain';
+import { useEffect, useMemo, useState, useSyncExternalStore, type ReactNode } from 'react';
+import { AppState } from 'react-native';
+import { useServices } from '../ports/ServicesProvider';
+import {
+  AppStoreContext,
+  EvaluatedRecordContext,
+  SnapshotContext,
+  TodayContext,
+  useObservedField,
+} from './contexts';
+import { createAppStore, type AppStore } from './core/appStore';
+
+const DATE_CHECK_INTERVAL_MS = 60_000;
+
+/** Returns the function that removes the listener. */
+function addForegroundListener(listener: () => void): () => void {
+  const subscription = AppState.addEventListener('change', (status) => {
+    if (status === 'active') listener();
+  });
+  return () => subscription.remove();
+}
+
+function useRunningAppStore(deviceLanguage: Language): AppStore {
+  const services = useServices();
+  const [app] = useState(() => createAppStore(services, deviceLanguage));
+  useEffect(() => {
+    void app.start();
+    const removeListener = addForegroundListener(() => void app.getState().account?.sync.refresh());
+    return () => {
+      removeListener();
+      void app.stop();
+    };
+  }, [app]);
+  return app;
+}
+
+function useCurrentDate(): IsoDate {
+  const [today, setToday] = useState(() => getLocalDate(new Date()));
+  useEffect(() => {
+    const updateToday = (): void => setToday(getLocalDate(new Date()));
+    const interval = setInterval(updateToday, DATE_CHECK_INTERVAL_MS);
+    const removeListener = addForegroundListener(updateToday);
+    return () => {
+      clearInterval(interval);
+      removeListener();
+    };
+  }, []);
+  return today;
+}
+
+/** Depends only on what a verdict depends on, so that a pin or a context entry costs no evaluation. */
+function useRecordEvaluation(snapshot: AccountSnapshot | null): EvaluatedRecord {
+  const { draws, customValues, overrides } = snapshot ?? {};
+  const { sex = null, birthDate = null } = snapshot?.profile ?? {};
+  return useMemo(() => {
+    const record = {
+      profile: { sex, birthDate },
+      draws: draws ?? [],
+      customValues: customValues ?? [],
+      overrides: overrides ?? [],
+    };
+    return evaluateRecord(record, findLabValue);
+  }, [sex, birthDate, draws, customValues, overrides]);
+}
+
+interface DataProviderProps {
+  /** The language until the user chooses one. */
+  deviceLanguage: Language;
+  children: ReactNode;
+}
+
+export function DataProvider({ deviceLanguage, children }: DataProviderProps): ReactNode {
+  const app = useRunningAppStore(deviceLanguage);
+  const account = useSyncExternalStore(app.subscribe, () => app.getState().account);
+  const snapshot = useObservedField(account, 'snapshot');
+  const evaluatedRecord = useRecordEvaluation(snapshot);
+  const today = useCurrentDate();
+
+  return (
+    <AppStoreContext value={app}>
+      <TodayContext value={today}>
+        <SnapshotContext value={snapshot}>
+          <EvaluatedRecordContext value={evaluatedRecord}>{children}</EvaluatedRecordContext>
+        </SnapshotContext>
+      </TodayContext>
+    </AppStoreContext>
+  );
+}

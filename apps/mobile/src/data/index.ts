@@ -1,0 +1,18 @@
+export * from './account';
+export * from './contextEntries';
+export type { CustomValueContent, DrawContent } from './core/buildMutations';
+export type { DrawSetInput } from './core/directRequests';
+export type { RejectedEdit } from './core/edits';
+export { getErrorCode, type ErrorCode } from './core/errors';
+export type { ExtractionProgress, ExtractionResult } from './core/extractReport';
+export * from './customValues';
+export * from './DataProvider';
+export * from './draws';
+export * from './drugs';
+export * from './imports';
+export * from './overrides';
+export * from './preferences';
+export * from './profile';
+export * from './session';
+export * from './summaries';
+export * from './syncStatus';
