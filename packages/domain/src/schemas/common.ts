@@ -36,7 +36,8 @@ export function createTextSchema(maxLength: number): z.ZodString {
     .refine((text) => !text.includes('\0'), 'invalid_character' satisfies ValidationCode);
 }
 
-export const idSchema = z.uuid();
+/** Lower case, as PostgreSQL returns it, so that ids compare as strings. */
+export const idSchema = z.uuid().toLowerCase();
 export const labValueIdSchema = z.string().regex(/^[a-z0-9-]{1,64}$/);
 export const timestampSchema = z.iso.datetime();
 export const unitSchema = createTextSchema(MAX_UNIT_LENGTH);
