@@ -1,0 +1,35 @@
+import { accountSnapshotSchema, drawSetSchema } from '@venula/domain';
+import { readAccountSnapshot } from '../account/accountSnapshot.ts';
+import type { Database } from '../database/database.ts';
+import type { HttpServer } from '../http/httpServer.ts';
+import { errorResponses } from '../http/routeSchemas.ts';
+import { runAccountTransaction } from '../revisions/accountTransaction.ts';
+import { assertDrawSetSize, DRAW_SET_BODY_LIMIT_BYTES } from './drawSetSize.ts';
+import { saveDrawSet } from './saveDrawSet.ts';
+
+const schema = {
+  summary: 'Save a confirmed import in one transaction',
+  body: drawSetSchema,
+  response: { 201: accountSnapshotSchema, ...errorResponses },
+};
+
+export function registerDrawSetRoutes(server: HttpServer, database: Database): void {
+  server.post(
+    '/draw-sets',
+    {
+      schema,
+      bodyLimit: DRAW_SET_BODY_LIMIT_BYTES,
+      preValidation: (request, _reply, done) => {
+        assertDrawSetSize(request.body);
+        done();
+      },
+    },
+    async ({ userId, body }, reply) => {
+      const snapshot = await runAccountTransaction(database, userId, async (account) => {
+        await saveDrawSet(account, body);
+        return readAccountSnapshot(account);
+      });
+      return reply.code(201).send(snapshot);
+    },
+  );
+}

@@ -1,0 +1,17 @@
+import { readConfiguration } from './configuration.ts';
+import { createLogger } from './logger.ts';
+import { createSmtpMailer } from './mail/smtpMailer.ts';
+import { closeOnSignal, describeStartupError } from './processLifecycle.ts';
+import { startServer } from './startServer.ts';
+
+try {
+  const configuration = readConfiguration(process.env);
+  const server = await startServer(configuration.server, {
+    logger: createLogger(configuration.logLevel),
+    mailer: createSmtpMailer(configuration.smtp),
+  });
+  closeOnSignal(server);
+} catch (error) {
+  console.error(`Venula cannot start: ${describeStartupError(error)}`);
+  process.exit(1);
+}

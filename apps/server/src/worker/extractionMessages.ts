@@ -1,0 +1,14 @@
+import type { ImportProgress, IsoDate } from '@venula/domain';
+import type { ImportOutcome } from '../imports/importQueries.ts';
+import type { ErrorDescription } from '../logger.ts';
+
+export interface ExtractionRequest {
+  files: Uint8Array[];
+  today: IsoDate;
+}
+
+/** What the child process sends: any number of `progress` messages, then one of the others. */
+export type ExtractionMessage =
+  | { type: 'progress'; progress: ImportProgress }
+  | { type: 'outcome'; outcome: ImportOutcome }
+  | { type: 'error'; error: ErrorDescription };

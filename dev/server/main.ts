@@ -1,0 +1,35 @@
+import { closeOnSignal, describeStartupError } from '@venula/server';
+import { createDatabaseIfMissing, getDevDatabaseUrl } from '@venula/server/testing';
+import { seedDemoAccount } from '../demo/seedDemoAccount.ts';
+import { describeDatabaseError } from './describeDatabaseError.ts';
+import { startDevServer } from './startDevServer.ts';
+
+/** Every interface, so that a phone on the local network reaches the API. */
+const HOST = '0.0.0.0';
+const port = Number(process.env.PORT || 3000);
+const databaseUrl = getDevDatabaseUrl();
+
+function exitWithMessage(message: string): never {
+  console.error(message);
+  process.exit(1);
+}
+
+function reportDatabaseError(error: unknown): never {
+  exitWithMessage(describeDatabaseError(error));
+}
+
+function reportServerError(error: unknown): never {
+  if (error instanceof Error && 'code' in error && error.code === 'EADDRINUSE') {
+    exitWithMessage(`Port ${port} is in use. Stop the program that uses it, or set PORT.`);
+  }
+  exitWithMessage(`The server cannot start: ${describeStartupError(error)}`);
+}
+
+await createDatabaseIfMissing(databaseUrl).catch(reportDatabaseError);
+const server = await startDevServer({ databaseUrl, host: HOST, port }).catch(reportServerError);
+closeOnSignal(server);
+
+export const apiPort = new URL(server.url).port;
+const apiUrl = `http://localhost:${apiPort}`;
+await seedDemoAccount(apiUrl);
+console.log(`API ready at ${apiUrl}`);
