@@ -23,6 +23,8 @@ const GREEK_LETTER_NAMES: Record<string, string> = {
 export function splitName(name: string): string[] {
   const foldedName = foldText(name)
     .replace(/[αβγκλ]/g, (letter) => ` ${GREEK_LETTER_NAMES[letter]} `)
+    // "Ca++" is ionised calcium and "Ca" total calcium.
+    .replace(/\bca ?(?:\+\+|2\+)/g, 'ica')
     .replace(/([aou])e+/g, '$1');
   return foldedName.match(/[a-z0-9]+/g) ?? [];
 }

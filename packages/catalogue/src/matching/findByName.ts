@@ -1,75 +1,67 @@
-import { distance } from 'fastest-levenshtein';
 import { getNameIndex, splitName } from '../nameIndex.ts';
 import type { LabValue } from '../schema.ts';
+import { isOptionalStem, listStems } from './nameWords.ts';
 
-/** Words for the specimen, the method or the kind of count, which leave the analyte the same. */
-const NEUTRAL_WORDS = new Set(
-  splitName(
-    `serum plasma suero serico serica edta vollblut level levels im in en
-     eclia clia cmia cia elisa eia hplc ise ifcc jaffe enzymatisch enzymatic enzimatico
-     photometrisch turbidimetrisch nephelometrisch berechnet calculated calc calculado
-     quantitativ quantitative cuantitativo automated auto maschinell`,
-  ),
-);
-const SPECIMEN_ABBREVIATION = /\bi\. ?[sp]\b\.?|\([sp]\)|^[sp][-.] ?(?=\p{L}{4})/iu;
+/** "i.S.", "(P)", "S-Natrium" and "Sodium, S". The S of "Protein S" has none of these forms. */
+const BLOOD_ABBREVIATION =
+  /\bi\. ?(?:[sp]|pl|ser|[ve]?b)\b\.?|\((?:[spb]|se|pl|eb|cp|hp)\)|^f?[spb] ?[-.] ?(?=\p{L}{3})|(?:, ?|\/)[sp]$/iu;
 
-const MIN_FUZZY_KEY_LENGTH = 5;
-const KEY_LENGTH_FOR_TWO_EDITS = 11;
-
-/** The key of a name without its neutral words, in any word order. */
-function createLooseKey(words: string[]): string {
-  return words
-    .filter((word) => !NEUTRAL_WORDS.has(word))
-    .sort()
-    .join(' ');
+interface NameTables {
+  byKey: Map<string, LabValue[]>;
+  byStems: Map<string, LabValue[]>;
 }
 
-type LabValuesByKey = Map<string, Set<LabValue>>;
+/** Word order is free, except in a ratio: HDL/LDL is not LDL/HDL. */
+function createStemKey(stems: string[], isRatio: boolean): string {
+  const distinctStems = [...new Set(stems)];
+  if (!isRatio) return distinctStems.sort().join(' ');
+  return `ratio: ${distinctStems.filter((stem) => stem !== 'ratio').join(' ')}`;
+}
 
-function groupLabValues(createKey: (words: string[]) => string): LabValuesByKey {
-  const groups: LabValuesByKey = new Map();
-  for (const { words, labValue } of getNameIndex()) {
-    const key = createKey(words);
-    if (key !== '') groups.set(key, (groups.get(key) ?? new Set<LabValue>()).add(labValue));
+function addLabValue(table: Map<string, LabValue[]>, key: string, labValue: LabValue): void {
+  const labValues = table.get(key) ?? [];
+  if (key !== '' && !labValues.includes(labValue)) table.set(key, [...labValues, labValue]);
+}
+
+function buildTables(): NameTables {
+  const tables: NameTables = { byKey: new Map(), byStems: new Map() };
+  for (const { key, words, labValue } of getNameIndex()) {
+    const stems = listStems(words.join(' '));
+    const isRatio = labValue.id.endsWith('-ratio') || stems.includes('ratio');
+    addLabValue(tables.byKey, key, labValue);
+    if (!stems.every(isOptionalStem)) {
+      addLabValue(tables.byStems, createStemKey(stems, isRatio), labValue);
+    }
   }
-  return groups;
-}
-
-let tables: { exact: LabValuesByKey; loose: LabValuesByKey } | undefined;
-
-function getTables(): { exact: LabValuesByKey; loose: LabValuesByKey } {
-  tables ??= {
-    exact: groupLabValues((words) => words.join('')),
-    loose: groupLabValues(createLooseKey),
-  };
   return tables;
 }
 
-/** Returns the lab values with this name or alias, whatever its case, accents and word order. */
-export function findLabValuesByName(name: string): LabValue[] {
-  const { exact, loose } = getTables();
-  const words = splitName(name.replace(SPECIMEN_ABBREVIATION, ' '));
-  const matches =
-    exact.get(splitName(name).join('')) ??
-    exact.get(words.filter((word) => !NEUTRAL_WORDS.has(word)).join('')) ??
-    loose.get(createLooseKey(words));
-  return [...(matches ?? [])];
+let tables: NameTables | undefined;
+
+export function getNameTables(): NameTables {
+  tables ??= buildTables();
+  return tables;
 }
 
-/** Returns the lab values whose name is nearest to `name`, within one edit or two for a long name. */
-export function findLabValuesBySimilarName(name: string): LabValue[] {
-  const key = splitName(name).join('');
-  if (key.length < MIN_FUZZY_KEY_LENGTH) return [];
-  const digits = key.replace(/\D/g, '');
-  let bestDistance = key.length >= KEY_LENGTH_FOR_TWO_EDITS ? 2 : 1;
-  let nearest = new Set<LabValue>();
-  for (const [otherKey, matches] of getTables().exact) {
-    if (Math.abs(otherKey.length - key.length) > bestDistance) continue;
-    const editCount = distance(key, otherKey);
-    // Another digit is another analyte: vitamin B2 is no misspelling of vitamin B12.
-    if (editCount > bestDistance || otherKey.replace(/\D/g, '') !== digits) continue;
-    nearest = editCount < bestDistance ? matches : new Set([...nearest, ...matches]);
-    bestDistance = editCount;
-  }
-  return [...nearest];
+export function removeBloodAbbreviation(name: string): string {
+  return name.replace(BLOOD_ABBREVIATION, ' ');
+}
+
+export function findLabValuesByStems(stems: string[], hasSlash = false): LabValue[] {
+  const { byKey, byStems } = getNameTables();
+  const ratioMatches = hasSlash ? byStems.get(createStemKey(stems, true)) : undefined;
+  const key = createStemKey(stems, stems.includes('ratio'));
+  return ratioMatches ?? byStems.get(key) ?? byKey.get(stems.join('')) ?? [];
+}
+
+/** Returns the lab values with this name or alias, whatever its spelling, word order and method. */
+export function findLabValuesByName(name: string): LabValue[] {
+  const exactMatches = getNameTables().byKey.get(splitName(name).join(''));
+  if (exactMatches !== undefined) return exactMatches;
+  const stems = listStems(removeBloodAbbreviation(name));
+  const hasSlash = /[/:]/.test(name);
+  const matches = findLabValuesByStems(stems, hasSlash);
+  if (matches.length > 0) return matches;
+  const requiredStems = stems.filter((stem) => !isOptionalStem(stem));
+  return findLabValuesByStems(requiredStems, hasSlash);
 }

@@ -1,15 +1,23 @@
-import { convertValue, isDefinitionUnit } from '@venula/domain';
+import { convertValue, isDefinitionUnit, isKnownUnit, parseUnit } from '@venula/domain';
 import type { LabValue } from '../schema.ts';
-import { findLabValuesByName, findLabValuesBySimilarName } from './findByName.ts';
-
-/** Serum, plasma and whole blood are one group, because reports rarely tell them apart. */
-export type SpecimenGroup = 'blood' | 'urine' | 'other';
+import { findLabValuesByParts } from './findByParts.ts';
+import {
+  findLabValuesByAbbreviation,
+  findLabValuesByFragment,
+  findLabValuesByMisspelling,
+} from './findBySimilarName.ts';
+import {
+  getSpecimenGroup,
+  isWholeBloodVariant,
+  splitSpecimen,
+  type SpecimenGroup,
+} from './specimen.ts';
 
 export interface MatchQuery {
   name: string;
   /** Empty if none is printed. */
   unit: string;
-  /** From the section heading, if there is one. */
+  /** From the section heading, if there is one. A specimen in the name takes precedence. */
   specimen?: SpecimenGroup | null;
 }
 
@@ -18,8 +26,23 @@ export interface LabValueMatch {
   isCertain: boolean;
 }
 
-export function getSpecimenGroup({ specimen }: LabValue): SpecimenGroup {
-  return specimen === 'urine' || specimen === 'other' ? specimen : 'blood';
+const MAX_NAME_LENGTH = 160;
+
+/** Whether `labValue` is reported in `unit`. A D-dimer often lacks the "FEU" that would convert it. */
+export function acceptsUnit(labValue: LabValue, unit: string): boolean {
+  return [unit, `${unit} FEU`].some((spelling) => convertValue(1, spelling, labValue) !== null);
+}
+
+function getQuantityKind(unit: string): 'fraction' | 'excretion' | 'other' {
+  const dimensions = parseUnit(unit).map((reading) => reading.dimension);
+  if (dimensions.includes('fraction')) return 'fraction';
+  return dimensions.some((dimension) => dimension.endsWith('/day')) ? 'excretion' : 'other';
+}
+
+/** A percentage, a daily excretion and a concentration of one substance are different quantities. */
+function isOtherQuantity(labValue: LabValue, unit: string): boolean {
+  if (unit === '' || !isKnownUnit(unit) || acceptsUnit(labValue, unit)) return false;
+  return getQuantityKind(unit) !== getQuantityKind(labValue.unit);
 }
 
 /** Keeps the candidates that pass `test`, or all of them if none does. */
@@ -31,17 +54,16 @@ function narrowCandidates(
   return remaining.length > 0 ? remaining : candidates;
 }
 
-function acceptsUnit(labValue: LabValue, unit: string): boolean {
-  return convertValue(1, unit, labValue) !== null;
-}
-
 function selectCandidate(candidates: LabValue[], query: MatchQuery): LabValueMatch | null {
-  const { unit, specimen } = query;
-  let remaining = candidates;
+  const { name, unit, specimen } = query;
+  let remaining = candidates.filter(
+    (labValue) => !isOtherQuantity(labValue, unit) && !isWholeBloodVariant(name, labValue),
+  );
   if (specimen === 'urine' || specimen === 'other') {
     remaining = remaining.filter((labValue) => getSpecimenGroup(labValue) === specimen);
   }
-  remaining = narrowCandidates(remaining, (labValue) => acceptsUnit(labValue, unit));
+  if (unit !== '')
+    remaining = narrowCandidates(remaining, (labValue) => acceptsUnit(labValue, unit));
   remaining = narrowCandidates(remaining, (labValue) => getSpecimenGroup(labValue) === 'blood');
   remaining = narrowCandidates(remaining, (labValue) => isDefinitionUnit(unit, labValue));
   const [labValue] = remaining;
@@ -50,31 +72,39 @@ function selectCandidate(candidates: LabValue[], query: MatchQuery): LabValueMat
   return { labValue, isCertain: remaining.length === 1 && fitsUnit };
 }
 
-/** Matches "GPT (ALAT)" by its parts. It is certain only if every part names the same lab value. */
-function matchByParts(query: MatchQuery): LabValueMatch | null {
-  const parts = query.name.split(/[()[\]]/).filter((part) => part.trim() !== '');
-  if (parts.length < 2) return null;
-  const matches = parts.map((part) => selectCandidate(findLabValuesByName(part), query));
-  const firstMatch = matches.find((match) => match !== null);
-  if (firstMatch === undefined) return null;
-  const isCertain = matches.every(
-    (match) => match?.labValue === firstMatch.labValue && match.isCertain,
-  );
-  return { labValue: firstMatch.labValue, isCertain };
+/** An approximate name needs a fitting unit. Only an abbreviation marked by a point is certain. */
+function matchApproximately(name: string, query: MatchQuery): LabValueMatch | null {
+  for (const findLabValues of [
+    findLabValuesByAbbreviation,
+    findLabValuesByMisspelling,
+    findLabValuesByFragment,
+  ]) {
+    const candidates = findLabValues(name).filter((labValue) => acceptsUnit(labValue, query.unit));
+    const match = selectCandidate(candidates, query);
+    const isAbbreviation = findLabValues === findLabValuesByAbbreviation && /\p{L}\./u.test(name);
+    if (match !== null) return { ...match, isCertain: match.isCertain && isAbbreviation };
+  }
+  return null;
 }
 
-/** A similar name needs a fitting unit and is never certain: Kalium and Kalzium differ by one edit. */
-function matchBySimilarName(query: MatchQuery): LabValueMatch | null {
-  const candidates = findLabValuesBySimilarName(query.name).filter((labValue) =>
-    acceptsUnit(labValue, query.unit),
-  );
-  const match = selectCandidate(candidates, query);
-  return match && { labValue: match.labValue, isCertain: false };
+/** Returns the lab values that `name` denotes in some unit and specimen, without approximation. */
+export function findLabValuesByPrintedName(name: string): LabValue[] {
+  if (name.length > MAX_NAME_LENGTH) return [];
+  const matches = findLabValuesByParts(name);
+  const { analyte } = splitSpecimen(name);
+  return analyte === name ? matches : [...new Set([...matches, ...findLabValuesByParts(analyte)])];
+}
+
+export function isLabValueName(name: string): boolean {
+  return findLabValuesByPrintedName(name).length > 0;
 }
 
 /** Proposes the catalogue value for a printed name. Unit and specimen tell shared names apart. */
 export function matchLabValue(query: MatchQuery): LabValueMatch | null {
-  const candidates = findLabValuesByName(query.name);
-  if (candidates.length > 0) return selectCandidate(candidates, query);
-  return matchByParts(query) ?? matchBySimilarName(query);
+  if (query.name.length > MAX_NAME_LENGTH) return null;
+  const { analyte, specimen } = splitSpecimen(query.name);
+  const specimenQuery = { ...query, specimen: specimen ?? query.specimen };
+  const candidates = findLabValuesByPrintedName(query.name);
+  if (candidates.length > 0) return selectCandidate(candidates, specimenQuery);
+  return matchApproximately(analyte, specimenQuery);
 }

@@ -9,11 +9,24 @@ const WHOLE_UNITS = new Map<string, UnitReading>([
   ...['', '1', 'ratio', 'index', 'indice', 'ph', 'titre', 'titer', 'inr', 'quotient'].map(
     (spelling): [string, UnitReading] => [spelling, DIMENSIONLESS],
   ),
-  ...['%', 'vol%', 'rel%', '%hb', '%ngsp', 'prozent', 'percent'].map(
-    (spelling): [string, UnitReading] => [spelling, PERCENT],
-  ),
+  ...[
+    '%',
+    'vol%',
+    'rel%',
+    '%hb',
+    '%ngsp',
+    '%oftotalhgb',
+    '%dernorm',
+    '%dnorm',
+    'prozent',
+    'percent',
+  ].map((spelling): [string, UnitReading] => [spelling, PERCENT]),
   ['‰', { dimension: 'fraction', exponent: -3 }],
   ['l/l', { dimension: 'fraction', exponent: 0 }],
+  ...['mmnw', 'mmin1hr', 'mmat1hr'].map((spelling): [string, UnitReading] => [
+    spelling,
+    { dimension: 'mm/h', exponent: 0 },
+  ]),
   ['g%', { dimension: 'g/l', exponent: 1 }],
   ['mg%', { dimension: 'g/l', exponent: -2 }],
   ['ug%', { dimension: 'g/l', exponent: -5 }],
@@ -26,7 +39,10 @@ function normalizeUnit(unit: string): string {
     .replace(/\{[^}]*\}|[\s[\]()]|\*+$/g, '')
     .replace(/μ|micro|mc(?=g|l|mol|iu)/g, 'u')
     .replace(/^[x×*·](?=10)/, '')
-    .replace(/\/1[.,]?73(?:m\^?2|qm|m)?(?:kof)?/, '')
+    .replace(/^(?:x|por)(?=campo|mm3)/, '/')
+    .replace(/mol\/(?:l[*·x/]?s|s[*·x/]?l)$/, 'kat/l')
+    .replace(/(?<=min)(?:\/|per|pro|x)?1[.,]?73(?:m\^?2|qm|sqm|m)?(?:kof|sc)?/, '')
+    .replace(/(?<=mol)hb$/, '')
     .replace(/(?:creatinine?|creatinina|kreatinin|[ck]reat?|h2o|stuhl)\.?$/, '')
     .replace(/\.|\^(?=3$)/g, '');
 }

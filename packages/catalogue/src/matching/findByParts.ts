@@ -1,0 +1,68 @@
+import type { LabValue } from '../schema.ts';
+import {
+  findLabValuesByName,
+  findLabValuesByStems,
+  removeBloodAbbreviation,
+} from './findByName.ts';
+import { isDistinguishingStem, isOptionalStem, listStems } from './nameWords.ts';
+
+const MAX_STEM_COUNT = 12;
+const REMARK = /\(([^)]*)\)?|\[([^\]]*)\]?|;(.*)$/g;
+
+function intersect(first: LabValue[], second: LabValue[]): LabValue[] {
+  return first.filter((labValue) => second.includes(labValue));
+}
+
+/** Returns the lab values of which `stems` is a sequence of names, as in "GOT/AST". */
+function findByRepeatedNames(stems: string[]): LabValue[] {
+  if (stems.length > MAX_STEM_COUNT) return [];
+  const matches = [...findLabValuesByStems(stems)];
+  for (let index = 1; index < stems.length; index += 1) {
+    const headMatches = findLabValuesByStems(stems.slice(0, index));
+    if (headMatches.length === 0) continue;
+    matches.push(...intersect(headMatches, findByRepeatedNames(stems.slice(index))));
+  }
+  return [...new Set(matches)];
+}
+
+function findByPart(text: string): LabValue[] {
+  const matches = findLabValuesByName(text);
+  if (matches.length > 0) return matches;
+  const stems = listStems(removeBloodAbbreviation(text));
+  const repeatedMatches = findByRepeatedNames(stems);
+  if (repeatedMatches.length > 0) return repeatedMatches;
+  return findByRepeatedNames(stems.filter((stem) => !isOptionalStem(stem)));
+}
+
+/** Splits "GPT (ALAT)" into the head "GPT" and the remark "ALAT". */
+export function splitRemarks(name: string): { head: string; remarks: string[] } {
+  const remarks = [...name.matchAll(REMARK)].map((match) => match[1] ?? match[2] ?? match[3] ?? '');
+  return { head: name.replace(REMARK, ' '), remarks };
+}
+
+function applyRemark(matches: LabValue[], head: string, remark: string): LabValue[] {
+  const combinedMatches = findLabValuesByName(`${head} ${remark}`);
+  if (combinedMatches.length > 0) return combinedMatches;
+  const remarkMatches = findByPart(remark);
+  if (remarkMatches.length > 0) return intersect(matches, remarkMatches);
+  return listStems(remark).some(isDistinguishingStem) ? [] : matches;
+}
+
+/**
+ * Returns the lab values that a printed name denotes beyond doubt. A remark in brackets may repeat
+ * the name or state a method; one that names or implies another analyte prevents the match.
+ */
+export function findLabValuesByParts(name: string): LabValue[] {
+  const matches = findByPart(name);
+  if (matches.length > 0) return matches;
+  const { head, remarks } = splitRemarks(name);
+  const remarkMatches = remarks.map((remark) => applyRemark(findByPart(head), head, remark));
+  // A remark can change the analyte, as in "Calcium (corrected) (Arsenazo)", but only one can.
+  const changedMatches = remarkMatches.filter(
+    (other) => intersect(other, findByPart(head)).length === 0,
+  );
+  return (changedMatches.length > 0 ? changedMatches : remarkMatches).reduce(
+    intersect,
+    changedMatches[0] ?? remarkMatches[0] ?? [],
+  );
+}

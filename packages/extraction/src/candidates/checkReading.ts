@@ -1,0 +1,59 @@
+import { acceptsUnit, isPlausibleValue } from '@venula/catalogue';
+import {
+  areUnitsEquivalent,
+  getVerdict,
+  isAssessed,
+  type ImportWarningCode,
+  type PrintedRange,
+} from '@venula/domain';
+import { getExcessFactor } from './parsePrintedNumber.ts';
+import type { Reading } from './reading.ts';
+
+/** A lost decimal separator moves a normal result beyond its range by about this factor or more. */
+const MAX_UNFLAGGED_EXCESS_FACTOR = 5;
+
+function getComparableRange({ printedRange, unit }: Reading): PrintedRange | null {
+  return printedRange !== null && areUnitsEquivalent(printedRange.unit, unit) ? printedRange : null;
+}
+
+function hasUncertainUnit({ match, unit }: Reading): boolean {
+  return match !== null && !acceptsUnit(match.labValue, unit);
+}
+
+function isFarFromPrintedRange(reading: Reading): boolean {
+  const range = getComparableRange(reading);
+  if (range === null || reading.result.flag !== null || reading.comparator !== null) return false;
+  return getExcessFactor(reading.value, range) > MAX_UNFLAGGED_EXCESS_FACTOR;
+}
+
+function contradictsFlag(reading: Reading): boolean {
+  const { flag } = reading.result;
+  const range = getComparableRange(reading);
+  if (range === null || flag === null || flag === 'unspecified') return false;
+  // Laboratories differ on whether a result on the limit is flagged.
+  if (reading.value === range[flag]) return false;
+  const verdict = getVerdict(reading, range);
+  return isAssessed(verdict) && verdict !== flag;
+}
+
+const CHECKS: [ImportWarningCode, (reading: Reading) => boolean][] = [
+  ['uncertain_match', ({ match }) => match?.isCertain === false],
+  ['uncertain_value', ({ result }) => result.hasRivalNumber],
+  ['uncertain_unit', hasUncertainUnit],
+  [
+    'implausible_value',
+    ({ match, value, unit, comparator }) =>
+      match !== null && comparator === null && !isPlausibleValue(match.labValue, value, unit),
+  ],
+  ['far_from_printed_range', isFarFromPrintedRange],
+  ['flag_mismatch', contradictsFlag],
+  ['missing_date', ({ result }) => result.drawDate === null],
+  ['uncertain_date', ({ result }) => result.drawDate?.isCertain === false],
+  ['ambiguous_date', ({ result }) => (result.drawDate?.alternativeDate ?? null) !== null],
+];
+
+/** Adds a warning for each sign that the result was misread. */
+export function checkReading(reading: Reading): Reading {
+  const codes = CHECKS.filter(([, isSuspect]) => isSuspect(reading)).map(([code]) => code);
+  return { ...reading, warnings: [...new Set([...reading.warnings, ...codes])] };
+}

@@ -1,0 +1,64 @@
+import { foldText, isDimensionless } from '@venula/domain';
+import { splitSegments } from '../cells/cell.ts';
+import { isRangeLabel } from '../cells/vocabulary.ts';
+import type { Reading } from './reading.ts';
+
+const MAX_UNKNOWN_NAME_WORD_COUNT = 9;
+const MAX_TRAILING_WORD_COUNT = 2;
+
+/** Patient data, vital signs and the tiers of interpretation tables, which resemble rows. */
+const NON_ANALYTE_NAME = new RegExp(
+  String.raw`^(?:${[
+    'age|alter|edad|sexo?|(?:korper)?(?:gewicht|grosse)|weight|height|peso|talla|estatura|bmi|imc|body mass|waist|hip|cintura|taille',
+    'blood pressure|blutdruck|presion arterial|tension|s[yi]stoli\\w+|diastoli\\w+|puls[eo]?|heart rate|frecuencia|temperatur[ae]?|rr|bp',
+    'tel\\w*fon\\w*|tel|fax|phone|seite|page|pagina|hoja|auftrag\\w*|folio|patient\\w*|paciente|total a pagar|summe|betrag',
+    '(?:very |muy |sehr |near |casi |above |moderately )?(?:optim\\w+|desirable|deseable|borderline|limitrofe|grenzwertig|high|low|alt[oa]|baj[oa]|hoch|niedrig|elevad[oa]|erhoht\\w*|normal\\w*|moderad[oa]|moderate)(?: (?:high|alto|risk|riesgo|risiko))?$',
+    'risk|riesgo|risiko|(?:in)?suf+icien\\w+|deficien\\w+|toxi\\w+|(?:schwerer |leichter )?mangel|(?:pre|pra|non-? ?|no )?diabet\\w+|ziel\\w*|target|goal|objetivo|graubereich',
+    'stage|stadium|estadio|g[1-5][ab]?|(?:\\w+ )?trimest\\w+|(?:\\w+ )?trimenon|fase|\\w+ phase|foll?i[ck]+[ue]l\\w+ ?(?:phase)?$|luteal\\w*|ovula\\w+|(?:post|pre|pra)?-?menopaus\\w+',
+    'm[ae]n|women|males?|females?|manner|frauen|hombres?|mujer(?:es)?|varones|adult\\w*|erwachsene|kinder|children|ninos|(?:non-? ?|nicht|no )?(?:smokers?|raucher|fumador\\w*)',
+    'note|nota|hinweis|comment\\w*|comentario\\w*|kommentar|bem|bemerkung|observacion\\w*|interpreta\\w+|beurteilung',
+  ].join('|')})(?![\p{L}\d])`,
+  'u',
+);
+
+/** Whether the words after the number make the line a sentence. */
+function isInSentence({ record, result }: Reading): boolean {
+  const segment =
+    splitSegments(record.row.line.cells).find((cells) => cells.includes(result.valueCell)) ?? [];
+  const trailingText = segment
+    .slice(segment.indexOf(result.valueCell) + 1)
+    .filter((cell) => cell.kind === 'text' && !isRangeLabel(cell.text))
+    .map((cell) => cell.text)
+    .join(' ');
+  return (trailingText.match(/\p{L}{2,}/gu)?.length ?? 0) > MAX_TRAILING_WORD_COUNT;
+}
+
+function hasKnownNameEvidence({ record, result, match, unit, comparator }: Reading): boolean {
+  if (result.isInResultPosition || result.range !== null) return true;
+  // "LDL < 100 mg/dl" outside the column of results states a goal.
+  if (comparator !== null && !result.valueCell.startsSegment && !record.rawText.includes(':'))
+    return false;
+  if (unit !== '') return true;
+  return (
+    match?.isCertain === true && (isDimensionless(match.labValue.unit) || record.name.length > 3)
+  );
+}
+
+function hasUnknownNameEvidence({ record, result, unit, comparator }: Reading): boolean {
+  const name = foldText(record.name);
+  const wordCount = name.split(' ').length;
+  if (!/\p{L}.*[\p{L}\d]/u.test(name) || wordCount > MAX_UNKNOWN_NAME_WORD_COUNT) return false;
+  if (NON_ANALYTE_NAME.test(name)) return false;
+  const hasRange = result.range !== null;
+  if (result.isInResultPosition && result.valueCell.startsSegment) return hasRange || unit !== '';
+  if (result.isInResultPosition || hasRange)
+    return unit !== '' || (hasRange && result.valueCell.startsSegment);
+  return comparator === null && unit.includes('/') && wordCount <= 3;
+}
+
+/** Tells a result from the other numbers of a report: comments, goals, tiers and patient data. */
+export function isLabResult(reading: Reading): boolean {
+  const isTabular = reading.result.valueCell.startsSegment && reading.result.isInResultPosition;
+  if (!isTabular && isInSentence(reading) && reading.result.range === null) return false;
+  return reading.match === null ? hasUnknownNameEvidence(reading) : hasKnownNameEvidence(reading);
+}

@@ -1,0 +1,17 @@
+import type { LabValueMatch } from '@venula/catalogue';
+import type { Comparator, ImportWarningCode, PrintedRange } from '@venula/domain';
+import type { ReportRecord } from '../rows/readRecords.ts';
+import type { PrintedResult } from '../rows/readRowResults.ts';
+
+/** A printed result with its number parsed and its name matched. */
+export interface Reading {
+  record: ReportRecord;
+  result: PrintedResult;
+  match: LabValueMatch | null;
+  value: number;
+  comparator: Comparator | null;
+  unit: string;
+  printedRange: PrintedRange | null;
+  /** The doubts that arose while reading. `checkReading` adds those that follow from the fields. */
+  warnings: ImportWarningCode[];
+}

@@ -1,0 +1,131 @@
+import { isLabValueName } from '@venula/catalogue';
+import { getNumberReadings } from '@venula/domain';
+import type { Lexeme, LineText } from './lineText.ts';
+import { isRangeLabel } from './vocabulary.ts';
+
+/** In font sizes, from the lower to the upper bound. Draws in columns lie further apart. */
+const MAX_ALIGNED_RANGE_GAP = 5;
+
+function getText(text: string, first: Lexeme, last: Lexeme = first): string {
+  return text.slice(first.start, last.end);
+}
+
+function splitLexemeSegments(text: string, lexemes: Lexeme[]): Lexeme[][] {
+  const segments: Lexeme[][] = [];
+  for (const [index, lexeme] of lexemes.entries()) {
+    const separator = text.slice(lexemes[index - 1]?.end, lexeme.start);
+    if (index === 0 || separator.includes('\t')) segments.push([]);
+    segments.at(-1)?.push(lexeme);
+  }
+  return segments;
+}
+
+/** Joins "4,0   -   10,0", which some reports align on the dash. */
+function mergeAlignedRanges(line: LineText, lexemes: Lexeme[], fontSize: number): Lexeme[] {
+  const merged: Lexeme[] = [];
+  for (const high of lexemes) {
+    const [low, dash] = merged.slice(-2);
+    if (low?.kind === 'number' && dash !== undefined && high.kind === 'number') {
+      const gap =
+        (line.sources[high.start]?.box.left ?? 0) - (line.sources[low.end - 1]?.box.right ?? 0);
+      const lowReadings = getNumberReadings(getText(line.text, low));
+      const highReadings = getNumberReadings(getText(line.text, high));
+      const isOrdered = Math.min(...lowReadings) < Math.max(...highReadings);
+      const isDash = /^(?:-|bis|a|to)$/.test(getText(line.text, dash));
+      if (isDash && isOrdered && gap <= MAX_ALIGNED_RANGE_GAP * fontSize) {
+        merged.splice(-2, 2, { kind: 'range', start: low.start, end: high.end });
+        continue;
+      }
+    }
+    merged.push(high);
+  }
+  return merged;
+}
+
+/** Whether the lexeme at `index` continues the name that starts its segment, as in "CA 125". */
+function continuesName(text: string, segment: Lexeme[], index: number, rest: Lexeme[]): boolean {
+  const [first, lexeme, next] = [segment[0], segment[index], segment[index + 1]];
+  if (first === undefined || lexeme === undefined || lexeme.kind === 'date') return false;
+  if (lexeme.kind === 'text' || lexeme.kind === 'flag' || lexeme.kind === 'unit') return true;
+
+  const prefix = text.slice(first.start, lexeme.start);
+  const laterLexemes = [...segment.slice(index + 1), ...rest];
+  const hasLaterResult = laterLexemes.some(
+    ({ kind }) => kind === 'number' || kind === 'textResult',
+  );
+  if (!hasLaterResult || isRangeLabel(prefix.trim())) return false;
+  if (/\([^)]*$/.test(prefix) || /^\(.*\)$/.test(getText(text, lexeme))) return true;
+  if (prefix.trim().endsWith(':')) return false;
+  const nameEnds = segment.slice(index).filter((end) => end === lexeme || end.kind === 'text');
+  if (nameEnds.some((end) => isLabValueName(getText(text, first, end)))) return true;
+
+  const isSmallInteger = /^\d{1,3}(?:-\d+)?$/.test(getText(text, lexeme));
+  if (!isSmallInteger || next?.kind === 'unit' || next?.kind === 'flag') return false;
+  if (/^0\d/.test(getText(text, lexeme))) return next === undefined;
+  return next?.kind === 'text' ? !/^[,;(]/.test(getText(text, next)) : !isLabValueName(prefix);
+}
+
+/** Returns how many lexemes at the start of `segment` form a name or a label. */
+function countNameLexemes(text: string, segment: Lexeme[], rest: Lexeme[]): number {
+  const [first, second] = segment;
+  if (first === undefined || first.kind === 'date') return 0;
+  if (first.kind !== 'text') {
+    // "25 OH Vitamin D", "% Linfocitos" and "High density lipoprotein" start with another kind.
+    const nameEnd = segment.findLastIndex(
+      (end) => end.kind === 'text' && isLabValueName(getText(text, first, end)),
+    );
+    const isWord = /^\p{L}{3}/u.test(getText(text, first)) && second?.kind === 'text';
+    const isSymbolFlag = first.kind === 'flag' && !isWord;
+    if (isSymbolFlag || (nameEnd === -1 && !isWord)) return 0;
+    if (first.kind === 'number' && second?.kind === 'unit') return 0;
+  }
+  let count = 1;
+  while (continuesName(text, segment, count, rest)) count += 1;
+  return count;
+}
+
+/** A flag or a unit between a name and its result is a cell of its own, unless it is in the name. */
+function countTrailingMarks(text: string, name: Lexeme[]): number {
+  const [first] = name;
+  let count = 0;
+  for (const lexeme of name.slice(1).reverse()) {
+    const isMark = lexeme.kind === 'flag' || lexeme.kind === 'unit';
+    const prefix = text.slice(first?.start, lexeme.end);
+    const isWordOfName = /^\(?\p{L}{3,}\)?$/u.test(getText(text, lexeme));
+    if (!isMark || isWordOfName || /\([^)]*$/.test(text.slice(first?.start, lexeme.start))) break;
+    if (lexeme.kind === 'flag' && /\p{L}$/u.test(prefix) && isLabValueName(prefix)) break;
+    count += 1;
+  }
+  return count;
+}
+
+function mergeName(text: string, segment: Lexeme[], rest: Lexeme[]): Lexeme[] {
+  const [first, ...others] = segment;
+  if (first === undefined) return [];
+  const name = segment.slice(0, countNameLexemes(text, segment, rest));
+  if (name.length === 0 && (first.kind === 'flag' || first.kind === 'date')) {
+    return [first, ...mergeName(text, others, rest)];
+  }
+  const count = name.length - countTrailingMarks(text, name);
+  const end = segment[count - 1]?.end;
+  if (end === undefined) return segment;
+  return [{ kind: 'text', start: first.start, end }, ...segment.slice(count)];
+}
+
+function mergeAdjacentWords(segment: Lexeme[]): Lexeme[] {
+  const merged: Lexeme[] = [];
+  for (const lexeme of segment) {
+    const previous = merged.at(-1);
+    if (previous?.kind === 'text' && lexeme.kind === 'text') previous.end = lexeme.end;
+    else merged.push({ ...lexeme });
+  }
+  return merged;
+}
+
+/** Merges the lexemes that belong to one name, phrase or range. */
+export function mergeLexemes(line: LineText, lexemes: Lexeme[], fontSize: number): Lexeme[] {
+  const segments = splitLexemeSegments(line.text, mergeAlignedRanges(line, lexemes, fontSize));
+  return segments.flatMap((segment, index) =>
+    mergeAdjacentWords(mergeName(line.text, segment, segments.slice(index + 1).flat())),
+  );
+}

@@ -1,0 +1,102 @@
+import { findDates, type IsoDate } from '@venula/domain';
+import type { CellKind } from './cell.ts';
+import type { Lexeme } from './lineText.ts';
+import {
+  ABOVE,
+  AT_LEAST,
+  BELOW,
+  DIGITS,
+  RANGE_CONNECTOR,
+  RANGE_START,
+  SIGNED_NUMBER,
+  UP_TO,
+} from './numberPatterns.ts';
+import { measureUnit } from './unitText.ts';
+import { FLAG, TEXT_RESULT } from './vocabulary.ts';
+
+const TIME = String.raw`\d{1,2}:\d\d(?::\d\d)?(?: ?(?:[ap]\.? ?m\.?|uhr|hr?s?\b\.?))?`;
+const TIME_AFTER_DATE = new RegExp(String.raw`(?:[T, /-]{0,3}| um | at | a las )${TIME}`, 'iy');
+const TWO_BOUNDS = `${RANGE_START}(?:[<>] ?)?${SIGNED_NUMBER}${RANGE_CONNECTOR}(?:< ?)?${SIGNED_NUMBER}`;
+const ONE_BOUND = String.raw`(?:${UP_TO}|${AT_LEAST})\s?${SIGNED_NUMBER}`;
+const BRACKETED_BOUND = String.raw`[(\[] ?(?:${BELOW}|${ABOVE}|- ) ?${DIGITS}`;
+const RANGE = new RegExp(
+  String.raw`(?:(?:[(\[] ?)?(?:${TWO_BOUNDS}|${ONE_BOUND})|${BRACKETED_BOUND})(?: ?[)\]])?`,
+  'iuy',
+);
+const NUMBER = new RegExp(
+  String.raw`(?:[<>]\t|(?:${BELOW}|${ABOVE}) ?)?${SIGNED_NUMBER}|\(${DIGITS}\)`,
+  'iuy',
+);
+/** A word ends after a colon or an equals sign, so that "Glucose:98" gives two lexemes. */
+const WORD = /[^\s:=]*[:=]+(?<!\d:)|\S+/y;
+
+function measurePattern(pattern: RegExp, text: string, start: number): number {
+  pattern.lastIndex = start;
+  return pattern.exec(text)?.[0].length ?? 0;
+}
+
+/** Digits are a number only before a space, punctuation, a flag or a unit: not in "25-OH". */
+function measureNumeric(pattern: RegExp, text: string, start: number): number {
+  const length = measurePattern(pattern, text, start);
+  if (length === 0) return 0;
+  const rest = text.slice(start + length);
+  const isTerminated =
+    /^(?:$|\s|[,;.)\]]+(?:$|\s)|[([][<>\d])/.test(rest) ||
+    measurePattern(FLAG, rest, 0) > 0 ||
+    measureUnit(rest) > 0;
+  return isTerminated ? length : 0;
+}
+
+/** In "38 - 40 - 60" the first dash is a flag, and the range starts at the second number. */
+function measureRange(text: string, start: number): number {
+  const length = measureNumeric(RANGE, text, start);
+  const continuesAsRange = /^ ?- ?\d/.test(text.slice(start + length));
+  return continuesAsRange && text.slice(start, start + length).includes('- ') ? 0 : length;
+}
+
+/** In order of precedence: "10^3/µl" is a unit before it is a number. */
+const SCANNERS: [CellKind, (text: string, start: number) => number][] = [
+  ['text', (text, start) => measurePattern(/(?:[01]\d|2[0-3]|[2-9]):[0-5]\d\S*/y, text, start)],
+  ['unit', (text, start) => measureUnit(text.slice(start))],
+  ['textResult', (text, start) => measurePattern(TEXT_RESULT, text, start)],
+  ['range', measureRange],
+  ['number', (text, start) => measureNumeric(NUMBER, text, start)],
+  ['flag', (text, start) => measurePattern(FLAG, text, start)],
+];
+
+function scanLexeme(text: string, start: number): Lexeme {
+  for (const [kind, measure] of SCANNERS) {
+    const length = measure(text, start);
+    if (length > 0) return { kind, start, end: start + length };
+  }
+  return { kind: 'text', start, end: start + measurePattern(WORD, text, start) };
+}
+
+function findDateLexemes(text: string, today: IsoDate): Lexeme[] {
+  return findDates(text, today).map(({ start, end }) => ({
+    kind: 'date',
+    start,
+    end: end + measurePattern(TIME_AFTER_DATE, text, end),
+  }));
+}
+
+/** Classifies each word of a line by its spelling alone. */
+export function scanLexemes(text: string, today: IsoDate): Lexeme[] {
+  const dates = findDateLexemes(text, today);
+  const lexemes: Lexeme[] = [];
+  let position = 0;
+  while (position < text.length) {
+    if (/\s/.test(text.charAt(position))) {
+      position += 1;
+      continue;
+    }
+    const nextDate = dates.find((date) => date.start >= position);
+    const lexeme =
+      nextDate?.start === position
+        ? nextDate
+        : scanLexeme(text.slice(0, nextDate?.start), position);
+    lexemes.push(lexeme);
+    position = lexeme.end;
+  }
+  return lexemes;
+}

@@ -1,0 +1,31 @@
+import type { ExtractedReport, ImportProgress, IsoDate } from '@venula/domain';
+import { ExtractionError } from './ExtractionError.ts';
+import { warmUpOcr } from './ocr/index.ts';
+import { readPages } from './pages/readPages.ts';
+import { parseReport } from './parseReport.ts';
+import { warmUpPdf } from './pdf/openPdf.ts';
+
+export interface ExtractionOptions {
+  /** The latest possible draw date. It also resolves two-digit years. */
+  today: IsoDate;
+  onProgress?: (progress: ImportProgress) => void;
+}
+
+/** Reads `files` as the pages of one report. Throws an `ExtractionError` to refuse them. */
+export async function extractReport(
+  files: Uint8Array[],
+  { today, onProgress }: ExtractionOptions,
+): Promise<ExtractedReport> {
+  const { pages, failures } = await readPages(files, onProgress);
+  const { candidates, omittedLines } = parseReport(pages, today);
+  if (candidates.length === 0) {
+    throw failures[0]?.error ?? new ExtractionError('no_values_found');
+  }
+  const unreadPageNumbers = failures.map((failure) => failure.pageNumber);
+  return { candidates, omittedLines, unreadPageNumbers };
+}
+
+/** Loads the PDF and OCR engines, so that the first import does not wait for them. */
+export async function warmUpExtraction(): Promise<void> {
+  await Promise.all([warmUpPdf(), warmUpOcr()]);
+}

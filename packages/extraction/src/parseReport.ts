@@ -1,0 +1,58 @@
+import {
+  inferDecimalSeparator,
+  type DecimalSeparator,
+  type ExtractedReport,
+  type IsoDate,
+} from '@venula/domain';
+import { assignSections } from './candidates/assignSections.ts';
+import { checkReading } from './candidates/checkReading.ts';
+import { createCandidate, createOmittedLine } from './candidates/createCandidate.ts';
+import { interpretResult } from './candidates/interpretResult.ts';
+import { isLabResult } from './candidates/isLabResult.ts';
+import { listNumberTexts } from './candidates/parsePrintedNumber.ts';
+import type { Reading } from './candidates/reading.ts';
+import { reconcileReadings } from './candidates/reconcileReadings.ts';
+import { readLines } from './cells/readLines.ts';
+import { assignDrawDates } from './dates/assignDrawDates.ts';
+import { findDateMentions } from './dates/findDateMentions.ts';
+import { splitPanels } from './layout/splitPanels.ts';
+import { readRecords, type ReportRecord } from './rows/readRecords.ts';
+import { NO_SECTION } from './rows/sections.ts';
+import { splitTables } from './tables/splitTables.ts';
+import type { TokenPage } from './textToken.ts';
+
+function inferSeparator(records: ReportRecord[]): DecimalSeparator | null {
+  const texts = records
+    .flatMap((record) => record.results)
+    .flatMap(({ valueCell, range }) => [valueCell.text, range?.text ?? '']);
+  return inferDecimalSeparator(texts.flatMap(listNumberTexts));
+}
+
+function interpretRecords(records: ReportRecord[]): Reading[] {
+  const separator = inferSeparator(records);
+  const sections = assignSections(records);
+  return records.flatMap((record) => {
+    const context = { section: sections.get(record) ?? NO_SECTION, separator };
+    return record.results.flatMap((result) => interpretResult(record, result, context) ?? []);
+  });
+}
+
+/** Turns the words of a report's pages into import candidates. docs/extraction.md lists the stages. */
+export function parseReport(
+  pages: TokenPage[],
+  today: IsoDate,
+): Omit<ExtractedReport, 'unreadPageNumbers'> {
+  const lines = pages.flatMap((page) => readLines(page, today));
+  const mentions = findDateMentions(lines, today);
+  const linesByPage = Map.groupBy(assignDrawDates(lines, mentions), (line) => line.pageNumber);
+  const panels = [...linesByPage.values()].flatMap(splitPanels);
+  const records = splitTables(panels, mentions).flatMap((table) => readRecords(table, mentions));
+  const readings = interpretRecords(records).filter(isLabResult).map(checkReading);
+
+  const readRecordSet = new Set(readings.map((reading) => reading.record));
+  const unreadRecords = records.filter((record) => !readRecordSet.has(record));
+  return {
+    candidates: reconcileReadings(readings).map(createCandidate),
+    omittedLines: unreadRecords.flatMap((record) => createOmittedLine(record) ?? []),
+  };
+}

@@ -1,0 +1,59 @@
+import { foldText } from '@venula/domain';
+import type { Cell } from '../cells/cell.ts';
+import { removeBrackets } from '../cells/unitText.ts';
+import { isRangeLabel } from '../cells/vocabulary.ts';
+import type { Columns } from '../tables/inferColumns.ts';
+import { findLabel, findUnitAfter, hasComparator } from './selectResultCells.ts';
+
+export interface RangeText {
+  text: string;
+  /** Empty if the range has no unit of its own. */
+  unit: string;
+  /** Whether it holds only for a sex, an age or a risk tier, which the report leaves open. */
+  isConditional: boolean;
+  left: number;
+}
+
+const NORMAL_TIER =
+  /(?:normal|deseable|desirable|optim\w+|recomend\w+|suficien\w+|sufficien\w+|adult\w*|erwachsene|ziel\w*|ideal) ?:?$/;
+
+function isConditional(label: Cell | undefined): boolean {
+  if (label === undefined || NORMAL_TIER.test(foldText(label.text))) return false;
+  return !isRangeLabel(label.text);
+}
+
+function joinLimits(low: Cell | undefined, high: Cell | undefined): string {
+  if (low !== undefined && high !== undefined) return `${low.text} - ${high.text}`;
+  if (low !== undefined) return hasComparator(low) ? low.text : `> ${low.text}`;
+  return high === undefined || hasComparator(high) ? (high?.text ?? '') : `< ${high.text}`;
+}
+
+/** Two bare numbers are limits if their headings say so, or if both lie under the range heading. */
+function findLimitPair(numbers: Cell[], columns: Columns): (Cell | undefined)[] {
+  const findByRole = (role: string) => numbers.filter((cell) => columns.get(cell)?.role === role);
+  const bareNumbers = findByRole('range').filter((cell) => !hasComparator(cell));
+  return bareNumbers.length === 2 ? bareNumbers : [findByRole('low')[0], findByRole('high')[0]];
+}
+
+/** Finds the reference ranges among the cells of a row that are not results. */
+export function findRanges(cells: Cell[], resultCells: Cell[], columns: Columns): RangeText[] {
+  const otherCells = cells.filter((cell) => !resultCells.includes(cell));
+  function createRangeText(cell: Cell, text: string): RangeText {
+    const unit = removeBrackets(findUnitAfter(cells, cell)?.text ?? '');
+    return { text, unit, isConditional: isConditional(findLabel(cells, cell)), left: cell.left };
+  }
+
+  const [low, high] = findLimitPair(
+    otherCells.filter(({ kind }) => kind === 'number'),
+    columns,
+  );
+  const lastLimit = high ?? low;
+  if (lastLimit !== undefined) return [createRangeText(lastLimit, joinLimits(low, high))];
+
+  return otherCells.flatMap((cell) => {
+    if (cell.kind === 'range' || hasComparator(cell)) return [createRangeText(cell, cell.text)];
+    // Some practice systems print an upper limit as "- 50".
+    const followsDash = cell.kind === 'number' && cells[cells.indexOf(cell) - 1]?.text === '-';
+    return followsDash ? [createRangeText(cell, `< ${cell.text}`)] : [];
+  });
+}

@@ -1,0 +1,53 @@
+import type { SpecimenGroup } from '@venula/catalogue';
+import { foldText } from '@venula/domain';
+
+/** What the headings above a row say about its sample. */
+export interface Section {
+  specimen: SpecimenGroup | null;
+  /** The catalogue's blood gases are arterial, so venous ones must not match them. */
+  isVenousBloodGas: boolean;
+}
+
+export const NO_SECTION: Section = { specimen: null, isVenousBloodGas: false };
+
+const SPECIMEN_PATTERNS: [SpecimenGroup, RegExp][] = [
+  [
+    'urine',
+    /urin|\borinas?\b|harn(?!stoff|s(?:a|ae)ure)|\bsedimento?\b|uroanalisis|urianalisis|\be\.?g\.?o\b|teststreifen|dipstick/,
+  ],
+  [
+    'other',
+    /stuhl|\bstool\b|fa?ec(?:al|es)|\bheces\b|\bcopro|liquor|\bcsf\b|\blcr\b|\bliquido\b|\bfluid\b|punktat|speichel|saliva|\bsemen\b|sperm|ejakulat|seminograma/,
+  ],
+  [
+    'blood',
+    /serum|suero|serica|plasma|blut|blood|sangre|sanguine|\bedta\b|ha?emato|ha?emogra|hematica|serie (?:roja|blanca)|\bcbc\b|\bfbc\b|gerinnung|coagula|hemostas|gasometria|\bbga\b/,
+  ],
+];
+
+/** Titles of panels that are measured in blood unless they say otherwise. */
+const BLOOD_PANEL =
+  /klinische chemie|bioquimica|quimica clinica|(?:clinical |bio)chemistry|metabolic|lipid|hormon|endo[ck]rin|schilddruse|thyroid|tiroid|leber|liver|hepat|niere|renal|kidney|ele[ck]trol[yi]t|ionograma|vitamin|serolog|i[mn]munolog|tumor|stoffwechsel|diabet|enzym|eisen|\biron\b|entzundung|ele[ck]tro(?:ph|f)ores/;
+const VENOUS_BLOOD_GAS = /(?=.*(?:\bgas|blutgas|\bbga\b|\bvbg\b))(?=.*(?:\bveno|\bvbg\b))/;
+
+/** Returns the specimens that `text` names. */
+export function findSpecimens(text: string): SpecimenGroup[] {
+  const foldedText = foldText(text).replace(
+    /(?:occult|okkultes) bl\w+|sangre (?:oculta|en)|blut im/,
+    '',
+  );
+  return SPECIMEN_PATTERNS.filter(([, pattern]) => pattern.test(foldedText)).map(
+    ([group]) => group,
+  );
+}
+
+/** Returns the section that `title` opens, or null if the current one continues. */
+export function readSectionTitle(title: string): Section | null {
+  const foldedTitle = foldText(title);
+  const specimens = findSpecimens(title);
+  // A letterhead that lists all samples of the order says nothing about the next row.
+  if (specimens.length > 1) return NO_SECTION;
+  const specimen = specimens[0] ?? (BLOOD_PANEL.test(foldedTitle) ? 'blood' : null);
+  if (specimen === null) return null;
+  return { specimen, isVenousBloodGas: VENOUS_BLOOD_GAS.test(foldedTitle) };
+}

@@ -1,0 +1,92 @@
+import { foldText } from '@venula/domain';
+import { splitSegments, type Cell, type Line } from '../cells/cell.ts';
+import { isNameCell, isResultLine } from '../cells/lineContent.ts';
+import { removeBrackets } from '../cells/unitText.ts';
+import { createDrawDate, type DrawDate } from '../dates/assignDrawDates.ts';
+import type { DateKind } from '../dates/dateLabels.ts';
+import type { DateMentions } from '../dates/findDateMentions.ts';
+import { uniteBoxes, type Span } from '../layout/geometry.ts';
+import { matchHeadingPhrase, type ColumnRole } from './headingVocabulary.ts';
+
+export interface Heading extends Span {
+  role: ColumnRole;
+  /** The date of a column of a cumulative table. */
+  drawDate?: DrawDate;
+  /** The unit of a whole column, as in "Result (mg/dL)". */
+  unit?: string;
+  /** Whether the role comes from the cells of the column and not from a printed heading. */
+  isInferred?: boolean;
+}
+
+const SUBSTITUTE_KINDS: DateKind[] = ['receipt', 'order', 'print'];
+/** More unknown words make a segment a sentence. */
+const MAX_UNKNOWN_WORD_COUNT = 3;
+
+/** Splits a segment into headings, because narrow columns leave only a space: "Result Units". */
+function readSegmentHeadings(segment: Cell[]): Heading[] {
+  const cells = segment.filter((cell) => cell.kind !== 'date' && cell.kind !== 'unit');
+  const text = foldText(cells.map((cell) => cell.text).join(' '));
+  if (text === '' || text.endsWith(':') || /: \S/.test(text)) return [];
+  const { left, right } = uniteBoxes(cells);
+  const characterWidth = (right - left) / text.length;
+
+  const headings: Heading[] = [];
+  let unknownWordCount = 0;
+  let position = 0;
+  for (const { index } of text.matchAll(/[\p{L}\d]+/gu)) {
+    if (index < position) continue;
+    const phrase = matchHeadingPhrase(text, index);
+    if (phrase === null) {
+      unknownWordCount += 1;
+      continue;
+    }
+    position = phrase.end;
+    const span = { left: left + index * characterWidth, right: left + position * characterWidth };
+    headings.push({ ...span, role: phrase.role });
+  }
+  if (unknownWordCount > MAX_UNKNOWN_WORD_COUNT) return [];
+  const [onlyHeading] = headings;
+  return headings.length === 1 && onlyHeading
+    ? [{ left, right, role: onlyHeading.role }]
+    : headings;
+}
+
+function attachUnit(headings: Heading[], segment: Cell[]): Heading[] {
+  const unitCell = segment.find((cell) => cell.kind === 'unit');
+  if (unitCell === undefined) return headings;
+  const unit = removeBrackets(unitCell.text);
+  const isOnlyUnit = segment.length === 1;
+  if (isOnlyUnit) return [{ left: unitCell.left, right: unitCell.right, role: 'result', unit }];
+  return headings.map((heading) => ({ ...heading, unit }));
+}
+
+/** Returns the headings that `line` spells out. One heading alone may be an ordinary word. */
+export function readWordHeadings(line: Line): Heading[] {
+  if (isResultLine(line) || line.cells.some((cell) => cell.kind === 'range')) return [];
+  const segments = splitSegments(line.cells);
+  const wordHeadings = segments.map(readSegmentHeadings);
+  const hasWordHeading = wordHeadings.some((headings) => headings.length > 0);
+  const isRow = line.cells.some(isNameCell) && line.cells.some(({ kind }) => kind === 'textResult');
+  if (!hasWordHeading || isRow) return [];
+  return segments.flatMap((segment, index) => attachUnit(wordHeadings[index] ?? [], segment));
+}
+
+/** Returns a heading for each date of `line` that could head a column. */
+export function readDateHeadings(line: Line, mentions: DateMentions): Heading[] {
+  if (isResultLine(line)) return [];
+  const dateCells = line.cells.filter((cell) => cell.kind === 'date');
+  const kinds = new Set(dateCells.map((cell) => mentions.get(cell)?.kind));
+  // "Collected", "Received" and "Reported" side by side describe one draw.
+  const stepKinds = (['collection', 'receipt', 'order', 'print'] as const).filter((kind) =>
+    kinds.has(kind),
+  );
+  if (stepKinds.length > 1 || (stepKinds.length === 1 && kinds.has('report'))) return [];
+
+  return dateCells.map((cell) => {
+    const mention = mentions.get(cell);
+    const span = { left: cell.left, right: cell.right };
+    if (mention === undefined) return { ...span, role: 'previous' };
+    const drawDate = createDrawDate(mention, !SUBSTITUTE_KINDS.includes(mention.kind));
+    return { ...span, role: 'result', drawDate };
+  });
+}
