@@ -15,17 +15,45 @@ interface Query {
   key: string;
 }
 
+/** Counts the characters that agree from the two offsets on. It allocates no substring. */
+function countCommonCharacters(
+  text: string,
+  textOffset: number,
+  prefix: string,
+  prefixOffset: number,
+): number {
+  let count = 0;
+  while (
+    prefixOffset + count < prefix.length &&
+    text.charCodeAt(textOffset + count) === prefix.charCodeAt(prefixOffset + count)
+  ) {
+    count += 1;
+  }
+  return count;
+}
+
+function matchesRest(
+  text: string,
+  textOffset: number,
+  prefix: string,
+  prefixOffset: number,
+): boolean {
+  return (
+    prefixOffset + countCommonCharacters(text, textOffset, prefix, prefixOffset) >= prefix.length
+  );
+}
+
 /** Whether `text` starts with `prefix` but for one missing, extra, wrong or swapped character. */
 function startsWithOneError(text: string, prefix: string): boolean {
+  if (text.length < prefix.length - 1) return false;
   if (prefix.length < MIN_INEXACT_QUERY_LENGTH) return text.startsWith(prefix);
-  let index = 0;
-  while (index < prefix.length && text[index] === prefix[index]) index += 1;
+  const index = countCommonCharacters(text, 0, prefix, 0);
   const isSwap = text[index] === prefix[index + 1] && text[index + 1] === prefix[index];
   return (
-    text.startsWith(prefix.slice(index), index + 1) ||
-    text.startsWith(prefix.slice(index + 1), index) ||
-    text.startsWith(prefix.slice(index + 1), index + 1) ||
-    (isSwap && text.startsWith(prefix.slice(index + 2), index + 2))
+    matchesRest(text, index + 1, prefix, index) ||
+    matchesRest(text, index, prefix, index + 1) ||
+    matchesRest(text, index + 1, prefix, index + 1) ||
+    (isSwap && matchesRest(text, index + 2, prefix, index + 2))
   );
 }
 
