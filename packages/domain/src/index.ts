@@ -30,6 +30,8 @@ export * from './schemas/profile.ts';
 export * from './schemas/range.ts';
 export * from './schemas/result.ts';
 export * from './schemas/summary.ts';
+export * from './summary/summaryFingerprint.ts';
+export * from './summary/summaryInput.ts';
 export * from './units/compareUnits.ts';
 export * from './units/convertResult.ts';
 export * from './units/convertUnit.ts';
