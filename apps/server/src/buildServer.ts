@@ -32,7 +32,7 @@ export async function buildServer(dependencies: ServerDependencies): Promise<Htt
   registerContextRoutes(server, database);
   registerCustomValueRoutes(server, database);
   registerOverrideRoutes(server, database);
-  registerDrawSetRoutes(server, database);
+  registerDrawSetRoutes(server, dependencies);
   await registerImportRoutes(server, dependencies);
   return server;
 }

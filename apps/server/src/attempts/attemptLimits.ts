@@ -16,6 +16,7 @@ export const DEFAULT_ATTEMPT_LIMITS = {
   passwordResetByIp: { maxCount: 40, windowMs: HOUR_MS },
   passwordResetMailByEmail: { maxCount: 5, windowMs: HOUR_MS },
   importByUser: { maxCount: 60, windowMs: HOUR_MS },
+  drawSetByUser: { maxCount: 60, windowMs: HOUR_MS },
 } satisfies Record<string, AttemptLimit>;
 
 export type LimitedAction = keyof typeof DEFAULT_ATTEMPT_LIMITS;

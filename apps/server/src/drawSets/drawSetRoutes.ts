@@ -1,6 +1,7 @@
 import { accountSnapshotSchema, drawSetSchema } from '@venula/domain';
 import { readAccountSnapshot } from '../account/accountSnapshot.ts';
-import type { Database } from '../database/database.ts';
+import { enforceAttemptLimit } from '../attempts/attemptCounters.ts';
+import type { ServerDependencies } from '../dependencies.ts';
 import type { HttpServer } from '../http/httpServer.ts';
 import { errorResponses } from '../http/routeSchemas.ts';
 import { runAccountTransaction } from '../revisions/accountTransaction.ts';
@@ -13,12 +14,15 @@ const schema = {
   response: { 201: accountSnapshotSchema, ...errorResponses },
 };
 
-export function registerDrawSetRoutes(server: HttpServer, database: Database): void {
+export function registerDrawSetRoutes(server: HttpServer, dependencies: ServerDependencies): void {
+  const { database } = dependencies;
+
   server.post(
     '/draw-sets',
     {
       schema,
       bodyLimit: DRAW_SET_BODY_LIMIT_BYTES,
+      onRequest: async ({ userId }) => enforceAttemptLimit(dependencies, 'drawSetByUser', userId),
       preValidation: (request, _reply, done) => {
         assertDrawSetSize(request.body);
         done();

@@ -46,6 +46,8 @@ export async function createHttpServer(options: HttpServerOptions): Promise<Http
     bodyLimit: BODY_LIMIT_BYTES,
     requestTimeout: REQUEST_TIMEOUT_MS,
     frameworkErrors: handleError,
+    // A request that arrives on an open connection during a shutdown is still served.
+    return503OnClosing: false,
   }).withTypeProvider<ZodTypeProvider>();
 
   server.setValidatorCompiler(validatorCompiler);
@@ -55,8 +57,15 @@ export async function createHttpServer(options: HttpServerOptions): Promise<Http
     throw new ApiError('not_found', 'No route matches the method and path');
   });
 
-  server.addHook('onRequest', (_request, reply, done) => {
+  let isClosing = false;
+  server.addHook('preClose', (done) => {
+    isClosing = true;
+    done();
+  });
+  server.addHook('onSend', (_request, reply, _payload, done) => {
     reply.header('cache-control', 'no-store');
+    // A connection that stayed open would delay the shutdown until its keep-alive timeout.
+    if (isClosing) reply.header('connection', 'close');
     done();
   });
   server.addHook('onResponse', (request, reply, done) => {

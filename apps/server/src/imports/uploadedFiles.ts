@@ -40,5 +40,8 @@ export async function* readUploadedFiles(request: FastifyRequest): AsyncGenerato
     }
   } catch (error) {
     throw convertMultipartError(error);
+  } finally {
+    // After a refusal, discard the rest: a phone reads the response only once it has sent the body.
+    request.raw.unpipe().resume();
   }
 }

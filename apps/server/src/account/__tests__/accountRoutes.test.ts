@@ -1,0 +1,98 @@
+import { hash } from 'node:crypto';
+import { describe, expect, it } from 'vitest';
+import { fillAccount } from '../../../test/fillAccount.ts';
+import { buildDeletion, buildUpdate } from '../../../test/requestBodies.ts';
+import { PASSWORD, useTestServer } from '../../../test/testServer.ts';
+
+const server = useTestServer();
+
+/** Returns every row of every table in every schema as text, by table name. */
+async function dumpTables() {
+  const tables = await server.query(
+    `SELECT format('%I.%I', schemaname, tablename) AS name FROM pg_tables
+     WHERE schemaname NOT IN ('pg_catalog', 'information_schema') AND tablename NOT LIKE 'kysely%'`,
+  );
+  const selections = tables.map(
+    ({ name }) => `SELECT '${name}' AS name, array(SELECT t::text FROM ${name} t) AS rows`,
+  );
+  return server.query(selections.join(' UNION ALL '));
+}
+
+/** Returns the names of the tables with a row that contains one of `identifiers`, or its hash. */
+async function findTablesContaining(identifiers) {
+  const traces = identifiers.flatMap((identifier) => [identifier, hash('sha256', identifier)]);
+  const containsTrace = (row) => traces.some((trace) => row.includes(trace));
+  return (await dumpTables())
+    .filter(({ rows }) => rows.some(containsTrace))
+    .map(({ name }) => name);
+}
+
+async function createFullAccount() {
+  const user = await server.registerUser();
+  const records = await fillAccount(server, user);
+  await server.visitor.post('/auth/login', { email: user.email, password: 'wrong password' });
+  const identifiers = [user.userId, user.email, records.importId, records.draw.id];
+  return { user, ...records, identifiers };
+}
+
+describe('GET /account', () => {
+  it('returns every record', async () => {
+    const { user, draw, customValue, override, contextEntry } = await createFullAccount();
+
+    expect(await user.readAccount()).toEqual({
+      profile: (await user.get('/profile')).body,
+      draws: [draw],
+      customValues: [customValue],
+      overrides: [override],
+      contextEntries: [contextEntry],
+      summaries: [expect.objectContaining({ drawId: draw.id, text: 'All values are in range.' })],
+    });
+  });
+
+  it('keeps the summary of an edited draw', async () => {
+    const { user, draw } = await createFullAccount();
+
+    await user.put(`/draws/${draw.id}`, buildUpdate(draw));
+
+    expect((await user.readAccount()).summaries).toHaveLength(1);
+  });
+
+  it('has no summary of a deleted draw', async () => {
+    const { user, draw } = await createFullAccount();
+
+    await user.delete(`/draws/${draw.id}`, buildDeletion(draw));
+
+    expect((await user.readAccount()).summaries).toEqual([]);
+  });
+});
+
+describe('DELETE /account', () => {
+  // If this fails after a migration, extend `fillAccount` so that it fills the new table.
+  it('is tested with an account that has a row in every table', async () => {
+    const { identifiers } = await createFullAccount();
+    const tableNames = (await dumpTables()).map(({ name }) => name);
+
+    const expectedNames = [
+      ...tableNames.filter((name) => name.startsWith('public.')),
+      'pgboss.job',
+    ];
+
+    expect(await findTablesContaining(identifiers)).toEqual(expect.arrayContaining(expectedNames));
+  });
+
+  it('leaves no trace of the user in any table', async () => {
+    const { user, identifiers } = await createFullAccount();
+
+    expect((await user.delete('/account')).status).toBe(204);
+    expect(await findTablesContaining(identifiers)).toEqual([]);
+  });
+
+  it('makes the login fail', async () => {
+    const user = await server.registerUser();
+
+    await user.delete('/account');
+
+    const credentials = { email: user.email, password: PASSWORD };
+    expect((await server.visitor.post('/auth/login', credentials)).status).toBe(401);
+  });
+});
