@@ -1,0 +1,66 @@
+import { removeFloatError } from '@venula/domain';
+import { strFromU8, zipSync } from 'fflate';
+import readXlsxFile from 'read-excel-file/universal';
+import { ImportFileError } from '../ImportFileError.ts';
+import { assertSheetRowCount } from '../limits.ts';
+import type { Cell } from '../records/sourceRecord.ts';
+import { cleanText, hasContent, type Sheet } from '../tables/sheet.ts';
+import { unzipEntries } from './unzipEntries.ts';
+
+const WORKBOOK_PATH = 'xl/workbook.xml';
+const WORKBOOK_PART_PATH = /^xl\/(?:_rels\/|worksheets\/)?[^/]+\.xml(?:\.rels)?$/;
+/** The start tag of a cell that is not self-closing, and so has a value. */
+const FILLED_CELL_TAG = /<(?:\w+:)?c [^<>]*?\br="([A-Z]+)(\d+)"[^<>/]*>/g;
+/** Excel's last row, 1,048,576, has seven digits. */
+const INVALID_ROW_TAG = /<(?:\w+:)?row [^<>]*?\br="(?!\d{1,7}")/;
+const MAX_CELL_COUNT = 5_000_000;
+
+export function isWorkbook(bytes: Uint8Array): boolean {
+  return WORKBOOK_PATH in unzipEntries(bytes, (path) => path === WORKBOOK_PATH);
+}
+
+function parseColumnNumber(letters: string): number {
+  let columnNumber = 0;
+  for (const letter of letters) columnNumber = columnNumber * 26 + parseInt(letter, 36) - 9;
+  return columnNumber;
+}
+
+/** The reader allocates the whole rectangle up to the last filled cell, however sparse it is. */
+function assertSheetSize(xml: string): void {
+  if (INVALID_ROW_TAG.test(xml))
+    throw new ImportFileError('corrupt_file', 'A row number is invalid');
+  let rowCount = 0;
+  let columnCount = 0;
+  for (const [, letters = '', digits] of xml.matchAll(FILLED_CELL_TAG)) {
+    rowCount = Math.max(rowCount, Number(digits));
+    columnCount = Math.max(columnCount, parseColumnNumber(letters));
+  }
+  assertSheetRowCount(rowCount);
+  if (rowCount * columnCount > MAX_CELL_COUNT) {
+    throw new ImportFileError('file_too_large', `A sheet spans more than ${MAX_CELL_COUNT} cells`);
+  }
+}
+
+function convertCell(value: unknown): Cell {
+  if (typeof value === 'number') return removeFloatError(value);
+  if (typeof value === 'string') return cleanText(value);
+  if (typeof value === 'boolean') return String(value);
+  if (!(value instanceof Date)) return '';
+  // The reader returns a date cell's calendar date as a UTC date.
+  return Number.isNaN(value.getTime()) ? '#DATE' : value.toISOString().slice(0, 10);
+}
+
+export async function readWorkbookSheets(bytes: Uint8Array): Promise<Sheet[]> {
+  const parts = unzipEntries(bytes, (path) => WORKBOOK_PART_PATH.test(path));
+  for (const part of Object.values(parts)) assertSheetSize(strFromU8(part));
+
+  // The reader inflates a large entry in a Worker, which Hermes lacks. A stored entry needs none.
+  const sheets = await readXlsxFile(zipSync(parts, { level: 0 })).catch(() => {
+    throw new ImportFileError('corrupt_file', 'The XLSX workbook is damaged');
+  });
+  return sheets.map(({ sheet, data }) => ({
+    name: sheet,
+    rows: data.map((row) => row.map(convertCell)).filter(hasContent),
+    isCommaDelimited: false,
+  }));
+}
