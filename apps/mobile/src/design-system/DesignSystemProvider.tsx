@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from 'react';
-import { TamaguiProvider, View } from 'tamagui';
+import { View } from 'react-native';
+import { TamaguiProvider } from 'tamagui';
 import { ConfirmContext, ConfirmDialog, useConfirmState } from './overlays/ConfirmDialog';
 import { Toast, ToastContext, useToastState } from './overlays/Toast';
 import { OpenSheetCountContext } from './overlays/useModalBehavior';
@@ -25,7 +26,8 @@ export function DesignSystemProvider({
       <ConfirmContext value={confirmState.requestConfirmation}>
         <ToastContext value={showToast}>
           <TamaguiProvider config={tamaguiConfig} defaultTheme={colorScheme}>
-            <View flex={1} bg="background" aria-hidden={openSheetCount > 0}>
+            {/* Without `collapsable`, each change of `aria-hidden` would re-parent the native views. */}
+            <View style={{ flex: 1 }} collapsable={false} aria-hidden={openSheetCount > 0}>
               {children}
             </View>
             <ConfirmDialog state={confirmState} />

@@ -27,7 +27,7 @@ export function Skeleton({ width = '100%', height = 14, radius = 7 }: SkeletonPr
   const pulseStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
 
   useEffect(() => {
-    opacity.set(withRepeat(withTiming(0.5, { duration: PULSE_DURATION_MS }), -1, true));
+    opacity.set(withRepeat(withTiming(0.6, { duration: PULSE_DURATION_MS }), -1, true));
   }, [opacity]);
 
   return (

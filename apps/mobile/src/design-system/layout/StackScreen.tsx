@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { useNavigation, useNavigationState, useRoute } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -38,6 +38,8 @@ export function StackScreen<Item>({
 }: StackScreenProps<Item>): ReactNode {
   const { t } = useI18n();
   const navigation = useNavigation();
+  const route = useRoute();
+  const isFirstScreen = useNavigationState((state) => state.routes[0]?.key === route.key);
   const insets = useSafeAreaInsets();
   const side = useSidePadding({ isWide });
   const footerSide = useSidePadding({});
@@ -52,7 +54,7 @@ export function StackScreen<Item>({
   return (
     <View role="main" flex={1} bg="background">
       <HeaderBar isScrolled={isScrolled} sidePadding={side}>
-        {navigation.canGoBack() && (
+        {!isFirstScreen && (
           <IconButton
             icon="chevron-back"
             label={t('common.back')}

@@ -1,10 +1,17 @@
 import { animations } from '@tamagui/config/animations-reanimated';
 import { createV6Config } from '@tamagui/config/v6-base';
 import { createFont, createTamagui } from 'tamagui';
-import { PALETTES } from './colors';
+import { PALETTES, type Palette } from './colors';
 import { FONT_FAMILIES } from './typography';
 
-const baseConfig = createV6Config({ themes: PALETTES });
+/** Adds the names that Tamagui's own components read. */
+function createTheme(palette: Palette) {
+  return { ...palette, color: palette.textPrimary, 'shadow-color': palette.scrim };
+}
+
+const baseConfig = createV6Config({
+  themes: { light: createTheme(PALETTES.light), dark: createTheme(PALETTES.dark) },
+});
 
 function defineFont(family: string) {
   return createFont({ family, size: baseConfig.fonts.body.size });

@@ -1,5 +1,6 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { buildAccountSnapshot, buildProfile } from '@venula/domain/testing';
+import { openTab } from '../../../test/openTab';
 import { renderApp } from '../../../test/renderApp';
 
 it('shows no tabs to a visitor', async () => {
@@ -17,7 +18,7 @@ it('opens on the dashboard for a patient', async () => {
 it('selects the pressed tab', async () => {
   await renderApp(buildAccountSnapshot());
 
-  await fireEvent.press(screen.getByRole('tab', { name: 'Context' }));
+  await openTab('Context');
 
   expect(screen.getByRole('tab', { name: 'Context' })).toBeSelected();
 });
@@ -26,4 +27,12 @@ it("uses the profile's language", async () => {
   await renderApp(buildAccountSnapshot({ profile: buildProfile({ language: 'de' }) }));
 
   expect(await screen.findByRole('tab', { name: 'Einstellungen' })).toBeOnTheScreen();
+});
+
+it('shows no tabs until the profile is set up', async () => {
+  await renderApp(buildAccountSnapshot({ profile: buildProfile({ sex: null, birthDate: null }) }));
+
+  await waitFor(() => expect(screen.queryByRole('progressbar')).toBeNull());
+
+  expect(screen.queryByRole('tab')).toBeNull();
 });

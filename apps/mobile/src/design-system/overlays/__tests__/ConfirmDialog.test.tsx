@@ -1,4 +1,5 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { BackHandler, Platform } from 'react-native';
 import { renderComponent } from '../../../../test/renderComponent';
 import { Button, useConfirm } from '../..';
 
@@ -34,3 +35,15 @@ it('hides the screen behind it from screen readers', async () => {
 
   expect(screen.queryByRole('button', { name: 'Open' })).toBeNull();
 });
+
+if (Platform.OS === 'android') {
+  it("resolves Android's back button to false", async () => {
+    const addListener = jest.spyOn(BackHandler, 'addEventListener');
+    const onAnswer = await openDialog();
+    const [, handleBackPress] = addListener.mock.lastCall;
+
+    await act(() => handleBackPress());
+
+    expect(onAnswer).toHaveBeenCalledWith(false);
+  });
+}
