@@ -42,7 +42,8 @@ function openAccountStorage(userId: string, keys: EncryptionKeys): AccountStorag
       try {
         const sealedData = AESSealedData.fromCombined(ciphertext);
         const bytes = await aesDecryptAsync(sealedData, key, getCipherOptions(name));
-        return new TextDecoder().decode(bytes);
+        // A chunk may begin with a U+FEFF that belongs to the text.
+        return new TextDecoder('utf-8', { ignoreBOM: true }).decode(bytes);
       } catch {
         throw new CorruptEntryError(name);
       }

@@ -23,9 +23,10 @@ export interface AccountCache {
 
 /** Keeps the identity of whatever is unchanged, so that it is not written or evaluated again. */
 export function shareUnchangedRecords(
-  previous: AccountSnapshot,
+  previous: AccountSnapshot | null,
   next: AccountSnapshot,
 ): AccountSnapshot {
+  if (previous === null) return next;
   // `replaceEqualDeep` pairs array items by index, and draws come in no fixed order.
   const previousDraws = new Map(previous.draws.map((draw) => [draw.id, draw]));
   const draws = next.draws.map((draw) => replaceEqualDeep(previousDraws.get(draw.id), draw));
@@ -63,9 +64,7 @@ export function createAccountCache(
       path: '/account',
       timeoutMs: FETCH_TIMEOUT_MS,
     });
-    const snapshot = accountSnapshotSchema.parse(response);
-    const previous = getSnapshot();
-    return previous === null ? snapshot : shareUnchangedRecords(previous, snapshot);
+    return shareUnchangedRecords(getSnapshot(), accountSnapshotSchema.parse(response));
   }
 
   return {

@@ -2,7 +2,7 @@ import type { QueryClient } from '@tanstack/query-core';
 import type { AccountSnapshot, Session } from '@venula/domain';
 import { AbortError } from '../../ports/apiClient.ts';
 import type { Services } from '../../ports/services.ts';
-import { createAccountCache } from './accountCache.ts';
+import { createAccountCache, shareUnchangedRecords } from './accountCache.ts';
 import { applyMutation } from './applyEdits.ts';
 import type { PendingMutation } from './edits.ts';
 import { createMutationQueue, type MutationQueue } from './mutationQueue.ts';
@@ -42,7 +42,8 @@ export function openAccountStore(
     const confirmedSnapshot = cache.getSnapshot();
     if (confirmedSnapshot === null) return;
     const { pendingMutations } = queue.getState();
-    updateState({ snapshot: pendingMutations.reduce(applyMutation, confirmedSnapshot) });
+    const snapshot = pendingMutations.reduce(applyMutation, confirmedSnapshot);
+    updateState({ snapshot: shareUnchangedRecords(getState().snapshot, snapshot) });
   }
   queue.subscribe(publishSnapshot);
 

@@ -84,6 +84,8 @@ export function createAppStore(services: CoreServices, deviceLanguage: Language)
     removeConnectivityListener = connectivity.addListener(handleConnectivityChange);
     updateState({ isRestored: true, session, account, preferences });
     void account?.sync.refresh();
+    // A crash during an import leaves the picked report in the cache directory.
+    await fileSystem.deleteTemporaryFiles().catch(ignoreError);
   }
 
   async function stop(): Promise<void> {

@@ -27,7 +27,7 @@ export type QueuedProfileChanges = ProfileChanges & { aiConsent?: false };
 
 export type RecordMutation<Record> = PendingMutation & { edit: { record: Record } };
 
-export const COLLECTION_PATHS = {
+const COLLECTION_PATHS = {
   draw: '/draws',
   contextEntry: '/context',
   customValue: '/custom-values',
