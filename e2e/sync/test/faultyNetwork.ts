@@ -1,0 +1,39 @@
+import { createAxiosApiClient } from '@venula/mobile/adapters/axiosApiClient';
+import { ApiError, NetworkError } from '@venula/mobile/ports';
+
+/** Each fault takes the function that sends the request to the real server. */
+export const FAULTS = {
+  loseRequest: () => Promise.reject(new NetworkError()),
+  loseResponse: (send) =>
+    send().finally(() => Promise.reject(new NetworkError({ isTimeout: true }))),
+  answer429: () => Promise.reject(new ApiError(429, 'rate_limited')),
+  answer500: () => Promise.reject(new ApiError(500, 'internal_error')),
+  answer504AfterCommit: (send) =>
+    send().finally(() => Promise.reject(new ApiError(504, 'internal_error'))),
+};
+
+/** The production API client behind a network that a test can disturb. */
+export function createFaultyNetwork(apiUrl, connectivity) {
+  const realClient = createAxiosApiClient({ apiUrl });
+  const faults = [];
+  const requests = [];
+
+  async function sendRequest(request) {
+    if (!connectivity.getIsConnected()) throw new NetworkError();
+    const route = `${request.method} ${request.path}`;
+    requests.push(route);
+    const send = () => realClient.sendRequest(request);
+    const index = faults.findIndex(({ routePrefix }) => route.startsWith(routePrefix));
+    return index === -1 ? send() : faults.splice(index, 1)[0].fault(send);
+  }
+
+  return {
+    apiClient: { sendRequest },
+    realClient,
+    /** The method and path of every request that left the device. */
+    requests,
+    /** Applies `fault` once, to the next request that starts with `routePrefix`. */
+    injectFault: (routePrefix, fault) => faults.push({ routePrefix, fault }),
+    clearFaults: () => faults.splice(0),
+  };
+}
