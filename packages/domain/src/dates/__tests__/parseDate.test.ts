@@ -50,6 +50,15 @@ describe('parseDate', () => {
     ]);
   });
 
+  it.each([
+    ['Jaenner', '01'],
+    ['Feber', '02'],
+    ['Maerz', '03'],
+    ['setiembre', '09'],
+  ])('reads the variant %s', (name, month) => {
+    expect(readDate(`15 ${name} 2024`)).toBe(`2024-${month}-15`);
+  });
+
   it('gives both readings of a date with slashes', () => {
     expect(parseDate('3/4/2024', TODAY)).toEqual({
       dayFirst: '2024-04-03',
