@@ -1,11 +1,31 @@
 import type { TextToken } from '../textToken.ts';
+import { alignRows, getAnchor } from './geometry/alignRows.ts';
+import { getStraightY, type RowField } from './geometry/rowField.ts';
 import { decodeImage } from './image/decodeImage.ts';
 import { preparePage } from './preparePage.ts';
 import { mapConcurrently } from './recognition/mapConcurrently.ts';
 import { orientPage } from './recognition/orientPage.ts';
 import { FIRST_READER, SECOND_READER } from './recognition/readers.ts';
-import { readText, readWords } from './recognition/readSegment.ts';
+import { readWords } from './recognition/readSegment.ts';
+import { removeClutter } from './recognition/removeClutter.ts';
+import { verifyWord, type VerifiedWord } from './recognition/verifyWord.ts';
 import { startWorkers } from './recognition/workerPool.ts';
+
+/** A token's box is that of its font, as in a PDF's text layer. In text heights from the baseline. */
+const ASCENT = 1.1;
+const DESCENT = 0.3;
+
+function buildToken({ segment, ...reading }: VerifiedWord, rowField: RowField): TextToken {
+  const { left, right, textHeight } = segment;
+  const baseline = getStraightY(rowField, getAnchor(segment));
+  return {
+    ...reading,
+    left,
+    right,
+    top: baseline - ASCENT * textHeight,
+    bottom: baseline + DESCENT * textHeight,
+  };
+}
 
 /** Starts the workers that every page needs. Optional: `recognizePage` starts them on demand. */
 export async function warmUpOcr(): Promise<void> {
@@ -14,24 +34,18 @@ export async function warmUpOcr(): Promise<void> {
 
 /** Reads the words of a JPEG, PNG or WebP image, positioned on the upright, straightened page. */
 export async function recognizePage(bytes: Uint8Array): Promise<TextToken[]> {
-  const preparedPage = preparePage(await decodeImage(bytes));
+  const preparedPage = await preparePage(await decodeImage(bytes));
   if (preparedPage === null) return [];
 
-  const { image, segments } = await orientPage(preparedPage);
-  const words = await mapConcurrently(segments, (segment) =>
+  const { image, segments, textHeight } = await orientPage(preparedPage);
+  if (segments.length === 0) return [];
+  const firstWords = await mapConcurrently(segments, (segment) =>
     readWords(image, segment, FIRST_READER),
   );
-  return mapConcurrently(words.flat(), async ({ text, confidence, segment }) => {
-    const { left, right, baseline, textHeight } = segment;
-    const token = {
-      text,
-      confidence,
-      left,
-      right,
-      top: baseline - 1.1 * textHeight,
-      bottom: baseline + 0.3 * textHeight,
-    };
-    if (!/\d/.test(text)) return token;
-    return { ...token, secondReading: (await readText(image, segment, SECOND_READER)).text };
-  });
+  const words = await mapConcurrently(removeClutter(firstWords.flat(), textHeight), (word) =>
+    verifyWord(image, word),
+  );
+
+  const rowField = alignRows(segments, textHeight);
+  return words.filter((word) => word.text !== '').map((word) => buildToken(word, rowField));
 }

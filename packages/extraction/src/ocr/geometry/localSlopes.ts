@@ -6,6 +6,7 @@ import type { RowLink } from './rowField.ts';
 /** In text heights. */
 const TILE_WIDTH = 12;
 const TILE_HEIGHT = 7;
+const MIN_TILE_GLYPH_COUNT = 3;
 const MAX_SLOPE = 0.24;
 const COARSE_SLOPE_STEP = 0.02;
 const FINE_SLOPE_STEP = 0.004;
@@ -93,15 +94,16 @@ export function measureLocalSlopes(
   textHeight: number,
 ): RowLink[] {
   const [spacingX, spacingY] = [(TILE_WIDTH * textHeight) / 2, (TILE_HEIGHT - 1) * textHeight];
-  const centers = new Map<string, Point>();
-  for (const { x, y } of glyphCenters) {
-    const [column, row] = [Math.round(x / spacingX), Math.round(y / spacingY)];
-    centers.set(`${column},${row}`, { x: column * spacingX, y: row * spacingY });
-  }
+  const getTileCenter = ({ x, y }: Point): Point => ({
+    x: Math.round(x / spacingX) * spacingX,
+    y: Math.round(y / spacingY) * spacingY,
+  });
+  const glyphGroups = Map.groupBy(glyphCenters.map(getTileCenter), ({ x, y }) => `${x},${y}`);
 
   const step = textHeight / SAMPLE_DENSITY;
-  return [...centers.values()]
-    .map((center) => collectInk(image, toImage, center, step))
+  return [...glyphGroups.values()]
+    .filter((centers) => centers.length >= MIN_TILE_GLYPH_COUNT)
+    .map((centers) => collectInk(image, toImage, centers[0]!, step))
     .filter((tile) => tile.xs.length >= 5 * SAMPLE_DENSITY)
     .map((tile) => measureTile(tile, step));
 }

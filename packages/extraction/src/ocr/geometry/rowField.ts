@@ -18,7 +18,7 @@ export interface RowField {
 
 const COLUMN_COUNT = 17;
 const ROW_COUNT = 9;
-const ITERATION_COUNT = 5;
+const ITERATION_COUNT = 6;
 
 /** Finite differences of the offsets that are kept small. Rotation and perspective cost nothing. */
 const SMOOTHNESS_STENCILS = [
@@ -84,16 +84,16 @@ export function fitRowField(links: RowLink[], bounds: Box, tolerance: number): R
   let weights = links.map((link) => link.weight);
   let field: RowField = { bounds, offsets: new Float64Array(COLUMN_COUNT * ROW_COUNT) };
   for (let iteration = 0; iteration < ITERATION_COUNT; iteration++) {
-    // The field starts stiff, so that it cannot bend to an outlier before that loses its weight.
-    const linkScale = 3 ** (iteration + 1 - ITERATION_COUNT);
+    // The field starts stiff and tolerant, so that it cannot bend to an outlier before that loses its weight.
+    const slack = 2 ** (ITERATION_COUNT - 1 - iteration);
     const equations = links.map((link, index) =>
-      buildLinkEquation(bounds, link, linkScale * weights[index]!),
+      buildLinkEquation(bounds, link, weights[index]! / slack),
     );
     const offsets = solveLeastSquares([...priorEquations, ...equations], field.offsets.length);
     field = { bounds, offsets };
     weights = links.map(({ start, end, weight }) => {
       const residual = getStraightY(field, end) - getStraightY(field, start);
-      return weight / (1 + (residual / tolerance) ** 2);
+      return weight / (1 + (residual / ((tolerance * slack) / 2)) ** 2);
     });
   }
   return field;

@@ -17,7 +17,7 @@ import type { TextDirection } from './textDirection.ts';
 const TEXT_HEIGHT = 22;
 const MAX_PIXEL_COUNT = 9_000_000;
 /** In text heights. Covers single glyphs beside the text, such as a column of flags. */
-const MARGIN = 6;
+const MARGIN = 8;
 /** The mapping is computed at this spacing in pixels, and interpolated between. */
 const MESH_SPACING = 16;
 

@@ -8,6 +8,9 @@ const MAX_GLYPH_CORE_LEVEL = 80;
 const MIN_GLYPH_SIZE = 7;
 const MAX_GLYPH_SIZE = 120;
 const MIN_GLYPH_COUNT = 12;
+/** In glyph sizes. */
+const CLUSTER_SIZE = 8;
+const MIN_CLUSTER_GLYPH_COUNT = 4;
 /** Bounds the time spent on an image of a textured surface. */
 const MAX_NEIGHBOR_SEARCH_COUNT = 400;
 const DEGREE = Math.PI / 180;
@@ -57,6 +60,18 @@ function findNeighbor(glyphs: Glyph[], glyphIndex: number): Glyph | undefined {
   return neighbor;
 }
 
+/** Text comes in clusters. The specks of a surface that resemble glyphs are scattered. */
+function removeIsolatedGlyphs(glyphs: Glyph[]): Glyph[] {
+  const cellSize = CLUSTER_SIZE * getMedian(glyphs.map((glyph) => glyph.size));
+  const clusters = Map.groupBy(
+    glyphs,
+    ({ x, y }) => `${Math.floor(x / cellSize)},${Math.floor(y / cellSize)}`,
+  );
+  return [...clusters.values()]
+    .filter((cluster) => cluster.length >= MIN_CLUSTER_GLYPH_COUNT)
+    .flat();
+}
+
 /** Near 1 if the angles are parallel or opposite, and near 0 beyond about 20 degrees. */
 function getAgreement(firstAngle: number, secondAngle: number): number {
   return Math.cos(firstAngle - secondAngle) ** 32;
@@ -75,9 +90,8 @@ export function findTextDirection(image: GrayImage): TextDirection | null {
   const angle = findBest(angles, (option) =>
     getSum(pairs.map((pair) => getAgreement(pair.angle, option))),
   )!;
-  const lineGlyphs = pairs
-    .filter((pair) => getAgreement(pair.angle, angle) > 0.1)
-    .map((pair) => pair.glyph);
+  const alignedPairs = pairs.filter((pair) => getAgreement(pair.angle, angle) > 0.1);
+  const lineGlyphs = removeIsolatedGlyphs(alignedPairs.map((pair) => pair.glyph));
   if (lineGlyphs.length < MIN_GLYPH_COUNT) return null;
 
   const getExtent = Math.abs(angle) < Math.PI / 4 ? getHeight : getWidth;

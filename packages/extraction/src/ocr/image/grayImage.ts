@@ -74,3 +74,12 @@ export function getLevelQuantile({ pixels }: GrayImage, fraction: number, limit 
 export function encodePgm({ pixels, width, height }: GrayImage): Buffer {
   return Buffer.concat([Buffer.from(`P5\n${width} ${height}\n${WHITE}\n`), pixels]);
 }
+
+export function cropImage(image: GrayImage, box: Box): GrayImage {
+  const crop = createImage(getWidth(box), getHeight(box));
+  for (let y = 0; y < crop.height; y++) {
+    const offset = (box.top + y) * image.width;
+    crop.pixels.set(image.pixels.subarray(offset + box.left, offset + box.right), y * crop.width);
+  }
+  return crop;
+}

@@ -27,7 +27,7 @@ function getMaximum(first: number, second: number): number {
   return first - (difference & (difference >> 31));
 }
 
-function invertImage(image: GrayImage): GrayImage {
+export function invertImage(image: GrayImage): GrayImage {
   const pixels = new Uint8Array(image.pixels.length);
   for (let index = 0; index < pixels.length; index++) pixels[index] = ~image.pixels[index]!;
   return { ...image, pixels };

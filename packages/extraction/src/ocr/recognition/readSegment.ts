@@ -1,5 +1,5 @@
-import { encodePgm, mergeBoxes, type GrayImage } from '../image/grayImage.ts';
-import type { Segment } from '../segmentation/segments.ts';
+import { encodePgm, type GrayImage } from '../image/grayImage.ts';
+import { selectComponents, type Segment } from '../segmentation/segments.ts';
 import { findBest } from '../statistics.ts';
 import { drawLineImage, type LineStyle } from './lineImage.ts';
 import { runOnWorker, type Model } from './workerPool.ts';
@@ -23,6 +23,9 @@ interface PlacedReading extends Reading {
   /** Approximate, on the page. */
   left: number;
 }
+
+/** Quotation marks and underscores at the ends of a word come from specks, not from the report. */
+const STRAY_PUNCTUATION = /^[‚„‘’“”'"_«»]+|[‚„‘’“”'_«»]+$/g;
 
 async function recognizeLine(
   page: GrayImage,
@@ -63,12 +66,14 @@ function findWordStart(
 }
 
 export function sliceSegment(segment: Segment, startIndex: number, endIndex?: number): Segment {
-  const components = segment.components.slice(startIndex, endIndex);
-  return { ...segment, ...mergeBoxes(components), components };
+  return selectComponents(segment, segment.components.slice(startIndex, endIndex));
 }
 
-export function joinReadings(readings: Reading[], separator: string): Reading {
-  const text = readings.map((reading) => reading.text).join(separator);
+function joinReadings(readings: Reading[]): Reading {
+  const text = readings
+    .map((reading) => reading.text)
+    .join('')
+    .replace(STRAY_PUNCTUATION, '');
   const confidences = readings.map((reading) => reading.confidence);
   return { text, confidence: readings.length === 0 ? 0 : Math.min(...confidences) };
 }
@@ -79,7 +84,7 @@ export async function readText(
   segment: Segment,
   reader: Reader,
 ): Promise<Reading> {
-  return joinReadings(await recognizeLine(page, segment, reader), '');
+  return joinReadings(await recognizeLine(page, segment, reader));
 }
 
 /** Reads `segment` and divides its ink among the words, because Tesseract's own boxes are loose. */
@@ -97,7 +102,7 @@ export async function readWords(
     else groups.push({ startIndex, readings: [reading] });
   }
   return groups.map(({ startIndex, readings }, index) => ({
-    ...joinReadings(readings, ''),
+    ...joinReadings(readings),
     segment: sliceSegment(segment, startIndex, groups[index + 1]?.startIndex),
   }));
 }

@@ -35,16 +35,25 @@ interface Chain {
   marks: Component[];
 }
 
+/** Whether `component` is too tall to be punctuation. */
+export function isGlyphSized(component: Component, textHeight: number): boolean {
+  return getHeight(component) >= MIN_GLYPH_HEIGHT * textHeight;
+}
+
+export function selectComponents(segment: Segment, components: Component[]): Segment {
+  return { ...segment, ...mergeBoxes(components), components };
+}
+
 function isGlyph(component: Component, textHeight: number): boolean {
   const height = getHeight(component) / textHeight;
   const isRulePiece = height > 1.6 && getWidth(component) < 0.25 * textHeight;
-  const hasGlyphSize = height >= MIN_GLYPH_HEIGHT && height <= MAX_GLYPH_HEIGHT;
+  const hasGlyphSize = isGlyphSized(component, textHeight) && height <= MAX_GLYPH_HEIGHT;
   return hasGlyphSize && !isRulePiece && component.minLevel <= MAX_GLYPH_CORE_LEVEL;
 }
 
 function isMark(component: Component, textHeight: number): boolean {
   return (
-    getHeight(component) < MIN_GLYPH_HEIGHT * textHeight &&
+    !isGlyphSized(component, textHeight) &&
     getWidth(component) <= MAX_MARK_WIDTH * textHeight &&
     component.area >= (MIN_MARK_SIZE * textHeight) ** 2
   );
@@ -103,9 +112,11 @@ function buildChains(glyphs: Component[], marks: Component[], textHeight: number
 function buildSegment({ glyphs, marks }: Chain, pageTextHeight: number): Segment {
   const components = [...glyphs, ...marks].sort((first, second) => first.left - second.left);
   // Low quantiles skip descenders and find the capitals among lower-case letters.
+  const tallHeight = 0.7 * getQuantile(glyphs.map(getHeight), 0.6);
+  const tallGlyphs = glyphs.filter((glyph) => getHeight(glyph) >= tallHeight);
   const baseline = getQuantile(
-    glyphs.map((glyph) => glyph.bottom),
-    0.35,
+    tallGlyphs.map((glyph) => glyph.bottom),
+    glyphs.length > 3 ? 0.35 : 0.5,
   );
   const top = getQuantile(
     glyphs.map((glyph) => glyph.top),

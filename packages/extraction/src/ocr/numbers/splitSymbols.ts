@@ -1,0 +1,97 @@
+import type { Component } from '../image/components.ts';
+import { getCenter, getHeight, getWidth, type GrayImage } from '../image/grayImage.ts';
+import type { Word } from '../recognition/readSegment.ts';
+import { isGlyphSized, selectComponents, type Segment } from '../segmentation/segments.ts';
+import { classifyArrow, classifyComparator } from './symbolShapes.ts';
+
+/** A number's ink, and the symbols around it that were recognised by their shape. */
+export interface NumberParts {
+  prefix: string;
+  core: Segment;
+  suffix: string;
+}
+
+// Lengths in text heights.
+const MIN_DESCENT = 0.16;
+const MIN_RAISE = 0.3;
+const MAX_RULE_WIDTH = 0.2;
+
+/** A bracket or the remains of a rule: narrow, and longer than a digit. */
+function isTallStroke(glyph: Component, { baseline, textHeight }: Segment): boolean {
+  const isNarrow = getWidth(glyph) < 0.42 * getHeight(glyph);
+  const descends = glyph.bottom > baseline + MIN_DESCENT * textHeight;
+  return isNarrow && descends && getHeight(glyph) > 1.05 * textHeight;
+}
+
+function isRaised(component: Component, { baseline, textHeight }: Segment): boolean {
+  return (
+    component.bottom < baseline - MIN_RAISE * textHeight &&
+    component.top < baseline - 0.8 * textHeight
+  );
+}
+
+/** Returns the text of a component that cannot be a digit: empty for a rule or a footnote mark. */
+function classifySymbol(
+  image: GrayImage,
+  component: Component,
+  word: Word,
+  bracket: string,
+): string | null {
+  const { segment } = word;
+  if (isRaised(component, segment)) return word.text.includes('*') ? '*' : '';
+  if (!isGlyphSized(component, segment.textHeight)) return null;
+  const arrow = classifyArrow(image, component);
+  if (arrow !== null) return arrow;
+  if (!isTallStroke(component, segment)) return null;
+  return getWidth(component) > MAX_RULE_WIDTH * segment.textHeight ? bracket : '';
+}
+
+function splitComparator(image: GrayImage, { components }: Segment): [string, Component[]] {
+  // The bar of "≤" can start left of the angle, so the angle is either of the first two components.
+  for (const angle of components.slice(0, 2)) {
+    const comparator = classifyComparator(image, angle);
+    if (comparator === null) continue;
+    const rest = components.filter((component) => getCenter(component).x > angle.right);
+    const hasBar = components.some(
+      (other) =>
+        !rest.includes(other) &&
+        other.top >= angle.bottom - 2 &&
+        getWidth(other) > 0.7 * getWidth(angle),
+    );
+    return [hasBar ? `${comparator}=` : comparator, rest];
+  }
+  return ['', components];
+}
+
+/** Separates brackets, flags, footnote marks and a comparator from a number. Each can read as a digit. */
+export function splitSymbols(image: GrayImage, word: Word): NumberParts {
+  let { components } = word.segment;
+  const opening = classifySymbol(
+    image,
+    components[0]!,
+    word,
+    word.text.startsWith('[') ? '[' : '(',
+  );
+  if (opening !== null) components = components.slice(1);
+
+  const [comparator, rest] = splitComparator(image, { ...word.segment, components });
+  components = rest;
+
+  let suffix = '';
+  while (components.length > 0) {
+    const closing = classifySymbol(
+      image,
+      components.at(-1)!,
+      word,
+      word.text.endsWith(']') ? ']' : ')',
+    );
+    if (closing === null) break;
+    suffix = closing + suffix;
+    components = components.slice(0, -1);
+  }
+  return {
+    prefix: (opening ?? '') + comparator,
+    core: selectComponents(word.segment, components),
+    suffix,
+  };
+}

@@ -1,0 +1,97 @@
+import type { Box } from '../../textToken.ts';
+import { INK_THRESHOLD } from '../image/contrast.ts';
+import { getHeight, getWidth, type GrayImage } from '../image/grayImage.ts';
+import { findBest, getSum } from '../statistics.ts';
+
+/** Ink this dark belongs to the core of a stroke, whose outline survives blur best. */
+const CORE_THRESHOLD = INK_THRESHOLD - 25;
+
+/** The extent of a glyph's ink in one pixel row, as shares of the glyph's width. */
+interface Span {
+  left: number;
+  right: number;
+  /** Whether the ink has no gap. */
+  isSolid: boolean;
+}
+
+function measureSpans({ pixels, width }: GrayImage, glyph: Box): Span[] {
+  const spans: Span[] = [];
+  for (let y = glyph.top; y < glyph.bottom; y++) {
+    const row = pixels.subarray(y * width + glyph.left, y * width + glyph.right);
+    const left = row.findIndex((level) => level < CORE_THRESHOLD);
+    const right = row.findLastIndex((level) => level < CORE_THRESHOLD) + 1;
+    if (left < 0) continue;
+    const isSolid = row.subarray(left, right).every((level) => level < CORE_THRESHOLD);
+    spans.push({ left: left / row.length, right: right / row.length, isSolid });
+  }
+  return spans;
+}
+
+/** Returns the spans between two shares of the glyph's height. */
+function sliceSpans(spans: Span[], start: number, end: number): Span[] {
+  return spans.slice(Math.floor(start * spans.length), Math.ceil(end * spans.length));
+}
+
+function getSpanWidth({ left, right }: Span): number {
+  return right - left;
+}
+
+function getMeanCenter(spans: Span[]): number {
+  return getSum(spans.map(({ left, right }) => (left + right) / 2)) / spans.length;
+}
+
+/** A narrow tip and a head that juts out evenly on both sides of a stem, unlike "1", "4" and "T". */
+function isArrowUp(spans: Span[]): boolean {
+  const head = findBest(spans, getSpanWidth)!;
+  const stem = sliceSpans(spans, 0.66, 1);
+  const leftOverhang = Math.min(...stem.map(({ left }) => left)) - head.left;
+  const rightOverhang = head.right - Math.max(...stem.map(({ right }) => right));
+  const minOverhang = Math.min(leftOverhang, rightOverhang);
+  return (
+    spans.indexOf(head) < 0.45 * spans.length &&
+    getSpanWidth(spans[0]!) < 0.62 * getSpanWidth(head) &&
+    minOverhang >= 0.17 &&
+    Math.max(leftOverhang, rightOverhang) <= 2.1 * minOverhang
+  );
+}
+
+/** Solid, symmetric and evenly widening, unlike "A" and "4". */
+function isTriangleUp(spans: Span[]): boolean {
+  const deviations = spans.map(({ left, right, isSolid }, index) => {
+    const inset = 0.5 * (1 - (index + 1) / spans.length);
+    return Math.abs(left - inset) + Math.abs(1 - right - inset) + (isSolid ? 0 : 1);
+  });
+  return getSum(deviations) / spans.length < 0.14;
+}
+
+function isPointingUp(spans: Span[]): boolean {
+  return isArrowUp(spans) || isTriangleUp(spans);
+}
+
+/** Both ends lie at the right, and the middle at the left with nothing beside it. */
+function isPointingLeft(spans: Span[]): boolean {
+  const ends = [sliceSpans(spans, 0, 0.15), sliceSpans(spans, 0.85, 1)];
+  const middle = sliceSpans(spans, 0.42, 0.58);
+  return ends.every((end) => getMeanCenter(end) > 0.68) && getMeanCenter(middle) < 0.36;
+}
+
+/** Tesseract's models have no arrows, and read one as "1", "4" or "7". */
+export function classifyArrow(image: GrayImage, glyph: Box): '↑' | '↓' | null {
+  const spans = measureSpans(image, glyph);
+  const aspectRatio = getWidth(glyph) / getHeight(glyph);
+  if (spans.length < 8 || aspectRatio < 0.3 || aspectRatio > 1.3) return null;
+  if (isPointingUp(spans)) return '↑';
+  return isPointingUp(spans.toReversed()) ? '↓' : null;
+}
+
+export function classifyComparator(image: GrayImage, glyph: Box): '<' | '>' | null {
+  const spans = measureSpans(image, glyph);
+  if (spans.length < 8 || getWidth(glyph) < 0.7 * getHeight(glyph)) return null;
+  if (isPointingLeft(spans)) return '<';
+  const mirroredSpans = spans.map((span) => ({
+    ...span,
+    left: 1 - span.right,
+    right: 1 - span.left,
+  }));
+  return isPointingLeft(mirroredSpans) ? '>' : null;
+}
