@@ -4,8 +4,8 @@ import type { ServerDependencies } from '../dependencies.ts';
 import type { HttpServer } from '../http/httpServer.ts';
 import { errorResponses, noContentResponses } from '../http/routeSchemas.ts';
 import { deleteImports } from '../imports/importCleanup.ts';
-import { runAccountTransaction, runConsistentRead } from '../revisions/accountTransaction.ts';
-import { readAccountSnapshot } from './accountSnapshot.ts';
+import { runAccountTransaction } from '../revisions/accountTransaction.ts';
+import { readSnapshotJson, sendSnapshotJson } from './accountSnapshot.ts';
 
 const schemas = {
   read: {
@@ -19,8 +19,8 @@ export function registerAccountRoutes(
   server: HttpServer,
   { database, importQueue }: ServerDependencies,
 ): void {
-  server.get('/account', { schema: schemas.read }, ({ userId }) =>
-    runConsistentRead(database, userId, readAccountSnapshot),
+  server.get('/account', { schema: schemas.read }, async ({ userId }, reply) =>
+    sendSnapshotJson(reply, await readSnapshotJson({ database, userId })),
   );
 
   server.delete('/account', { schema: schemas.delete }, async ({ userId }, reply) => {

@@ -1,5 +1,5 @@
 import { accountSnapshotSchema, drawSetSchema } from '@venula/domain';
-import { readAccountSnapshot } from '../account/accountSnapshot.ts';
+import { readSnapshotJson, sendSnapshotJson } from '../account/accountSnapshot.ts';
 import { enforceAttemptLimit } from '../attempts/attemptCounters.ts';
 import type { ServerDependencies } from '../dependencies.ts';
 import type { HttpServer } from '../http/httpServer.ts';
@@ -29,11 +29,11 @@ export function registerDrawSetRoutes(server: HttpServer, dependencies: ServerDe
       },
     },
     async ({ userId, body }, reply) => {
-      const snapshot = await runAccountTransaction(database, userId, async (account) => {
+      const snapshotJson = await runAccountTransaction(database, userId, async (account) => {
         await saveDrawSet(account, body);
-        return readAccountSnapshot(account);
+        return readSnapshotJson(account);
       });
-      return reply.code(201).send(snapshot);
+      return sendSnapshotJson(reply.code(201), snapshotJson);
     },
   );
 }

@@ -20,7 +20,7 @@ function selectProfile(database: Database, userId: string) {
     .where('id', '=', userId);
 }
 
-function createAccountDeletedError(): ApiError {
+export function createAccountDeletedError(): ApiError {
   return new ApiError('unauthorized', 'The account was deleted during the request');
 }
 

@@ -14,7 +14,10 @@ beforeEach(async () => {
 
 async function saveAndReadResults(results) {
   await user.post('/draws', buildDraw({ results }));
-  return (await user.get('/draws')).body[0].results;
+  const { body: draws } = await user.get('/draws');
+  // GET /account has a query of its own.
+  expect((await user.readAccount()).draws).toEqual(draws);
+  return draws[0].results;
 }
 
 describe('a stored draw', () => {
