@@ -1,7 +1,9 @@
 import type { Language } from '@venula/domain';
+import { addResultsTranslations } from './translations/addResults';
 import { authTranslations } from './translations/auth';
 import { catalogueTranslations } from './translations/catalogue';
 import { commonTranslations } from './translations/common';
+import { consentTranslations } from './translations/consent';
 import { contextTranslations } from './translations/context';
 import { dashboardTranslations } from './translations/dashboard';
 import { drawsTranslations } from './translations/draws';
@@ -16,9 +18,11 @@ import { errorTranslations } from './translations/errors';
 import { validationTranslations } from './translations/validation';
 
 const FEATURES = {
+  addResults: addResultsTranslations,
   auth: authTranslations,
   catalogue: catalogueTranslations,
   common: commonTranslations,
+  consent: consentTranslations,
   context: contextTranslations,
   dashboard: dashboardTranslations,
   draws: drawsTranslations,
