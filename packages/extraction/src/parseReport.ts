@@ -5,13 +5,14 @@ import {
   type IsoDate,
 } from '@venula/domain';
 import { assignSections } from './candidates/assignSections.ts';
-import { checkReading } from './candidates/checkReading.ts';
+import { checkReadings } from './candidates/checkReading.ts';
 import { createCandidate, createOmittedLine } from './candidates/createCandidate.ts';
 import { interpretResult } from './candidates/interpretResult.ts';
-import { isLabResult } from './candidates/isLabResult.ts';
-import { listNumberTexts } from './candidates/parsePrintedNumber.ts';
+import { selectLabResults } from './candidates/selectLabResults.ts';
 import type { Reading } from './candidates/reading.ts';
 import { reconcileReadings } from './candidates/reconcileReadings.ts';
+import { reviseReadings } from './candidates/reviseReadings.ts';
+import { listNumberTexts } from './cells/numberPatterns.ts';
 import { readLines } from './cells/readLines.ts';
 import { assignDrawDates } from './dates/assignDrawDates.ts';
 import { findDateMentions } from './dates/findDateMentions.ts';
@@ -47,7 +48,7 @@ export function parseReport(
   const linesByPage = Map.groupBy(assignDrawDates(lines, mentions), (line) => line.pageNumber);
   const panels = [...linesByPage.values()].flatMap(splitPanels);
   const records = splitTables(panels, mentions).flatMap((table) => readRecords(table, mentions));
-  const readings = interpretRecords(records).filter(isLabResult).map(checkReading);
+  const readings = checkReadings(reviseReadings(selectLabResults(interpretRecords(records))));
 
   const readRecordSet = new Set(readings.map((reading) => reading.record));
   const unreadRecords = records.filter((record) => !readRecordSet.has(record));

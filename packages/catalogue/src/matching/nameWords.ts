@@ -41,7 +41,7 @@ const NEUTRAL_STEMS = createStemSet(
    im in en de del la el los of the by por nach mit using with method methode método test
    level levels nivel wert spiegel determinación dosaje dosificación bestimmung measurement
    count recuento conteo cuenta zahl anzahl
-   eclia clia cmia cia elisa elfa eia ria ia feia lia hplc lcms ise ifcc jaffe idms dgkc
+   eclia clia cmia cia elisa elfa eia ria ia feia lia hplc lcms lc ms ise ifcc jaffe idms dgkc
    enzymatisch enzymatic enzimático enz enzym kinetisch kinetic cinético hexokinase
    photometrisch turbidimetrisch nephelometrisch immunologisch quimioluminiscencia
    roche abbott siemens beckman clauss westergren friedewald

@@ -10,7 +10,7 @@ const SPECIMEN_WORDS: [SpecimenGroup, RegExp][] = [
     /\b(?:(?:random|spot|24 ?-?h\w*)[ -])?(?:\w*urin(?:e|ary|ari[oa]s?)?|orina|(?:spontan|sammel|morgen)?harn|(?:urin|harn)?sedimento?)\b(?: (?:random|spot|aislada|espontanea|al azar|ocasional))?|\bi\. ?u\b\.?|\((?:u|su)\)|^(?:u|uri)-(?=[a-z]{2})|, ?(?:u|ur)$/g,
   ],
   ['other', /\b(?:stuhl|stool|fa?ecal|fa?eces|heces|liquor|csf|lcr|speichel|saliva(?:ry|l)?)\b/g],
-  ['blood', /\b(?:serum|suero|seric[oa]|plasma|blut|sangre)\b|\bi\. ?[sp]\b/g],
+  ['blood', /\b(?:serum|suero|seric[oa]|plasma|blut|sangre|\w{3,}emia)\b|\bi\. ?[sp]\b/g],
 ];
 
 export function getSpecimenGroup({ specimen }: LabValue): SpecimenGroup {

@@ -16,6 +16,7 @@ const WHOLE_UNITS = new Map<string, UnitReading>([
     '%hb',
     '%ngsp',
     '%oftotalhgb',
+    '%bywt',
     '%dernorm',
     '%dnorm',
     'prozent',
@@ -42,7 +43,7 @@ function normalizeUnit(unit: string): string {
     .replace(/^(?:x|por)(?=campo|mm3)/, '/')
     .replace(/mol\/(?:l[*·x/]?s|s[*·x/]?l)$/, 'kat/l')
     .replace(/(?<=min)(?:\/|per|pro|x)?1[.,]?73(?:m\^?2|qm|sqm|m)?(?:kof|sc)?/, '')
-    .replace(/(?<=mol)hb$/, '')
+    .replace(/(?<=mol)hb$|(?<=g)alb(?=\/)/, '')
     .replace(/(?:creatinine?|creatinina|kreatinin|[ck]reat?|h2o|stuhl)\.?$/, '')
     .replace(/\.|\^(?=3$)/g, '');
 }

@@ -7,10 +7,11 @@ import {
   type PrintedRange,
 } from '@venula/domain';
 import { getExcessFactor } from './parsePrintedNumber.ts';
-import type { Reading } from './reading.ts';
+import { isTableResult, type Reading } from './reading.ts';
 
 /** A lost decimal separator moves a normal result beyond its range by about this factor or more. */
 const MAX_UNFLAGGED_EXCESS_FACTOR = 5;
+const MIN_TABULAR_SHARE = 0.7;
 
 function getComparableRange({ printedRange, unit }: Reading): PrintedRange | null {
   return printedRange !== null && areUnitsEquivalent(printedRange.unit, unit) ? printedRange : null;
@@ -52,8 +53,18 @@ const CHECKS: [ImportWarningCode, (reading: Reading) => boolean][] = [
   ['ambiguous_date', ({ result }) => (result.drawDate?.alternativeDate ?? null) !== null],
 ];
 
-/** Adds a warning for each sign that the result was misread. */
-export function checkReading(reading: Reading): Reading {
+function checkReading(reading: Reading): Reading {
   const codes = CHECKS.filter(([, isSuspect]) => isSuspect(reading)).map(([code]) => code);
   return { ...reading, warnings: [...new Set([...reading.warnings, ...codes])] };
+}
+
+/** Adds a warning for each sign that a result was misread. */
+export function checkReadings(readings: Reading[]): Reading[] {
+  const isTabular = readings.filter(isTableResult).length >= MIN_TABULAR_SHARE * readings.length;
+  return readings.map((reading) => {
+    // In a report of tables, a number in running text may be a threshold that a comment cites.
+    const isStray = isTabular && !isTableResult(reading) && !reading.result.valueCell.startsSegment;
+    const warnings = isStray ? [...reading.warnings, 'uncertain_value' as const] : reading.warnings;
+    return checkReading({ ...reading, warnings });
+  });
 }

@@ -33,5 +33,5 @@ export function interpretResult(
     range && !range.isConditional ? parsePrintedRange(range.text, value, separator) : null;
   const printedRange = bounds && { ...bounds, unit: range?.unit || unit };
   const warnings: Reading['warnings'] = isAmbiguous ? ['ambiguous_number'] : [];
-  return { record, result, match, value, comparator, unit, printedRange, warnings };
+  return { record, result, section, match, value, comparator, unit, printedRange, warnings };
 }

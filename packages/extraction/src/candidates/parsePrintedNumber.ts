@@ -10,7 +10,6 @@ import {
   ABOVE,
   AT_LEAST,
   BELOW,
-  DIGITS,
   RANGE_CONNECTOR,
   SIGNED_NUMBER,
   UP_TO,
@@ -24,11 +23,6 @@ const BOUND_PAIR = new RegExp(
   `(${SIGNED_NUMBER})${RANGE_CONNECTOR}(?:< ?)?(${SIGNED_NUMBER})`,
   'iu',
 );
-
-/** Returns the digit groups of `text`, from which the document's decimal separator is inferred. */
-export function listNumberTexts(text: string): string[] {
-  return text.match(new RegExp(DIGITS, 'gu')) ?? [];
-}
 
 /** Splits the text of a number cell: "menor de 0,5" gives `<` and "0,5". */
 export function splitPrintedNumber(text: string): {

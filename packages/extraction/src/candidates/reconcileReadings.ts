@@ -1,5 +1,5 @@
 import { areUnitsEquivalent, convertValue, foldText } from '@venula/domain';
-import type { Reading } from './reading.ts';
+import { isTableResult, type Reading } from './reading.ts';
 
 /** One result printed in two units differs by rounding only. */
 const MAX_CONVERSION_DEVIATION = 0.06;
@@ -20,10 +20,6 @@ function isSameResult(first: Reading, second: Reading): boolean {
   );
   if (firstValue == null || secondValue == null) return false;
   return Math.abs(firstValue - secondValue) <= MAX_CONVERSION_DEVIATION * Math.abs(firstValue);
-}
-
-function isTableResult({ result }: Reading): boolean {
-  return result.isInResultPosition || result.range !== null;
 }
 
 function reconcileSeries(readings: Reading[]): Reading[] {

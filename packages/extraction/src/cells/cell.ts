@@ -30,6 +30,14 @@ export function isMeasurementCell(cell: Cell): boolean {
   return cell.kind === 'number' || cell.kind === 'range' || cell.kind === 'textResult';
 }
 
+export function isPlainNumber(cell: Cell): boolean {
+  return cell.kind === 'number' && /^[-+.,\d(]/.test(cell.text);
+}
+
+export function hasComparator(cell: Cell): boolean {
+  return cell.kind === 'number' && !isPlainNumber(cell);
+}
+
 export function isOcrCell(cell: Cell): boolean {
   return cell.tokens.some((token) => token.confidence !== undefined);
 }

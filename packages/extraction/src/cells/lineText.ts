@@ -6,6 +6,9 @@ import type { Cell, CellKind } from './cell.ts';
 const MIN_SEGMENT_GAP = 0.8;
 /** Dot leaders, rules and column bars. Three points between digits are a range. */
 const SEPARATOR = /(?<!\d)(?:[.·…_] ?){3,}|\.{4,}|…+(?!\d)|[|│¦]|[-=_─]{4,}/g;
+/** A scale drawn in characters, such as "..[--*--]..", whose signs would read as flags. */
+const DRAWN_SCALE =
+  /(?<!\S)(?=\S*[-.=_·]\S*[-.=_·]\S*[-.=_·])[-.=_·*|()[\]<>+xXoOI#:●•■▪]{5,}(?!\S)/g;
 
 /** A line as one string, in which a tab stands for a wide gap, and the source of each character. */
 export interface LineText {
@@ -39,7 +42,11 @@ export function createLineText(tokens: TextToken[], fontSize: number): LineText 
     }
     text += word;
   }
-  return { text: text.replace(SEPARATOR, (match) => '\t'.repeat(match.length)), sources };
+  const replaceWithTabs = (match: string) => '\t'.repeat(match.length);
+  return {
+    text: text.replace(DRAWN_SCALE, replaceWithTabs).replace(SEPARATOR, replaceWithTabs),
+    sources,
+  };
 }
 
 /** A cell as offsets into a `LineText`; `end` is exclusive. */

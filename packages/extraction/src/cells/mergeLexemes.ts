@@ -1,10 +1,6 @@
 import { isLabValueName } from '@venula/catalogue';
-import { getNumberReadings } from '@venula/domain';
-import type { Lexeme, LineText } from './lineText.ts';
+import type { Lexeme } from './lineText.ts';
 import { isRangeLabel } from './vocabulary.ts';
-
-/** In font sizes, from the lower to the upper bound. Draws in columns lie further apart. */
-const MAX_ALIGNED_RANGE_GAP = 5;
 
 function getText(text: string, first: Lexeme, last: Lexeme = first): string {
   return text.slice(first.start, last.end);
@@ -18,28 +14,6 @@ function splitLexemeSegments(text: string, lexemes: Lexeme[]): Lexeme[][] {
     segments.at(-1)?.push(lexeme);
   }
   return segments;
-}
-
-/** Joins "4,0   -   10,0", which some reports align on the dash. */
-function mergeAlignedRanges(line: LineText, lexemes: Lexeme[], fontSize: number): Lexeme[] {
-  const merged: Lexeme[] = [];
-  for (const high of lexemes) {
-    const [low, dash] = merged.slice(-2);
-    if (low?.kind === 'number' && dash !== undefined && high.kind === 'number') {
-      const gap =
-        (line.sources[high.start]?.box.left ?? 0) - (line.sources[low.end - 1]?.box.right ?? 0);
-      const lowReadings = getNumberReadings(getText(line.text, low));
-      const highReadings = getNumberReadings(getText(line.text, high));
-      const isOrdered = Math.min(...lowReadings) < Math.max(...highReadings);
-      const isDash = /^(?:-|bis|a|to)$/.test(getText(line.text, dash));
-      if (isDash && isOrdered && gap <= MAX_ALIGNED_RANGE_GAP * fontSize) {
-        merged.splice(-2, 2, { kind: 'range', start: low.start, end: high.end });
-        continue;
-      }
-    }
-    merged.push(high);
-  }
-  return merged;
 }
 
 /** Whether the lexeme at `index` continues the name that starts its segment, as in "CA 125". */
@@ -56,7 +30,7 @@ function continuesName(text: string, segment: Lexeme[], index: number, rest: Lex
   if (!hasLaterResult || isRangeLabel(prefix.trim())) return false;
   if (/\([^)]*$/.test(prefix) || /^\(.*\)$/.test(getText(text, lexeme))) return true;
   if (prefix.trim().endsWith(':')) return false;
-  const nameEnds = segment.slice(index).filter((end) => end === lexeme || end.kind === 'text');
+  const nameEnds = segment.slice(index).filter((end) => end === lexeme || end.kind !== 'number');
   if (nameEnds.some((end) => isLabValueName(getText(text, first, end)))) return true;
 
   const isSmallInteger = /^\d{1,3}(?:-\d+)?$/.test(getText(text, lexeme));
@@ -72,7 +46,7 @@ function countNameLexemes(text: string, segment: Lexeme[], rest: Lexeme[]): numb
   if (first.kind !== 'text') {
     // "25 OH Vitamin D", "% Linfocitos" and "High density lipoprotein" start with another kind.
     const nameEnd = segment.findLastIndex(
-      (end) => end.kind === 'text' && isLabValueName(getText(text, first, end)),
+      (end) => end.kind !== 'number' && isLabValueName(getText(text, first, end)),
     );
     const isWord = /^\p{L}{3}/u.test(getText(text, first)) && second?.kind === 'text';
     const isSymbolFlag = first.kind === 'flag' && !isWord;
@@ -122,10 +96,10 @@ function mergeAdjacentWords(segment: Lexeme[]): Lexeme[] {
   return merged;
 }
 
-/** Merges the lexemes that belong to one name, phrase or range. */
-export function mergeLexemes(line: LineText, lexemes: Lexeme[], fontSize: number): Lexeme[] {
-  const segments = splitLexemeSegments(line.text, mergeAlignedRanges(line, lexemes, fontSize));
+/** Merges the lexemes that belong to one name or phrase. */
+export function mergeLexemes(text: string, lexemes: Lexeme[]): Lexeme[] {
+  const segments = splitLexemeSegments(text, lexemes);
   return segments.flatMap((segment, index) =>
-    mergeAdjacentWords(mergeName(line.text, segment, segments.slice(index + 1).flat())),
+    mergeAdjacentWords(mergeName(text, segment, segments.slice(index + 1).flat())),
   );
 }

@@ -15,3 +15,8 @@ export const AT_LEAST = String.raw`(?:ab|desde|a partir de|mind(?:\.|estens)|at 
 
 export const RANGE_START = '(?:(?:de|von|entre|from) )?';
 export const RANGE_CONNECTOR = String.raw`(?: ?%)?(?: ?(?:--?|~|\.\.\.?|…|÷) ?| (?:bis|a|to|hasta|y) )`;
+
+/** Returns the digit groups of `text`: "3,5 - 5,1" gives "3,5" and "5,1". */
+export function listNumberTexts(text: string): string[] {
+  return text.match(new RegExp(DIGITS, 'gu')) ?? [];
+}

@@ -2,9 +2,12 @@ import type { IsoDate } from '@venula/domain';
 import { getHeight } from '../layout/geometry.ts';
 import { groupTokensIntoLines } from '../layout/groupTokensIntoLines.ts';
 import { joinFragments } from '../layout/joinFragments.ts';
+import { mergeOffsetLines } from '../layout/mergeOffsetLines.ts';
+import { splitEnumerations } from '../layout/splitEnumerations.ts';
 import { computeMedian } from '../statistics.ts';
 import type { TextToken, TokenPage } from '../textToken.ts';
 import type { Cell, Line } from './cell.ts';
+import { joinWrappedCells } from './joinWrappedCells.ts';
 import { createCell, createLineText } from './lineText.ts';
 import { mergeLexemes } from './mergeLexemes.ts';
 import { scanLexemes } from './scanLexemes.ts';
@@ -20,7 +23,7 @@ function isDecoration(cell: Cell): boolean {
 
 export function readCells(tokens: TextToken[], fontSize: number, today: IsoDate): Cell[] {
   const lineText = createLineText(tokens, fontSize);
-  const lexemes = mergeLexemes(lineText, scanLexemes(lineText.text, today), fontSize);
+  const lexemes = mergeLexemes(lineText.text, scanLexemes(lineText.text, today));
   const cells = lexemes.map((lexeme) => createCell(lineText, lexeme));
   return cells.flatMap((cell, index) => {
     if (isDecoration(cell)) return [];
@@ -45,10 +48,12 @@ export function createLine(cells: Cell[], page: Pick<Line, 'pageNumber' | 'fontS
 /** Groups the tokens of a page into lines of classified cells. */
 export function readLines({ pageNumber, tokens }: TokenPage, today: IsoDate): Line[] {
   const words = tokens.filter(({ text }) => text !== '' && text.length <= MAX_TOKEN_LENGTH);
-  return groupTokensIntoLines(words).flatMap((lineTokens) => {
-    const lineWords = joinFragments(lineTokens).slice(0, MAX_LINE_TOKEN_COUNT);
+  const wordLines = mergeOffsetLines(groupTokensIntoLines(words).map(joinFragments));
+  const lines = splitEnumerations(wordLines).flatMap((lineTokens) => {
+    const lineWords = lineTokens.slice(0, MAX_LINE_TOKEN_COUNT);
     const fontSize = computeMedian(lineWords.map(getHeight));
     const cells = readCells(lineWords, fontSize, today);
     return cells.length === 0 ? [] : [createLine(cells, { pageNumber, fontSize })];
   });
+  return joinWrappedCells(lines, today);
 }

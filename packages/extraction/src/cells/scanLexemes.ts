@@ -27,6 +27,8 @@ const NUMBER = new RegExp(
   String.raw`(?:[<>]\t|(?:${BELOW}|${ABOVE}) ?)?${SIGNED_NUMBER}|\(${DIGITS}\)`,
   'iuy',
 );
+const TIME_OR_FOOTNOTE =
+  /(?:[01]\d|2[0-3]|[2-9]):[0-5]\d\S*|(?:\(\d\)|\[\d\]|(?<!\([^)]*)\d\))(?!\S)/y;
 /** A word ends after a colon or an equals sign, so that "Glucose:98" gives two lexemes. */
 const WORD = /[^\s:=]*[:=]+(?<!\d:)|\S+/y;
 
@@ -41,7 +43,7 @@ function measureNumeric(pattern: RegExp, text: string, start: number): number {
   if (length === 0) return 0;
   const rest = text.slice(start + length);
   const isTerminated =
-    /^(?:$|\s|[,;.)\]]+(?:$|\s)|[([][<>\d])/.test(rest) ||
+    /^(?:$|\s|[,;.)\]]+(?:$|\s)|[([][<>\d]|[AN](?!\S))/.test(rest) ||
     measurePattern(FLAG, rest, 0) > 0 ||
     measureUnit(rest) > 0;
   return isTerminated ? length : 0;
@@ -54,10 +56,21 @@ function measureRange(text: string, start: number): number {
   return continuesAsRange && text.slice(start, start + length).includes('- ') ? 0 : length;
 }
 
+/** "109/nl" is a result and its unit, unless it follows a number or fills a column as "10⁹/l" does. */
+function measureUnitAt(text: string, start: number): number {
+  const rest = text.slice(start);
+  const followsNumber = /\d[^\p{L}]*\s(?:[HL]\s+)?$/u.test(text.slice(0, start));
+  const fillsColumn = text.charAt(start - 1) === '\t' && /^\S+\t.*\d/.test(rest);
+  const isNumber = /^\d+\//.test(rest)
+    ? !followsNumber && !fillsColumn
+    : /^\d+ (?![369]\/)/.test(rest);
+  return isNumber ? 0 : measureUnit(rest);
+}
+
 /** In order of precedence: "10^3/µl" is a unit before it is a number. */
 const SCANNERS: [CellKind, (text: string, start: number) => number][] = [
-  ['text', (text, start) => measurePattern(/(?:[01]\d|2[0-3]|[2-9]):[0-5]\d\S*/y, text, start)],
-  ['unit', (text, start) => measureUnit(text.slice(start))],
+  ['text', (text, start) => measurePattern(TIME_OR_FOOTNOTE, text, start)],
+  ['unit', measureUnitAt],
   ['textResult', (text, start) => measurePattern(TEXT_RESULT, text, start)],
   ['range', measureRange],
   ['number', (text, start) => measureNumeric(NUMBER, text, start)],

@@ -2,7 +2,7 @@ import { foldText, isKnownUnit } from '@venula/domain';
 
 /** The units without a slash that reports print. Others, such as "de" or "min", are also words. */
 const STANDALONE_UNIT =
-  /^(?:f?l(?<=fl)|pg|s|se[ckg]s?\.?|seconds|sekunden|segundos|mm|mm ?hg|kpa|torr|[μu]m?\^?3|ratio|index|indice|quotient|cumm|[gm]pl(?:-?u)?|(?:x ?)?10[\^*e]?(?:3|6|9|12)(?<![\d]{3}))$/;
+  /^(?:fl|pg|s|se[ckg]s?\.?|seconds|sekunden|segundos|mm|mm ?hg|kpa|torr|[μu]m?\^?3|ratio|index|indice|quotient|cumm|[gm]pl(?:-?u)?|(?:x ?)?10[\^*e]?(?:3|6|9|12)(?<![\d]{3}))$/;
 /** A quotient with a known denominator, such as "BAU/ml", is a unit even if it cannot be converted. */
 const UNKNOWN_QUOTIENT = /^[\p{L}.-]{1,8}\/(?:[mdμun]?l|k?g|mg|m?mol|24 ?h|min|mm3)$/u;
 const MAX_UNIT_WORD_COUNT = 5;
@@ -28,9 +28,9 @@ export function measureUnit(text: string): number {
     const withoutPunctuation = phrase.replace(/[,;:]$/, '');
     const isBalanced = /[([]/.test(phrase) === /[)\]]/.test(phrase);
     const unit = isBalanced ? withoutPunctuation : withoutPunctuation.replace(/[)\]]\.?$/, '');
-    // "/µl H" or "mg/d l" would otherwise read as one longer unit.
-    const endsWithFlag = wordCount > 1 && /[^/] [hl]$/i.test(unit);
-    if (!endsWithFlag && isUnitText(unit)) return unit.length;
+    // "L /nl" and "mg/d L" would otherwise read as one longer unit.
+    const hasFlag = /[^/] [hl]$|^[hlnam] /i.test(unit);
+    if (!hasFlag && isUnitText(unit)) return unit.length;
   }
   return 0;
 }

@@ -38,13 +38,17 @@ const RESULT_LABEL =
   /(?:^|\s)(?:resultado|result|ergebnis|(?:ihr |mess)?wert|(?:your )?value|valor(?: (?:hallado|obtenido|encontrado))?|hallado)(?: actual| obtenido)? ?:?$/;
 const RANGE_LABEL =
   /(?:^|[\s(])(?:ref\b|referen|v\.? ?[rn]\b|norm(?:al)?(?:bereich|werte?|es)?\b|range\b|rango\b|interval|zielbereich|sollwert|richtwert)[^:]{0,25}:?$/;
+const PREVIOUS_LABEL =
+  /^\(?(?:vor(?:wert|befund|ergebnis)e?|letzter wert|zuletzt|(?:previous|prior|last)(?: (?:result|value))?|(?:(?:resultado|valor) )?(?:anterior|previo))(?: (?:vom|am|on|del?))?[ :(]*$/;
+const SPECIMEN_LABEL =
+  /^\(?(?:(?:tipo de )?muestra|(?:proben|untersuchungs)?material|specimen|sample|especimen)\b/;
 const ANNOTATION_LABEL =
   /^\(?(?:metodo(?:logia)?|method(?:e|ology)?|met\.|tecnica|(?:tipo de )?muestra|(?:proben)?material|specimen(?: type)?|sample(?: type)?|equipo)(?:\b|:| )/;
 
 /** Whether `text` introduces a result, as "Resultado:" does. */
 export function isResultLabel(text: string): boolean {
   const foldedText = foldText(text);
-  return RESULT_LABEL.test(foldedText) && !RANGE_LABEL.test(foldedText);
+  return RESULT_LABEL.test(foldedText) && !RANGE_LABEL.test(foldedText) && !isPreviousLabel(text);
 }
 
 /** Whether `text` introduces a reference range, as "Valor de referencia:" does. */
@@ -55,4 +59,13 @@ export function isRangeLabel(text: string): boolean {
 /** Whether `text` states a method or a specimen, as "Método: HPLC" does. */
 export function isAnnotation(text: string): boolean {
   return ANNOTATION_LABEL.test(foldText(text));
+}
+
+/** Whether `text` introduces an earlier result, as "Vorwert:" does. */
+export function isPreviousLabel(text: string): boolean {
+  return PREVIOUS_LABEL.test(foldText(text));
+}
+
+export function isSpecimenLabel(text: string): boolean {
+  return SPECIMEN_LABEL.test(foldText(text));
 }

@@ -1,8 +1,10 @@
 import { foldText } from '@venula/domain';
+import type { Line } from '../cells/cell.ts';
 
 export type DateKind =
   | 'birth'
-  /** The date of something other than this report: a previous result, a period, an appointment. */
+  | 'previous'
+  /** The date of something other than a result: a period, an appointment, a version. */
   | 'unrelated'
   | 'collection'
   | 'receipt'
@@ -15,19 +17,20 @@ export type DateKind =
   | 'heading'
   | 'unlabelled';
 
-/** Tested in order on folded text, so "previous collection" is unrelated. */
+/** Tested in order on folded text, so "previous collection" is previous. */
 const LABEL_PATTERNS: [DateKind, RegExp][] = [
   [
     'birth',
-    /\bgeb(?:\b|urt|oren|dat)|birth|\bd\.? ?o\.? ?b\b|\bborn\b|\bnac(?:\b|i)|\bf\.? ?(?:de )?n(?:ac)?\b|^\*$/,
+    /\bgeb(?:\b|urt|oren|dat)|birth|\bd\.? ?o\.? ?b\b|\bborn\b|\bnac(?:\b|im|id)|\bf\.? ?(?:de )?n(?:ac)?\b|(?:^| )\*$/,
   ],
+  ['previous', /\bvor(?:wert|befund|herig|unters)|\bprevi|\bprior\b|anterior/],
   [
     'unrelated',
-    /\bvor(?:wert|befund|herig)|\bprevi|\bprior\b|anterior|\blast\b|\bletzte|\bultim|\bnext\b|nachste|proxim|\bf\.?u\.?[mr]\b|\blmp\b|\bseit\b|\bsince\b|\bdesde\b|\bab$|\bbis$|gultig|vigen|zeitraum|period|version|\brev(?:ision)?\b|termin\b|appointment|\bcita\b|caduc|expir|effective|a partir|\bas of\b/,
+    /\blast\b|\bletzte|\bultim|\bnext\b|nachste|proxim|\bf\.?u\.?[mr]\b|\blmp\b|\bseit\b|\bsince\b|\bdesde\b|\bab$|\bbis$|gultig|vigen|zeitraum|period|version|\brev(?:ision)?\b|termin\b|appointment|\bcita\b|caduc|expir|effective|a partir|\bas of\b/,
   ],
   [
     'collection',
-    /entnahme|entnommen|abnahme|abgenommen|\b(?:entn|abn)\b|probe(?:n)?(?:nahme|datum|gewinnung)|(?:labor(?:werte?)?|werte|probe|material|blutbild) vom|\bcoll(?:ect|\b)|\bdrawn?\b|\btaken\b|\bsampl(?:ed|ing)\b|(?:sample|specimen) date|date of (?:sample|specimen)|obtained|extra[ci]|\btoma(?:da|do)?\b|recolec|recogida|obtencion|muestreo|(?:fecha|f\.) ?(?:y hora )?(?:de )?(?:la )?muestra|analitica del?\b/,
+    /entnahme|entnommen|abnahme|abgenommen|\b(?:entn|abn)\b|probe(?:n)?(?:nahme|datum|gewinnung)|(?:labor(?:werte?)?|werte|probe|material|blutbild) vom|\bcoll(?:ect|\b)|\bdrawn?\b|\btaken\b|\bsampl(?:ed|ing)\b|(?:sample|specimen) date|date of (?:sample|specimen)|obtained|extra[ci]|\btoma(?:da|do)?\b|recolec|recogida|obtencion|muestreo|(?:fecha|f\.) ?(?:y hora )?(?:de )?(?:la )?muestra|analitica(?: del?)?[ :(]*$|^labor(?:werte)?[ :(]*$/,
   ],
   [
     'receipt',
@@ -40,7 +43,7 @@ const LABEL_PATTERNS: [DateKind, RegExp][] = [
   ['print', /druck|print|impres|download|heruntergeladen|descarga|\bstand\b|generated|generado/],
   [
     'report',
-    /befund|ausgang|bericht|freig|validi|erstellt|report|result|valida|verif|releas|authori[sz]|approv|signed|filed|final|informe|emis|emit|entrega|firma|liberac|salida|cierre|edicion|proces/,
+    /befund|ausgang|bericht|freig|validi|erstellt|report|resulted|results? (?:date|on)|fecha.* result|valida|verif|releas|authori[sz]|approv|signed|filed|final|informe|emis|emit|entrega|firma|liberac|salida|cierre|edicion|proces/,
   ],
   ['generic', /datum|\bdate\b|fecha|\bvom$|analisis|\btested\b/],
 ];
@@ -53,4 +56,27 @@ export function classifyDateLabel(text: string): DateKind | null {
   const words = (fields.at(-1) ?? '').trim().split(' ');
   const label = words.slice(-MAX_LABEL_WORD_COUNT).join(' ');
   return LABEL_PATTERNS.find(([, pattern]) => pattern.test(label))?.[0] ?? null;
+}
+
+/** Whether a date of `kind` is known to be that of another step than the collection. */
+export function isSubstituteKind(kind: DateKind): boolean {
+  return kind === 'receipt' || kind === 'order' || kind === 'report' || kind === 'print';
+}
+
+/** Whether `line` has dates in separate columns, without a label of their own between them. */
+export function hasDateColumns({ cells }: Line): boolean {
+  const dateCells = cells.filter((cell) => cell.kind === 'date');
+  const [firstDate, secondDate] = dateCells;
+  if (firstDate === undefined || secondDate === undefined) return false;
+  const lastIndex = cells.findLastIndex((cell) => cell.kind === 'date');
+  const separators = cells
+    .slice(cells.indexOf(firstDate), lastIndex)
+    .filter((cell) => cell.kind !== 'date');
+  const hasLabel = separators.some(
+    (cell) =>
+      cell.text.endsWith(':') || (cell.kind === 'text' && classifyDateLabel(cell.text) !== null),
+  );
+  return (
+    !hasLabel && (secondDate.startsSegment || (dateCells.length > 2 && separators.length === 0))
+  );
 }

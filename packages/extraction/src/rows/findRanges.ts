@@ -1,9 +1,8 @@
 import { foldText } from '@venula/domain';
-import type { Cell } from '../cells/cell.ts';
-import { removeBrackets } from '../cells/unitText.ts';
+import { hasComparator, type Cell } from '../cells/cell.ts';
 import { isRangeLabel } from '../cells/vocabulary.ts';
 import type { Columns } from '../tables/inferColumns.ts';
-import { findLabel, findUnitAfter, hasComparator } from './selectResultCells.ts';
+import { findLabel, findUnitAfter, getUnitText } from './rowCells.ts';
 
 export interface RangeText {
   text: string;
@@ -11,6 +10,8 @@ export interface RangeText {
   unit: string;
   /** Whether it holds only for a sex, an age or a risk tier, which the report leaves open. */
   isConditional: boolean;
+  /** Whether it follows results in several units, and may be the range of any of them. */
+  isShared?: boolean;
   left: number;
 }
 
@@ -39,7 +40,7 @@ function findLimitPair(numbers: Cell[], columns: Columns): (Cell | undefined)[] 
 export function findRanges(cells: Cell[], resultCells: Cell[], columns: Columns): RangeText[] {
   const otherCells = cells.filter((cell) => !resultCells.includes(cell));
   function createRangeText(cell: Cell, text: string): RangeText {
-    const unit = removeBrackets(findUnitAfter(cells, cell)?.text ?? '');
+    const unit = getUnitText(findUnitAfter(cells, cell));
     return { text, unit, isConditional: isConditional(findLabel(cells, cell)), left: cell.left };
   }
 

@@ -6,8 +6,10 @@ import type { DateMentions } from '../dates/findDateMentions.ts';
 import { inferColumns, type Columns } from '../tables/inferColumns.ts';
 import type { Table } from '../tables/splitTables.ts';
 import { findRanges } from './findRanges.ts';
-import { readRowResults, type PrintedResult } from './readRowResults.ts';
-import { completeUnknownName, findNameRowAbove, findWrappedName } from './resolveName.ts';
+import { inheritName } from './inheritName.ts';
+import { mergeRangeCells } from './mergeRangeCells.ts';
+import { findRowUnit, readRowResults, type PrintedResult } from './readRowResults.ts';
+import { resolveName } from './resolveName.ts';
 import { splitRow, type Row } from './splitRow.ts';
 
 /** A row with its complete name. Without results it is a title, a comment or a text result. */
@@ -18,83 +20,96 @@ export interface ReportRecord {
   results: PrintedResult[];
 }
 
+/** How many lines below a result its unit or range can be. */
+const MAX_DETAIL_LINE_COUNT = 3;
+
 /** Comments would blur the columns, so only lines that look like rows define them. */
 function isTableRow({ name, cells }: Row): boolean {
   if (!cells.some(isMeasurementCell)) return false;
-  const hasUnitOrRange = cells.some(({ kind }) => kind === 'unit' || kind === 'range');
-  return isLabValueName(name) || hasUnitOrRange || cells.some((cell) => cell.startsSegment);
+  return isLabValueName(name) || cells.some((cell) => cell.startsSegment && cell.kind !== 'text');
 }
 
-/** A nameless row repeats the record above in another unit, or for another date. */
-function continuesRecord(results: PrintedResult[], previous: ReportRecord): boolean {
-  return results.every((result) =>
-    previous.results.every(
-      (other) =>
-        other.drawDate?.date !== result.drawDate?.date ||
-        (result.unit !== '' && !areUnitsEquivalent(other.unit, result.unit)),
-    ),
-  );
+function hasTextResult(row: Row, columns: Columns): boolean {
+  const hasRange = row.cells.some((cell) => cell.kind === 'range' || isRangeLabel(cell.text));
+  return row.cells.some((cell) => {
+    const isStatus = /^norm/i.test(cell.text) && (hasRange || row.name === '');
+    return cell.kind === 'textResult' && !isStatus && columns.get(cell)?.role !== 'range';
+  });
 }
 
-/** Takes the range and the unit from the line below, where cards and paragraphs print them. */
-function completeFromRowBelow(
+/** Lists the nameless lines after `row`, where cards and paragraphs print unit and range. */
+function listDetailRows(rows: Row[], row: Row, freeRows: Set<Row>): Row[] {
+  const start = rows.indexOf(row) + 1;
+  const rowsBelow = rows.slice(start, start + MAX_DETAIL_LINE_COUNT);
+  const end = rowsBelow.findIndex((other) => other.name !== '' || !freeRows.has(other));
+  return end === -1 ? rowsBelow : rowsBelow.slice(0, end);
+}
+
+function completeResult(result: PrintedResult, detailRows: Row[], columns: Columns): PrintedResult {
+  const [detailRange = null] = detailRows.flatMap((row) => findRanges(row.cells, [], columns));
+  const units = detailRows.map((row) => findRowUnit(row.cells, columns));
+  const unit = result.unit || (units.find((other) => other !== '') ?? '');
+  return { ...result, unit, range: result.range ?? detailRange };
+}
+
+/** A result for another date shares unit and range with the record that it continues. */
+function completeFromRecord(
   result: PrintedResult,
-  rowBelow: Row | undefined,
-  columns: Columns,
+  { results: [first] }: ReportRecord,
 ): PrintedResult {
-  if (result.range !== null || rowBelow === undefined) return result;
-  const hasRangeLabel = rowBelow.cells.some((cell) => isRangeLabel(cell.text));
-  if (rowBelow.name !== '' || (!hasRangeLabel && rowBelow.cells[0]?.kind === 'text')) return result;
-  const [range = null] = findRanges(rowBelow.cells, [], columns);
-  return { ...result, range, unit: result.unit || (range?.unit ?? '') };
+  if (first === undefined || (result.unit !== '' && !areUnitsEquivalent(result.unit, first.unit)))
+    return result;
+  return {
+    ...result,
+    unit: first.unit,
+    range: result.range ?? first.range,
+    isInResultPosition: true,
+  };
 }
 
 /** Reads the rows of a table, and joins the lines that belong to one result. */
 export function readRecords({ headings, lines }: Table, mentions: DateMentions): ReportRecord[] {
-  const rows = lines.map(splitRow);
+  const rows = mergeRangeCells(lines.map(splitRow), headings);
   const columns = inferColumns(
     rows.filter(isTableRow).map((row) => row.cells),
     headings,
   );
-  const resultsByRow = new Map(rows.map((row) => [row, readRowResults(row, columns, mentions)]));
-  const isFree = (row: Row) => resultsByRow.get(row)?.length === 0;
-  const isNamePiece = (row: Row) =>
-    isFree(row) &&
-    !row.cells.some((cell) => cell.kind === 'textResult' && columns.get(cell)?.role !== 'range');
+  const records = rows.map((row) => ({
+    row,
+    name: row.name,
+    rawText: joinCellTexts(row.line.cells),
+    results: readRowResults(row, { headings, columns, mentions }),
+  }));
+  const resultRecords = records.filter(
+    ({ row, results }) => results.length > 0 || hasTextResult(row, columns),
+  );
+  const freeRows = new Set(rows);
+  for (const { row } of resultRecords) freeRows.delete(row);
 
-  const records: ReportRecord[] = [];
-  for (const [index, row] of rows.entries()) {
-    const rawText = joinCellTexts(row.line.cells);
-    const rowBelow = rows[index + 1];
-    const freeRowBelow = rowBelow !== undefined && isFree(rowBelow) ? rowBelow : undefined;
-    const results = (resultsByRow.get(row) ?? []).map((result) =>
-      completeFromRowBelow(result, freeRowBelow, columns),
-    );
-    const record = { row, name: row.name, rawText, results };
-    if (
-      !row.cells.some(isMeasurementCell) ||
-      (results.length === 0 &&
-        row.name === '' &&
-        !row.cells.some(({ kind }) => kind === 'textResult'))
-    ) {
-      records.push(record);
-      continue;
-    }
+  const namePieces = new Set<Row>();
+  for (const record of resultRecords) {
+    const { row } = record;
+    const { name, pieces } = resolveName({ rows, freeRows }, row);
+    const firstIndex = Math.min(...[row, ...pieces].map((other) => rows.indexOf(other)));
+    const rowsAbove = row.name === '' ? rows.slice(firstIndex, rows.indexOf(row)) : [];
+    const detailRows = [...rowsAbove, ...listDetailRows(rows, row, freeRows)];
+    record.results = record.results.map((result) => completeResult(result, detailRows, columns));
+    record.name = name;
 
-    const wrappedName = findWrappedName(rows, index, isNamePiece);
-    const nameIndex = row.name === '' ? findNameRowAbove(rows, index, isFree) : index;
-    const previousRecord = records.at(-1);
-    if (wrappedName !== null) {
-      record.name = wrappedName;
-    } else if (nameIndex !== null) {
-      record.name =
-        findWrappedName(rows, nameIndex, isNamePiece) ??
-        completeUnknownName(rows, nameIndex, isNamePiece);
-    } else if (previousRecord?.results.length && continuesRecord(results, previousRecord)) {
-      record.name = previousRecord.name;
+    const inheritance = inheritName(record, records.slice(0, rows.indexOf(row)));
+    if (inheritance !== null) {
+      record.name = inheritance.name;
+      if (name === '')
+        record.results = record.results.map((result) =>
+          completeFromRecord(result, inheritance.source),
+        );
     }
-    if (row.name === '') record.rawText = `${record.name} ${rawText}`.trim();
-    records.push(record);
+    if (row.name === '') record.rawText = `${record.name} ${record.rawText}`.trim();
+    for (const piece of pieces) {
+      freeRows.delete(piece);
+      // A title above a name also heads the rows that follow.
+      if (row.name === '' || rows.indexOf(piece) > rows.indexOf(row)) namePieces.add(piece);
+    }
   }
-  return records;
+  return records.filter(({ row }) => !namePieces.has(row));
 }

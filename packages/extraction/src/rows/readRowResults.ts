@@ -1,14 +1,13 @@
-import { areUnitsEquivalent, getEpochDay } from '@venula/domain';
+import { areUnitsEquivalent } from '@venula/domain';
 import type { Cell } from '../cells/cell.ts';
-import { removeBrackets } from '../cells/unitText.ts';
-import { isResultLabel, parseFlag, type FlagDirection } from '../cells/vocabulary.ts';
-import { createDrawDate, type DrawDate } from '../dates/assignDrawDates.ts';
-import type { DateMentions } from '../dates/findDateMentions.ts';
-import { getGap } from '../layout/geometry.ts';
-import { findMinimum } from '../statistics.ts';
+import { isResultLabel, type FlagDirection } from '../cells/vocabulary.ts';
+import type { DrawDate } from '../dates/assignDrawDates.ts';
 import type { Columns } from '../tables/inferColumns.ts';
+import { findFlag } from './findFlag.ts';
 import { findRanges, type RangeText } from './findRanges.ts';
-import { findUnitAfter, selectResultCells } from './selectResultCells.ts';
+import { findResultDate, isPreviousResult, type TableContext } from './findResultDate.ts';
+import { findUnitAfter, getUnitText } from './rowCells.ts';
+import { selectResultCells } from './selectResultCells.ts';
 import type { Row } from './splitRow.ts';
 
 /** One result as the report prints it, before its number is parsed and its name matched. */
@@ -25,89 +24,41 @@ export interface PrintedResult {
   hasRivalNumber: boolean;
 }
 
-/** A date that is at most this much later than the collection is that of the analysis. */
-const MAX_ANALYSIS_DELAY_DAYS = 14;
+const MAX_UNKNOWN_UNIT_LENGTH = 15;
 
-function findUnit(row: Row, cell: Cell, resultCells: Cell[], columns: Columns): string {
-  const unitCells = row.cells.filter(({ kind }) => kind === 'unit');
-  const unitsPrecede =
-    unitCells.length > 1 &&
-    resultCells.length === unitCells.length &&
-    unitCells.every((unit, index) => unit.left < (resultCells[index]?.left ?? 0));
-  const ownUnit = unitsPrecede
-    ? unitCells[resultCells.indexOf(cell)]
-    : findUnitAfter(row.cells, cell);
-  // The "%" of "Lymph %" is part of the name and yields to a unit column.
-  const rowUnit = unitCells.find((unit) => unit.startsSegment) ?? unitCells[0];
-  return removeBrackets(ownUnit?.text ?? columns.get(cell)?.unit ?? rowUnit?.text ?? '');
-}
-
-/** A flag belongs to the nearest result. A dash in a column of its own is an empty cell. */
-function findFlag(
-  row: Row,
-  cell: Cell,
-  resultCells: Cell[],
-  columns: Columns,
-): FlagDirection | null {
-  const flags = row.cells.filter((flag, index) => {
-    if (flag.kind !== 'flag') return false;
-    const role = columns.get(flag)?.role;
-    const isEmptyCell = /^-+$/.test(flag.text) && flag.startsSegment && role !== 'other';
-    const isRangeDash =
-      flag.text === '-' &&
-      row.cells[index + 1]?.kind === 'number' &&
-      !resultCells.includes(row.cells[index + 1] ?? cell);
-    const isTierLabel =
-      /\p{L}{3}/u.test(flag.text) && row.cells[index + 1]?.startsSegment === false;
-    if (
-      (isEmptyCell && (resultCells.length > 1 || role !== undefined)) ||
-      isRangeDash ||
-      isTierLabel
-    )
-      return false;
-    const resultBefore = resultCells.findLast((other) => other.left < flag.left);
-    const isPrefix = flag.startsSegment && row.cells[index + 1]?.startsSegment === false;
-    const nearestResult = findMinimum(resultCells, (other) => getGap(other, flag));
-    return (isPrefix ? nearestResult : (resultBefore ?? nearestResult)) === cell;
-  });
-  const directions = flags.map((flag) => parseFlag(flag.text));
-  return directions.find((direction) => direction !== 'unspecified') ?? directions[0] ?? null;
-}
-
-/** Pairs results with the dates in their row. Dates follow their results if a date comes last. */
-function findDateCell(row: Row, cell: Cell, resultCells: Cell[]): Cell | undefined {
-  const sequence = row.cells.filter(
-    (other) => other.kind === 'date' || other.kind === 'textResult' || resultCells.includes(other),
+/** Returns the unit that all results of a row share. */
+export function findRowUnit(cells: Cell[], columns: Columns): string {
+  const unitCells = cells.filter(({ kind }) => kind === 'unit');
+  const unitColumnCell = cells.find(
+    (cell) =>
+      columns.get(cell)?.role === 'unit' &&
+      (cell.kind === 'unit' || cell.kind === 'text') &&
+      cell.startsSegment &&
+      cells.some((other) => other.kind === 'number' && other.startsSegment) &&
+      cell.text.length <= MAX_UNKNOWN_UNIT_LENGTH &&
+      !/^n\/?a$/i.test(cell.text),
   );
-  const datesFollow = sequence.at(-1)?.kind === 'date' && sequence[0]?.kind !== 'date';
-  const neighbour = sequence[sequence.indexOf(cell) + (datesFollow ? 1 : -1)];
-  return neighbour?.kind === 'date' ? neighbour : undefined;
+  // The "%" of "Lymph %" is part of the name, and an "S" can be the code for serum.
+  const separateUnit = unitCells.find((cell) => cell.startsSegment && cell.text !== 'S');
+  return getUnitText(separateUnit ?? unitCells[0] ?? unitColumnCell);
 }
 
-function findOwnDate(
-  row: Row,
-  cell: Cell,
-  resultCells: Cell[],
-  columns: Columns,
-  mentions: DateMentions,
-): DrawDate | undefined {
-  const column = columns.get(cell);
-  if (column?.drawDate !== undefined) return column.drawDate;
-  const dateCell = findDateCell(row, cell, resultCells);
-  const mention = dateCell && mentions.get(dateCell);
-  if (dateCell === undefined || mention === undefined) return undefined;
-  const isCurrent = cell === resultCells.find((other) => columns.get(other)?.role !== 'previous');
-  if (!isCurrent) return createDrawDate(mention, true);
+function findUnit({ cells }: Row, cell: Cell, resultCells: Cell[], columns: Columns): string {
+  const unitCells = cells.filter(({ kind }) => kind === 'unit');
+  const doUnitsPrecede =
+    unitCells.length > 1 &&
+    unitCells.length === resultCells.length &&
+    unitCells.every((unit, index) => unit.left < (resultCells[index]?.left ?? 0));
+  if (doUnitsPrecede) return getUnitText(unitCells[resultCells.indexOf(cell)]);
 
-  const dateRole = columns.get(dateCell)?.role;
-  if (dateRole === 'previous' || dateRole === 'other' || mention.kind === 'unrelated')
-    return undefined;
-  const lineDate = row.line.drawDate;
-  if (lineDate?.isCertain === true) {
-    const delayDays = getEpochDay(mention.date) - getEpochDay(lineDate.date);
-    if (delayDays >= 0 && delayDays <= MAX_ANALYSIS_DELAY_DAYS) return undefined;
-  }
-  return createDrawDate(mention, !['report', 'print', 'order', 'receipt'].includes(mention.kind));
+  // In "56 (40-70) % 4,9 (2-7) /nl" each unit is the first after its result.
+  const nextResult = resultCells[resultCells.indexOf(cell) + 1];
+  const unitBeforeNextResult = unitCells.find(
+    (unit) => unit.left > cell.left && unit.left < (nextResult?.left ?? Infinity),
+  );
+  const ownUnit =
+    findUnitAfter(cells, cell) ?? (unitCells.length > 1 ? unitBeforeNextResult : undefined);
+  return getUnitText(ownUnit) || (columns.get(cell)?.unit ?? findRowUnit(cells, columns));
 }
 
 /** With several units a row has a range for each, or one that lies after the result it is for. */
@@ -123,29 +74,25 @@ function selectRange(
   if (rangeInUnit !== undefined || currentCells.length <= 1)
     return rangeInUnit ?? ranges[0] ?? null;
   if (ranges.length === currentCells.length) return ranges[currentCells.indexOf(cell)] ?? null;
-  return (
-    ranges.find((range) => currentCells.findLast((other) => other.left < range.left) === cell) ??
-    null
+  const rangeAfter = ranges.find(
+    (range) => currentCells.findLast((other) => other.left < range.left) === cell,
   );
+  if (rangeAfter === undefined) return null;
+  return { ...rangeAfter, isShared: cell === currentCells.at(-1) };
 }
 
 /** Reads the results of one row, each with its unit, range, flag and date. */
-export function readRowResults(
-  row: Row,
-  columns: Columns,
-  mentions: DateMentions,
-): PrintedResult[] {
+export function readRowResults(row: Row, table: TableContext): PrintedResult[] {
+  const { columns } = table;
   const resultCells = selectResultCells(row, columns);
   const ranges = findRanges(row.cells, resultCells, columns);
   const entries = resultCells.map((cell) => ({
     cell,
     unit: findUnit(row, cell, resultCells, columns),
-    ownDate: findOwnDate(row, cell, resultCells, columns, mentions),
-    column: columns.get(cell),
+    ownDate: findResultDate(row, cell, resultCells, table),
+    isPrevious: isPreviousResult(row, cell, columns),
   }));
-  const undatedEntries = entries.filter(
-    ({ ownDate, column }) => !ownDate && column?.role !== 'previous',
-  );
+  const undatedEntries = entries.filter(({ ownDate, isPrevious }) => !ownDate && !isPrevious);
   const currentEntries = undatedEntries.filter(
     (entry) => undatedEntries.find(({ unit }) => areUnitsEquivalent(unit, entry.unit)) === entry,
   );
@@ -154,14 +101,13 @@ export function readRowResults(
 
   return entries
     .filter((entry) => entry.ownDate !== undefined || currentEntries.includes(entry))
-    .map(({ cell, unit, ownDate, column }) => ({
+    .map(({ cell, unit, ownDate, isPrevious }) => ({
       valueCell: cell,
       unit,
       range: selectRange(ranges, cell, unit, ownDate ? [cell] : currentCells),
-      flag: findFlag(row, cell, resultCells, columns),
+      flag: findFlag(row.cells, cell, resultCells, columns),
       drawDate: ownDate ?? row.line.drawDate,
-      isInResultPosition:
-        hasResultLabel || column?.role === 'result' || column?.role === 'previous',
+      isInResultPosition: hasResultLabel || isPrevious || columns.get(cell)?.role === 'result',
       hasRivalNumber: ownDate === undefined && undatedEntries.length > currentEntries.length,
     }));
 }

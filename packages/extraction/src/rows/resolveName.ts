@@ -1,96 +1,126 @@
 import { isLabValueName } from '@venula/catalogue';
-import { isMeasurementCell, type Line } from '../cells/cell.ts';
 import { getGap } from '../layout/geometry.ts';
+import { readSectionTitle } from './sections.ts';
 import type { Row } from './splitRow.ts';
 
+/** A complete name, and the rows besides the result's own that spell it. */
+export interface ResolvedName {
+  name: string;
+  pieces: Row[];
+}
+
+/** The rows of a table, and which of them have no result and are not part of a name yet. */
+export interface NameContext {
+  rows: Row[];
+  freeRows: Set<Row>;
+}
+
 /** In font sizes: the space between two lines of one name. */
-const MAX_WRAP_GAP = 0.7;
+const MAX_WRAP_GAP = 0.75;
 /** In font sizes: how far above its result the name of a card or a paragraph can be. */
 const MAX_STACK_GAP = 3;
 const MAX_NAME_LINE_COUNT = 3;
+const MAX_STACK_LINE_COUNT = 5;
+/** The start of a line that can only continue a name, and the end of one that needs continuing. */
+const CONTINUING_START = /^(?:[\p{Ll}(/-]|(?:EN|IM|IN|DE) )/u;
+const OPEN_END = /\([^)]*$|[-/,]$|\s(?:de|del|la|of|der|im|en|anti)$/i;
 
-function isWithinGap(upper: Line, lower: Line, maxGap: number): boolean {
-  if (upper.pageNumber !== lower.pageNumber) return false;
-  return lower.top > upper.top && lower.top - upper.bottom <= maxGap * lower.fontSize;
+/** Returns the space between two rows in font sizes. */
+function measureLineGap(upper: Row, lower: Row): number {
+  const [upperBox, lowerBox] = [upper.nameCell ?? upper.line, lower.nameCell ?? lower.line];
+  return (lowerBox.top - upperBox.bottom) / lower.line.fontSize;
 }
 
-function joinNameParts(parts: string[]): string {
-  return parts
-    .filter((part) => part !== '')
-    .join(' ')
-    .replace(/(?<=\p{Ll})- (?=\p{Ll})/gu, '');
+function joinNames(rows: Row[]): string {
+  const names = rows.map((row) => row.name).filter((name) => name !== '');
+  return names.join(' ').replace(/(?<=\p{Ll})- (?=\p{Ll})/gu, '');
 }
 
-/** Lists the lines next to `index` in `direction` that hold only a piece of a name. */
-function listWrappedRows(
-  rows: Row[],
-  index: number,
-  direction: 1 | -1,
-  isFree: (row: Row) => boolean,
-): Row[] {
-  const wrappedRows: Row[] = [];
-  let current = rows[index];
+function areAdjacentLines(upper: Row, lower: Row): boolean {
+  const isAligned =
+    !upper.nameCell || !lower.nameCell || getGap(upper.nameCell, lower.nameCell) < 0;
+  return isAligned && measureLineGap(upper, lower) <= MAX_WRAP_GAP;
+}
+
+/** A line below a name is not its continuation if it is a title or starts the next name. */
+function startsNextItem(upper: Row, row: Row, nextRow: Row | undefined): boolean {
+  if (CONTINUING_START.test(row.name) || OPEN_END.test(upper.name)) return false;
+  if (isLabValueName(upper.name) && readSectionTitle(row.name) !== null) return true;
+  if (nextRow === undefined || nextRow.name === '') return false;
+  const isNearerToNext = measureLineGap(row, nextRow) <= measureLineGap(upper, row) + 0.1;
+  return isNearerToNext && isLabValueName(upper.name) && isLabValueName(joinNames([row, nextRow]));
+}
+
+function listPiecesBelow({ rows, freeRows }: NameContext, index: number): Row[] {
+  const pieces: Row[] = [];
   for (let offset = 1; offset < MAX_NAME_LINE_COUNT; offset += 1) {
-    const next = rows[index + direction * offset];
-    if (current === undefined || next?.nameCell == null || !isFree(next)) break;
-    const [upper, lower] = direction === 1 ? [current, next] : [next, current];
-    const isAligned = current.nameCell === null || getGap(current.nameCell, next.nameCell) < 0;
-    if (!isAligned || !isWithinGap(upper.line, lower.line, MAX_WRAP_GAP)) break;
-    wrappedRows.push(next);
-    current = next;
+    const [upper, row, nextRow] = rows.slice(index + offset - 1, index + offset + 2);
+    if (!upper || !row?.name || !freeRows.has(row) || !areAdjacentLines(upper, row)) break;
+    if (startsNextItem(upper, row, nextRow)) break;
+    pieces.push(row);
   }
-  return wrappedRows;
+  return pieces;
 }
 
-/** Returns the longest known name that the line at `index` forms with its neighbours. */
-export function findWrappedName(
-  rows: Row[],
-  index: number,
-  isFree: (row: Row) => boolean,
-): string | null {
-  const ownName = rows[index]?.name ?? '';
-  const above = listWrappedRows(rows, index, -1, isFree).map((row) => row.name);
-  const below = listWrappedRows(rows, index, 1, isFree).map((row) => row.name);
-  const names: string[] = [];
-  for (let aboveCount = 0; aboveCount <= above.length; aboveCount += 1) {
-    for (let belowCount = 0; belowCount <= below.length; belowCount += 1) {
-      // A result without a name on its line never belongs to a name that starts below it.
-      if (ownName === '' && aboveCount === 0) continue;
-      const partsAbove = above.slice(0, aboveCount).reverse();
-      names.push(joinNameParts([...partsAbove, ownName, ...below.slice(0, belowCount)]));
+function listPiecesAbove({ rows, freeRows }: NameContext, index: number): Row[] {
+  const pieces: Row[] = [];
+  for (let offset = 1; offset < MAX_NAME_LINE_COUNT; offset += 1) {
+    const [row, lower] = [rows[index - offset], rows[index - offset + 1]];
+    if (!lower || !row?.name || !freeRows.has(row) || !areAdjacentLines(row, lower)) break;
+    pieces.unshift(row);
+  }
+  return pieces;
+}
+
+/** Returns the longest known name that the row at `index` forms with the lines around it. */
+function findKnownName(context: NameContext, row: Row, index: number): ResolvedName | undefined {
+  const [above, below] = [listPiecesAbove(context, index), listPiecesBelow(context, index)];
+  const names: ResolvedName[] = [];
+  for (let start = 0; start <= above.length; start += 1) {
+    for (let end = 0; end <= below.length; end += 1) {
+      const rows = [...above.slice(start), row, ...below.slice(0, end)];
+      names.push({ name: joinNames(rows), pieces: rows.filter((other) => other !== row) });
     }
   }
-  return names.sort((first, second) => second.length - first.length).find(isLabValueName) ?? null;
+  // "Bilirubin" above "conjugada en líquido" is not the catalogue's bilirubin.
+  const isComplete = ({ name }: ResolvedName) => below.length === 0 || !OPEN_END.test(name);
+  return names
+    .sort((first, second) => second.name.length - first.name.length)
+    .find((candidate) => isComplete(candidate) && isLabValueName(candidate.name));
 }
 
-/** Completes a name that the catalogue lacks with the lines that evidently continue it. */
-export function completeUnknownName(
-  rows: Row[],
-  index: number,
-  isFree: (row: Row) => boolean,
-): string {
-  const ownName = rows[index]?.name ?? '';
-  const [rowBelow] = listWrappedRows(rows, index, 1, isFree);
-  const isOpen = /\([^)]*$|-$|\s(?:de|del|of|der|im|en)$/i.test(ownName);
-  const continues = rowBelow !== undefined && (isOpen || /^\p{Ll}/u.test(rowBelow.name));
-  return continues ? joinNameParts([ownName, rowBelow.name]) : ownName;
+/** Completes a name that the catalogue lacks with the lines that evidently belong to it. */
+function completeUnknownName(context: NameContext, row: Row, index: number): ResolvedName {
+  const rowAbove = listPiecesAbove(context, index).at(-1);
+  const [rowBelow] = listPiecesBelow(context, index);
+  const isWrapped = (upper: Row, lower: Row) =>
+    OPEN_END.test(upper.name) || CONTINUING_START.test(lower.name);
+  const above = rowAbove && OPEN_END.test(rowAbove.name) ? [rowAbove] : [];
+  const below = rowBelow && isWrapped(row, rowBelow) ? [rowBelow] : [];
+  return { name: joinNames([...above, row, ...below]), pieces: [...above, ...below] };
 }
 
-/** Finds the line that names a result which stands beneath its name, as on a card. */
-export function findNameRowAbove(
-  rows: Row[],
-  index: number,
-  isFree: (row: Row) => boolean,
-): number | null {
-  let nearestIndex: number | null = null;
-  for (let rowIndex = index - 1; rowIndex >= Math.max(0, index - 4); rowIndex -= 1) {
-    const [row, rowBelow] = [rows[rowIndex], rows[rowIndex + 1]];
-    if (!row || !rowBelow || !isFree(row) || !isWithinGap(row.line, rowBelow.line, MAX_STACK_GAP))
-      break;
+/** Finds the name of a result that stands beneath it, as on a card. Methods can lie between. */
+function findStackedName(context: NameContext, index: number): ResolvedName {
+  const { rows, freeRows } = context;
+  let nearestName: ResolvedName | undefined;
+  for (let offset = 1; offset <= MAX_STACK_LINE_COUNT; offset += 1) {
+    const [row, lower] = [rows[index - offset], rows[index - offset + 1]];
+    if (!row || !lower || !freeRows.has(row) || measureLineGap(row, lower) > MAX_STACK_GAP) break;
     if (row.name === '') continue;
-    if (row.cells.some((cell) => isMeasurementCell(cell) && cell.kind === 'textResult')) break;
-    if (findWrappedName(rows, rowIndex, isFree) !== null) return rowIndex;
-    nearestIndex ??= rowIndex;
+    const knownName = findKnownName(context, row, index - offset);
+    const { name, pieces } = knownName ?? completeUnknownName(context, row, index - offset);
+    const isBeyondNearest = nearestName !== undefined && measureLineGap(row, lower) > MAX_WRAP_GAP;
+    if (isBeyondNearest) break;
+    if (knownName !== undefined) return { name, pieces: [row, ...pieces] };
+    nearestName ??= { name, pieces: [row, ...pieces] };
   }
-  return nearestIndex;
+  return nearestName ?? { name: '', pieces: [] };
+}
+
+/** Returns the whole name of the result in `row`, which may wrap or stand above it. */
+export function resolveName(context: NameContext, row: Row): ResolvedName {
+  const index = context.rows.indexOf(row);
+  if (row.name === '') return findStackedName(context, index);
+  return findKnownName(context, row, index) ?? completeUnknownName(context, row, index);
 }

@@ -1,4 +1,4 @@
-import type { SpecimenGroup } from '@venula/catalogue';
+import { isLabValueName, type SpecimenGroup } from '@venula/catalogue';
 import { foldText } from '@venula/domain';
 
 /** What the headings above a row say about its sample. */
@@ -6,14 +6,16 @@ export interface Section {
   specimen: SpecimenGroup | null;
   /** The catalogue's blood gases are arterial, so venous ones must not match them. */
   isVenousBloodGas: boolean;
+  /** Whether the title names one test, as "Albumin, urine" does, so that the next test ends it. */
+  isSingleTest: boolean;
 }
 
-export const NO_SECTION: Section = { specimen: null, isVenousBloodGas: false };
+export const NO_SECTION: Section = { specimen: null, isVenousBloodGas: false, isSingleTest: false };
 
 const SPECIMEN_PATTERNS: [SpecimenGroup, RegExp][] = [
   [
     'urine',
-    /urin|\borinas?\b|harn(?!stoff|s(?:a|ae)ure)|\bsedimento?\b|uroanalisis|urianalisis|\be\.?g\.?o\b|teststreifen|dipstick/,
+    /\burin|(?:spontan|sammel|morgen|strahl|stunden|\dh)urin|\borinas?\b|harn(?!stoff|s(?:a|ae)ure)|\bsedimento?\b|uroanalisis|urianalisis|\be\.?g\.?o\b|teststreifen|dipstick/,
   ],
   [
     'other',
@@ -49,5 +51,9 @@ export function readSectionTitle(title: string): Section | null {
   if (specimens.length > 1) return NO_SECTION;
   const specimen = specimens[0] ?? (BLOOD_PANEL.test(foldedTitle) ? 'blood' : null);
   if (specimen === null) return null;
-  return { specimen, isVenousBloodGas: VENOUS_BLOOD_GAS.test(foldedTitle) };
+  return {
+    specimen,
+    isVenousBloodGas: VENOUS_BLOOD_GAS.test(foldedTitle),
+    isSingleTest: isLabValueName(title),
+  };
 }

@@ -1,56 +1,43 @@
 import { areUnitsEquivalent } from '@venula/domain';
-import { splitSegments, type Cell } from '../cells/cell.ts';
-import { removeBrackets } from '../cells/unitText.ts';
-import { isRangeLabel, isResultLabel } from '../cells/vocabulary.ts';
-import type { ColumnRole } from '../tables/headingVocabulary.ts';
+import { hasComparator, type Cell } from '../cells/cell.ts';
+import { isPreviousLabel, isRangeLabel, isResultLabel } from '../cells/vocabulary.ts';
 import type { Columns } from '../tables/inferColumns.ts';
+import { findLabel, findUnitAfter, getUnitText } from './rowCells.ts';
 import type { Row } from './splitRow.ts';
 
-const NON_RESULT_ROLES: (ColumnRole | undefined)[] = ['range', 'low', 'high'];
-
-export function hasComparator(cell: Cell): boolean {
-  return cell.kind === 'number' && !/^[-+.,\d(]/.test(cell.text);
-}
-
-/** Returns the unit that directly follows `cell`, or follows its flag. */
-export function findUnitAfter(cells: Cell[], cell: Cell): Cell | undefined {
-  const nextCell = cells.slice(cells.indexOf(cell) + 1).find(({ kind }) => kind !== 'flag');
-  return nextCell?.kind === 'unit' ? nextCell : undefined;
-}
-
-/** Returns the text that introduces `cell` within its segment, such as "Deseable:". */
-export function findLabel(cells: Cell[], cell: Cell): Cell | undefined {
-  const segment = splitSegments(cells).find((other) => other.includes(cell)) ?? [];
-  const label = segment
-    .slice(0, segment.indexOf(cell))
-    .findLast(({ kind }) => kind === 'text' || kind === 'textResult');
-  const previousCell = cells[cells.indexOf(cell) - 1];
-  const isFieldLabel = previousCell?.kind === 'text' && isRangeLabel(previousCell.text);
-  return label ?? (isFieldLabel ? previousCell : undefined);
-}
-
+/** A number after words belongs to a comment or a tier, unless the words announce a result. */
 function isLabelledAsOther(row: Row, cell: Cell): boolean {
-  const label = findLabel(row.cells, cell);
-  if (label === undefined || isResultLabel(label.text)) return false;
-  return isRangeLabel(label.text) || label.text.length > 2;
+  const label = findLabel(row.cells, cell)?.text;
+  if (label === undefined || isResultLabel(label) || isPreviousLabel(label)) return false;
+  return isRangeLabel(label) || label.length > 2;
 }
 
-function hasOwnUnit(cells: Cell[], cell: Cell, firstCell: Cell): boolean {
-  const [unit, firstUnit] = [cell, firstCell].map((other) => findUnitAfter(cells, other)?.text);
-  if (unit === undefined || firstUnit === undefined) return false;
-  return !areUnitsEquivalent(removeBrackets(unit), removeBrackets(firstUnit));
+function hasOwnUnit(cells: Cell[], cell: Cell, otherCell: Cell): boolean {
+  const [unit, otherUnit] = [findUnitAfter(cells, cell), findUnitAfter(cells, otherCell)];
+  if (unit === undefined || otherUnit === undefined) return false;
+  return !areUnitsEquivalent(getUnitText(unit), getUnitText(otherUnit));
 }
 
-/** Without a heading, "<5" is the range if the row has another result, or had one before it. */
-function isUnheadedLimit(cell: Cell, numbers: Cell[], row: Row): boolean {
+/** Without a heading, "<5" and "- 5" are the range if the row has another result. */
+function isUnheadedLimit(row: Row, cell: Cell, numbers: Cell[]): boolean {
+  const [firstNumber = cell] = numbers;
   const cellsBefore = row.cells.slice(0, row.cells.indexOf(cell));
   const followsDash = cellsBefore.at(-1)?.text === '-' && !cell.startsSegment;
-  if (followsDash && cell !== numbers[0]) return true;
+  if (followsDash && cell !== firstNumber) return true;
   if (!hasComparator(cell)) return false;
   if (cellsBefore.some(({ kind }) => kind === 'textResult')) return true;
-  if (cell !== numbers[0]) return !hasOwnUnit(row.cells, cell, numbers[0] ?? cell);
+  if (cell !== firstNumber) return !hasOwnUnit(row.cells, cell, firstNumber);
   const hasRange = row.cells.some(({ kind }) => kind === 'range');
   return !hasRange && numbers.some((other) => !hasComparator(other));
+}
+
+/** A result on a gauge, or in columns headed "Low", "Normal" and "High", lies where limits do. */
+function isDisplacedResult(row: Row, cell: Cell, numbers: Cell[]): boolean {
+  const plainNumbers = numbers.filter((other) => !hasComparator(other));
+  const hasRange = row.cells.some((other) => other.kind === 'range' || hasComparator(other));
+  const hasTextResult = row.cells.some(({ kind }) => kind === 'textResult' || kind === 'date');
+  const isOnlyNumber = plainNumbers.length === 1 && plainNumbers[0] === cell;
+  return isOnlyNumber && hasRange && !hasTextResult && row.name !== '';
 }
 
 /** Selects the numbers of a row that are results, current or previous, from left to right. */
@@ -58,29 +45,23 @@ export function selectResultCells(row: Row, columns: Columns): Cell[] {
   const numbers = row.cells.filter(
     (cell) => cell.kind === 'number' && !isLabelledAsOther(row, cell),
   );
-  const hasPrintedRange = row.cells.some((cell) => cell.kind === 'range');
-  const hasResultHeading = numbers.some((cell) => {
+  const headedNumbers = numbers.filter((cell) => {
     const column = columns.get(cell);
     return column?.role === 'result' && column.isInferred !== true;
   });
+  const hasDate = row.cells.some(({ kind }) => kind === 'date');
 
   return numbers.filter((cell) => {
-    const column = columns.get(cell);
+    const role = columns.get(cell)?.role;
+    if (role === 'previous' || headedNumbers.includes(cell)) return true;
     const hasUnit = findUnitAfter(row.cells, cell) !== undefined;
-    if (column?.role === 'other') return !hasResultHeading && hasUnit;
-    if (NON_RESULT_ROLES.includes(column?.role)) {
-      // A result on a gauge lies under the heading of the range.
-      const isOnlyNumber = numbers.length === 1 && !hasComparator(cell);
-      return isOnlyNumber && hasPrintedRange && column?.role === 'range' && row.name !== '';
+    const isLimit = role === 'range' || role === 'low' || role === 'high';
+    if (headedNumbers.length > 0) {
+      const isSecondResult = headedNumbers.every((other) => hasOwnUnit(row.cells, cell, other));
+      return !isLimit && role !== 'other' && (isSecondResult || (hasDate && !hasComparator(cell)));
     }
-    if (column?.role === 'previous') return true;
-    if (column?.role === 'result')
-      return (
-        !column.isInferred ||
-        !hasResultHeading ||
-        hasUnit ||
-        row.cells.some(({ kind }) => kind === 'date')
-      );
-    return !isUnheadedLimit(cell, numbers, row);
+    if (isLimit) return isDisplacedResult(row, cell, numbers);
+    if (role === 'other') return hasUnit;
+    return role === 'result' || !isUnheadedLimit(row, cell, numbers);
   });
 }

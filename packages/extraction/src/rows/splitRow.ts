@@ -1,7 +1,7 @@
 import { isLabValueName } from '@venula/catalogue';
 import { isMeasurementCell, joinCellTexts, type Cell } from '../cells/cell.ts';
 import { isNameCell } from '../cells/lineContent.ts';
-import { isAnnotation, isRangeLabel, isResultLabel } from '../cells/vocabulary.ts';
+import { isAnnotation, isPreviousLabel, isRangeLabel, isResultLabel } from '../cells/vocabulary.ts';
 import type { DatedLine } from '../dates/assignDrawDates.ts';
 
 /** A line, divided into its name and the cells that can describe results. */
@@ -17,7 +17,9 @@ function canBeName(cell: Cell): boolean {
   if (cell.kind !== 'text' || !/\p{L}/u.test(cell.text)) return false;
   if (isNameCell(cell)) return true;
   const isLabel = isResultLabel(cell.text) && cell.text.split(' ').length <= 3;
-  return !isAnnotation(cell.text) && !isLabel && !isRangeLabel(cell.text);
+  return (
+    !isAnnotation(cell.text) && !isLabel && !isRangeLabel(cell.text) && !isPreviousLabel(cell.text)
+  );
 }
 
 /** Returns the index at which the results start. A row number or a code can precede the name. */

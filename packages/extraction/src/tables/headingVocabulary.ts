@@ -23,7 +23,7 @@ const HEADING_PHRASES: [ColumnRole, string][] = [
   ],
   [
     'result',
-    String.raw`(?:in|within|out of|outside)(?: ref\S*)? range|(?:dentro|fuera) de(?:l)? (?:rango|limites?|intervalo)|(?:innerhalb|ausserhalb)(?: der norm| referenz)?|(?:un)?auffallig|pathologisch|abnormal(?= result)`,
+    String.raw`(?:in|within|out of|outside)(?: ref\S*)? range|(?:dentro|fuera) de(?:l)? (?:rango|limites?|intervalo)|(?:innerhalb|ausserhalb)(?: der norm| referenz)?|(?:un)?auffallig|pathologisch|abnormal|out range|(?:bajo|dentro|sobre)(?= \(lr\))`,
   ],
   [
     'low',
@@ -43,7 +43,7 @@ const HEADING_PHRASES: [ColumnRole, string][] = [
   ],
   [
     'result',
-    String.raw`(?:(?:aktuell\w*|ihre?|current|your|observed|test|patient) )?(?:(?:mess)?ergebnis(?:se)?|erg\.|resultate?|(?:mess|ist|labor)?werte?|befund|results?|values?|resultados?|valor(?:es)?)(?: (?:actual|hallados?|obtenidos?|aktuell|vom))?|aktuell|current|actual|absolut[oe]?s?|relativ[oe]?s?`,
+    String.raw`(?:(?:aktuell\w*|ihre?|current|your|observed|test|patient) )?(?:(?:mess)?ergebnis(?:se)?|erg\.|resultate?|(?:mess|ist)?werte?|befund|results?|values?|resultados?|valor(?:es)?)(?: (?:actual|hallados?|obtenidos?|aktuell|vom))?|aktuell|current|actual|absolut[oe]?s?|relativ[oe]?s?`,
   ],
   [
     'name',

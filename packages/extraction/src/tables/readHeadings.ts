@@ -3,7 +3,7 @@ import { splitSegments, type Cell, type Line } from '../cells/cell.ts';
 import { isNameCell, isResultLine } from '../cells/lineContent.ts';
 import { removeBrackets } from '../cells/unitText.ts';
 import { createDrawDate, type DrawDate } from '../dates/assignDrawDates.ts';
-import type { DateKind } from '../dates/dateLabels.ts';
+import { isSubstituteKind } from '../dates/dateLabels.ts';
 import type { DateMentions } from '../dates/findDateMentions.ts';
 import { uniteBoxes, type Span } from '../layout/geometry.ts';
 import { matchHeadingPhrase, type ColumnRole } from './headingVocabulary.ts';
@@ -18,7 +18,6 @@ export interface Heading extends Span {
   isInferred?: boolean;
 }
 
-const SUBSTITUTE_KINDS: DateKind[] = ['receipt', 'order', 'print'];
 /** More unknown words make a segment a sentence. */
 const MAX_UNKNOWN_WORD_COUNT = 3;
 
@@ -73,20 +72,26 @@ export function readWordHeadings(line: Line): Heading[] {
 
 /** Returns a heading for each date of `line` that could head a column. */
 export function readDateHeadings(line: Line, mentions: DateMentions): Heading[] {
-  if (isResultLine(line)) return [];
   const dateCells = line.cells.filter((cell) => cell.kind === 'date');
-  const kinds = new Set(dateCells.map((cell) => mentions.get(cell)?.kind));
+  const kinds = new Set(dateCells.flatMap((cell) => mentions.get(cell)?.kind ?? []));
   // "Collected", "Received" and "Reported" side by side describe one draw.
-  const stepKinds = (['collection', 'receipt', 'order', 'print'] as const).filter((kind) =>
-    kinds.has(kind),
-  );
-  if (stepKinds.length > 1 || (stepKinds.length === 1 && kinds.has('report'))) return [];
+  const stepKinds = [...kinds].filter((kind) => kind === 'collection' || isSubstituteKind(kind));
+  const hasBirthDate = dateCells.length === 2 && dateCells.some((cell) => !mentions.has(cell));
+  if (stepKinds.length > 1 || hasBirthDate) return [];
 
+  const segments = splitSegments(line.cells);
   return dateCells.map((cell) => {
     const mention = mentions.get(cell);
-    const span = { left: cell.left, right: cell.right };
-    if (mention === undefined) return { ...span, role: 'previous' };
-    const drawDate = createDrawDate(mention, !SUBSTITUTE_KINDS.includes(mention.kind));
-    return { ...span, role: 'result', drawDate };
+    // In "Ergebnis vom 05.03.24" the words and the date are one heading.
+    const segment = segments.find((other) => other.includes(cell)) ?? [];
+    const isOnlyDate = segment.filter(({ kind }) => kind === 'date').length === 1;
+    const { left, right } = isOnlyDate ? uniteBoxes(segment) : cell;
+    if (mention === undefined) return { left, right, role: 'previous' };
+    const drawDate = createDrawDate(mention, !isSubstituteKind(mention.kind));
+    return { left, right, role: 'result', drawDate };
   });
+}
+
+export function isResultHeading({ role }: Heading): boolean {
+  return role === 'result' || role === 'previous';
 }

@@ -1,5 +1,5 @@
 import { foldText, isDimensionless } from '@venula/domain';
-import { splitSegments } from '../cells/cell.ts';
+import { hasComparator, splitSegments } from '../cells/cell.ts';
 import { isRangeLabel } from '../cells/vocabulary.ts';
 import type { Reading } from './reading.ts';
 
@@ -44,21 +44,53 @@ function hasKnownNameEvidence({ record, result, match, unit, comparator }: Readi
   );
 }
 
-function hasUnknownNameEvidence({ record, result, unit, comparator }: Reading): boolean {
+function hasUnknownNameEvidence({
+  record,
+  result,
+  unit,
+  comparator,
+  printedRange,
+}: Reading): boolean {
   const name = foldText(record.name);
   const wordCount = name.split(' ').length;
   if (!/\p{L}.*[\p{L}\d]/u.test(name) || wordCount > MAX_UNKNOWN_NAME_WORD_COUNT) return false;
   if (NON_ANALYTE_NAME.test(name)) return false;
-  const hasRange = result.range !== null;
+  const hasRange = printedRange !== null || result.range?.isConditional === true;
   if (result.isInResultPosition && result.valueCell.startsSegment) return hasRange || unit !== '';
   if (result.isInResultPosition || hasRange)
     return unit !== '' || (hasRange && result.valueCell.startsSegment);
   return comparator === null && unit.includes('/') && wordCount <= 3;
 }
 
-/** Tells a result from the other numbers of a report: comments, goals, tiers and patient data. */
-export function isLabResult(reading: Reading): boolean {
+/** A table of goals or tiers has only limits, where a result would have a number of its own. */
+function isTierRow({ record, result, comparator, unit }: Reading): boolean {
+  if (comparator === null) return false;
+  const hasOwnUnit = record.row.cells.some((cell) => cell.kind === 'unit');
+  if (record.row.name === '') return !hasOwnUnit && !result.isInResultPosition;
+  if (result.isInResultPosition && unit !== '') return false;
+  const cells = record.row.cells.filter((cell) => cell.kind === 'range' || hasComparator(cell));
+  return cells.length > 2 || (!result.isInResultPosition && unit === '');
+}
+
+function isLabResult(reading: Reading): boolean {
+  if (isTierRow(reading)) return false;
   const isTabular = reading.result.valueCell.startsSegment && reading.result.isInResultPosition;
   if (!isTabular && isInSentence(reading) && reading.result.range === null) return false;
   return reading.match === null ? hasUnknownNameEvidence(reading) : hasKnownNameEvidence(reading);
+}
+
+/** Separates results from the other numbers of a report: comments, goals, tiers and patient data. */
+export function selectLabResults(readings: Reading[]): Reading[] {
+  const results = readings.filter(isLabResult);
+  const getPageNumber = (reading: Reading) => reading.record.row.line.pageNumber;
+  const resultPageNumbers = new Set(
+    results.filter(({ match }) => match !== null).map(getPageNumber),
+  );
+  // On a page without any known name, bare percentages are scores or statistics.
+  return results.filter(
+    (reading) =>
+      resultPageNumbers.has(getPageNumber(reading)) ||
+      reading.result.range !== null ||
+      reading.unit.includes('/'),
+  );
 }

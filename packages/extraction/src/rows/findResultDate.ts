@@ -1,0 +1,102 @@
+import { getEpochDay } from '@venula/domain';
+import type { Cell } from '../cells/cell.ts';
+import { isPreviousLabel } from '../cells/vocabulary.ts';
+import { createDrawDate, type DrawDate } from '../dates/assignDrawDates.ts';
+import { isSubstituteKind } from '../dates/dateLabels.ts';
+import type { DateMention, DateMentions } from '../dates/findDateMentions.ts';
+import { getGap } from '../layout/geometry.ts';
+import { findMinimum } from '../statistics.ts';
+import type { Columns } from '../tables/inferColumns.ts';
+import type { Heading } from '../tables/readHeadings.ts';
+import { findLabel } from './rowCells.ts';
+import type { Row } from './splitRow.ts';
+
+/** What a row needs to know of its table and its document. */
+export interface TableContext {
+  headings: Heading[];
+  columns: Columns;
+  mentions: DateMentions;
+}
+
+/** A date that is at most this much later than the collection is that of the analysis. */
+const MAX_ANALYSIS_DELAY_DAYS = 14;
+
+export function isPreviousResult(row: Row, cell: Cell, columns: Columns): boolean {
+  return (
+    columns.get(cell)?.role === 'previous' ||
+    isPreviousLabel(findLabel(row.cells, cell)?.text ?? '')
+  );
+}
+
+/** Pairs results with the dates in their row. Dates follow their results if a date comes last. */
+function findDateCell(row: Row, cell: Cell, resultCells: Cell[]): Cell | undefined {
+  const sequence = row.cells.filter(
+    (other) =>
+      other.kind === 'date' ||
+      resultCells.includes(other) ||
+      (other.kind === 'textResult' && !/^norm/i.test(other.text)),
+  );
+  const datesFollow = sequence.at(-1)?.kind === 'date' && sequence[0]?.kind !== 'date';
+  const neighbour = sequence[sequence.indexOf(cell) + (datesFollow ? 1 : -1)];
+  return neighbour?.kind === 'date' ? neighbour : undefined;
+}
+
+/** The header of some reports dates the whole column of previous results: "Vorbefund vom …". */
+function findPreviousReportDate(mentions: DateMentions): DateMention | undefined {
+  const previousMentions = [...mentions.values()].filter(({ kind }) => kind === 'previous');
+  return new Set(previousMentions.map(({ date }) => date)).size === 1
+    ? previousMentions[0]
+    : undefined;
+}
+
+function isAnalysisDate(mention: DateMention, lineDate: DrawDate | null): boolean {
+  if (lineDate?.isCertain !== true) return false;
+  const delayDays = getEpochDay(mention.date) - getEpochDay(lineDate.date);
+  return delayDays >= 0 && delayDays <= MAX_ANALYSIS_DELAY_DAYS;
+}
+
+/** In a table of dated columns, a number between two of them takes the nearer date, with doubt. */
+function findNearestColumnDate(
+  cell: Cell,
+  { headings, columns }: TableContext,
+): DrawDate | undefined {
+  const column = columns.get(cell);
+  const datedHeadings = headings.filter((heading) => heading.drawDate !== undefined);
+  if (datedHeadings.length < 2 || (column?.role === 'result' && !column.isInferred))
+    return undefined;
+  const drawDate = findMinimum(datedHeadings, (heading) => getGap(heading, cell))?.drawDate;
+  return drawDate && { ...drawDate, isCertain: false };
+}
+
+/** Returns the date that the result in `cell` has from its column or its row, if any. */
+export function findResultDate(
+  row: Row,
+  cell: Cell,
+  resultCells: Cell[],
+  table: TableContext,
+): DrawDate | undefined {
+  const { columns, mentions } = table;
+  const columnDate = columns.get(cell)?.drawDate;
+  if (columnDate !== undefined) return columnDate;
+
+  const dateCell = findDateCell(row, cell, resultCells);
+  const mention = dateCell && mentions.get(dateCell);
+  if (isPreviousResult(row, cell, columns)) {
+    const previousMention = dateCell === undefined ? findPreviousReportDate(mentions) : mention;
+    return previousMention && createDrawDate(previousMention, true);
+  }
+  if (dateCell === undefined || mention === undefined) return findNearestColumnDate(cell, table);
+  const isFirstResult =
+    cell === resultCells.find((other) => !isPreviousResult(row, other, columns));
+  if (!isFirstResult) return createDrawDate(mention, true);
+
+  const dateRole = columns.get(dateCell)?.role;
+  const isOtherDate =
+    dateRole === 'previous' ||
+    dateRole === 'other' ||
+    mention.kind === 'previous' ||
+    mention.kind === 'unrelated';
+  if (isOtherDate || (mention.kind !== 'collection' && isAnalysisDate(mention, row.line.drawDate)))
+    return undefined;
+  return createDrawDate(mention, !isSubstituteKind(mention.kind));
+}
