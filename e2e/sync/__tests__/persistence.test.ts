@@ -1,9 +1,9 @@
 import { buildDraw, buildResult } from '@venula/domain/testing';
 import { saveDrawSet } from '@venula/mobile/data/core/directRequests';
 import { afterAll, afterEach, beforeAll, describe, expect, it, vi } from 'vitest';
-import { FAULTS } from '../test/faultyNetwork.ts';
-import { addDevice, listReasons, registerDevice, sortSnapshot } from '../test/testDevice.ts';
-import { startTestServer } from '../test/testServer.ts';
+import { FAULTS } from './support/faultyNetwork.ts';
+import { addDevice, listReasons, registerDevice, sortSnapshot } from './support/testDevice.ts';
+import { startTestServer } from './support/testServer.ts';
 
 const MS_PER_DAY = 86_400_000;
 const MAX_ENTRY_BYTES = 1_000_000;

@@ -12,9 +12,9 @@ import {
 } from '@venula/mobile/data/core/buildMutations';
 import { grantAiConsent, saveDrawSet } from '@venula/mobile/data/core/directRequests';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
-import { FAULTS } from '../test/faultyNetwork.ts';
-import { listReasons, registerDevice, sortSnapshot } from '../test/testDevice.ts';
-import { startTestServer } from '../test/testServer.ts';
+import { FAULTS } from './support/faultyNetwork.ts';
+import { listReasons, registerDevice, sortSnapshot } from './support/testDevice.ts';
+import { startTestServer } from './support/testServer.ts';
 
 let server;
 beforeAll(async () => {

@@ -1,8 +1,8 @@
 import { deleteAccount, signOut } from '@venula/mobile/data/core/auth';
 import { queryDatabase } from '@venula/server/testing';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
-import { listReasons, registerDevice } from '../test/testDevice.ts';
-import { startTestServer } from '../test/testServer.ts';
+import { listReasons, registerDevice } from './support/testDevice.ts';
+import { startTestServer } from './support/testServer.ts';
 
 let server;
 beforeAll(async () => {

@@ -2,8 +2,8 @@ import { getLocalDate } from '@venula/domain';
 import { buildContextEntry } from '@venula/domain/testing';
 import { buildContextEntrySave, buildProfileUpdate } from '@venula/mobile/data/core/buildMutations';
 import { afterAll, afterEach, beforeAll, beforeEach, describe, expect, it, vi } from 'vitest';
-import { registerDevice } from '../test/testDevice.ts';
-import { startTestServer } from '../test/testServer.ts';
+import { registerDevice } from './support/testDevice.ts';
+import { startTestServer } from './support/testServer.ts';
 
 /** 00:30 in Berlin. It lies ahead, so that a session is also valid by the database's real clock. */
 const NOW = '2060-03-01T23:30:00Z';

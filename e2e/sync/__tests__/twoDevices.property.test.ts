@@ -1,9 +1,9 @@
 import fc from 'fast-check';
 import { afterAll, beforeAll, expect, it } from 'vitest';
-import { FAULTS } from '../test/faultyNetwork.ts';
-import { buildRandomEdit, listMarkers, MARKED_RESOURCES } from '../test/randomEdits.ts';
-import { addDevice, registerDevice, sortSnapshot } from '../test/testDevice.ts';
-import { startTestServer } from '../test/testServer.ts';
+import { FAULTS } from './support/faultyNetwork.ts';
+import { buildRandomEdit, listMarkers, MARKED_RESOURCES } from './support/randomEdits.ts';
+import { addDevice, registerDevice, sortSnapshot } from './support/testDevice.ts';
+import { startTestServer } from './support/testServer.ts';
 
 const SEED = 20_270_110;
 const RUN_COUNT = 30;
