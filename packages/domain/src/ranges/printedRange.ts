@@ -1,5 +1,5 @@
 import type { LabValueDefinition } from '../labValueDefinition.ts';
-import { hasBound, hasOrderedBounds, type Range } from '../schemas/range.ts';
+import { hasOrderedBounds, type PrintedRange, type Range } from '../schemas/range.ts';
 import type { Result } from '../schemas/result.ts';
 import { areUnitsEquivalent } from '../units/compareUnits.ts';
 import { convertPrintedRange } from '../units/convertResult.ts';
@@ -12,14 +12,16 @@ export interface PrintedRangeDisagreement {
 }
 
 /** Judges the number that the laboratory printed, so that no conversion can move it over a bound. */
-function getPrintedVerdict(result: Result, definition: LabValueDefinition): RangeVerdict {
-  const { printedRange, comparator, originalValue, originalUnit } = result;
-  if (printedRange === null) return 'no_range';
+function getPrintedVerdict(
+  result: Result,
+  printedRange: PrintedRange,
+  definition: LabValueDefinition,
+): RangeVerdict {
+  const { comparator, originalValue, originalUnit } = result;
   if (areUnitsEquivalent(result.unit, printedRange.unit)) return getVerdict(result, printedRange);
   if (originalValue !== null && areUnitsEquivalent(originalUnit ?? '', printedRange.unit)) {
     return getVerdict({ value: originalValue, comparator }, printedRange);
   }
-  if (!areUnitsEquivalent(result.unit, definition.unit)) return 'no_range';
   return getVerdict(result, convertPrintedRange(printedRange, definition));
 }
 
@@ -30,10 +32,10 @@ export function findPrintedRangeDisagreement(
   verdict: Verdict,
 ): PrintedRangeDisagreement | null {
   if (result.printedRange === null || verdict === 'unit_differs') return null;
-  const printedVerdict = getPrintedVerdict(result, definition);
+  const printedVerdict = getPrintedVerdict(result, result.printedRange, definition);
   if (!isAssessed(printedVerdict) || printedVerdict === verdict) return null;
 
   const range = convertPrintedRange(result.printedRange, definition);
-  const isValidOverride = range !== null && hasBound(range) && hasOrderedBounds(range);
+  const isValidOverride = range !== null && hasOrderedBounds(range);
   return { printedVerdict, override: isValidOverride ? range : null };
 }
