@@ -17,7 +17,10 @@ import { readLines } from './cells/readLines.ts';
 import { assignDrawDates } from './dates/assignDrawDates.ts';
 import { findDateMentions } from './dates/findDateMentions.ts';
 import { splitPanels } from './layout/splitPanels.ts';
+import { checkOcrReadings } from './ocrRepair/checkOcrReadings.ts';
+import { repairReading } from './ocrRepair/repairReading.ts';
 import { readRecords, type ReportRecord } from './rows/readRecords.ts';
+import type { PrintedResult } from './rows/readRowResults.ts';
 import { NO_SECTION } from './rows/sections.ts';
 import { splitTables } from './tables/splitTables.ts';
 import type { TokenPage } from './textToken.ts';
@@ -34,7 +37,8 @@ function interpretRecords(records: ReportRecord[]): Reading[] {
   const sections = assignSections(records);
   return records.flatMap((record) => {
     const context = { section: sections.get(record) ?? NO_SECTION, separator };
-    return record.results.flatMap((result) => interpretResult(record, result, context) ?? []);
+    const interpret = (result: PrintedResult) => interpretResult(record, result, context);
+    return record.results.flatMap((result) => repairReading(interpret(result), interpret) ?? []);
   });
 }
 
@@ -48,7 +52,8 @@ export function parseReport(
   const linesByPage = Map.groupBy(assignDrawDates(lines, mentions), (line) => line.pageNumber);
   const panels = [...linesByPage.values()].flatMap(splitPanels);
   const records = splitTables(panels, mentions).flatMap((table) => readRecords(table, mentions));
-  const readings = checkReadings(reviseReadings(selectLabResults(interpretRecords(records))));
+  const labResults = reviseReadings(selectLabResults(interpretRecords(records)));
+  const readings = checkReadings(checkOcrReadings(labResults, lines, today));
 
   const readRecordSet = new Set(readings.map((reading) => reading.record));
   const unreadRecords = records.filter((record) => !readRecordSet.has(record));

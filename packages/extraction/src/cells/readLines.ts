@@ -4,6 +4,7 @@ import { groupTokensIntoLines } from '../layout/groupTokensIntoLines.ts';
 import { joinFragments } from '../layout/joinFragments.ts';
 import { mergeOffsetLines } from '../layout/mergeOffsetLines.ts';
 import { splitEnumerations } from '../layout/splitEnumerations.ts';
+import { repairTokens } from '../ocrRepair/repairTokens.ts';
 import { computeMedian } from '../statistics.ts';
 import type { TextToken, TokenPage } from '../textToken.ts';
 import type { Cell, Line } from './cell.ts';
@@ -48,7 +49,9 @@ export function createLine(cells: Cell[], page: Pick<Line, 'pageNumber' | 'fontS
 /** Groups the tokens of a page into lines of classified cells. */
 export function readLines({ pageNumber, tokens }: TokenPage, today: IsoDate): Line[] {
   const words = tokens.filter(({ text }) => text !== '' && text.length <= MAX_TOKEN_LENGTH);
-  const wordLines = mergeOffsetLines(groupTokensIntoLines(words).map(joinFragments));
+  const wordLines = mergeOffsetLines(
+    groupTokensIntoLines(words).map(joinFragments).map(repairTokens),
+  );
   const lines = splitEnumerations(wordLines).flatMap((lineTokens) => {
     const lineWords = lineTokens.slice(0, MAX_LINE_TOKEN_COUNT);
     const fontSize = computeMedian(lineWords.map(getHeight));

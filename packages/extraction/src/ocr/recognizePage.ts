@@ -3,6 +3,7 @@ import { alignRows, getAnchor } from './geometry/alignRows.ts';
 import { getStraightY, type RowField } from './geometry/rowField.ts';
 import { decodeImage } from './image/decodeImage.ts';
 import { preparePage } from './preparePage.ts';
+import { joinNumberPieces } from './recognition/joinNumberPieces.ts';
 import { mapConcurrently } from './recognition/mapConcurrently.ts';
 import { orientPage } from './recognition/orientPage.ts';
 import { FIRST_READER, SECOND_READER } from './recognition/readers.ts';
@@ -42,8 +43,9 @@ export async function recognizePage(bytes: Uint8Array): Promise<TextToken[]> {
   const firstWords = await mapConcurrently(segments, (segment) =>
     readWords(image, segment, FIRST_READER),
   );
-  const words = await mapConcurrently(removeClutter(firstWords.flat(), textHeight), (word) =>
-    verifyWord(image, word),
+  const words = await mapConcurrently(
+    removeClutter(firstWords.flatMap(joinNumberPieces), textHeight),
+    (word) => verifyWord(image, word),
   );
 
   const rowField = alignRows(segments, textHeight);

@@ -1,7 +1,7 @@
 import type { Box } from '../../textToken.ts';
 import { INK_THRESHOLD } from '../image/contrast.ts';
 import { getHeight, getWidth, type GrayImage } from '../image/grayImage.ts';
-import { findBest, getSum } from '../statistics.ts';
+import { findBest, getMedian, getSum } from '../statistics.ts';
 
 /** Ink this dark belongs to the core of a stroke, whose outline survives blur best. */
 const CORE_THRESHOLD = INK_THRESHOLD - 25;
@@ -43,25 +43,30 @@ function getMeanCenter(spans: Span[]): number {
 /** A narrow tip and a head that juts out evenly on both sides of a stem, unlike "1", "4" and "T". */
 function isArrowUp(spans: Span[]): boolean {
   const head = findBest(spans, getSpanWidth)!;
-  const stem = sliceSpans(spans, 0.66, 1);
-  const leftOverhang = Math.min(...stem.map(({ left }) => left)) - head.left;
-  const rightOverhang = head.right - Math.max(...stem.map(({ right }) => right));
-  const minOverhang = Math.min(leftOverhang, rightOverhang);
+  const headPosition = spans.indexOf(head) / spans.length;
+  const tip = sliceSpans(spans, 0, 0.12);
+  const stem = sliceSpans(spans, 0.58, 1);
+  const stemLeft = Math.min(...stem.map(({ left }) => left));
+  const stemRight = Math.max(...stem.map(({ right }) => right));
+  const overhangs = [stemLeft - head.left, head.right - stemRight];
   return (
-    spans.indexOf(head) < 0.45 * spans.length &&
-    getSpanWidth(spans[0]!) < 0.62 * getSpanWidth(head) &&
-    minOverhang >= 0.17 &&
-    Math.max(leftOverhang, rightOverhang) <= 2.1 * minOverhang
+    headPosition > 0.12 &&
+    headPosition < 0.42 &&
+    tip.every((span) => getSpanWidth(span) < 0.75 * getSpanWidth(head)) &&
+    Math.abs(getMeanCenter(tip) - (stemLeft + stemRight) / 2) < 0.1 &&
+    stemRight - stemLeft <= 1.6 * getMedian(stem.map(getSpanWidth)) &&
+    Math.min(...overhangs) >= 0.17 &&
+    Math.max(...overhangs) <= 2.1 * Math.min(...overhangs)
   );
 }
 
 /** Solid, symmetric and evenly widening, unlike "A" and "4". */
 function isTriangleUp(spans: Span[]): boolean {
-  const deviations = spans.map(({ left, right, isSolid }, index) => {
+  const deviations = spans.map(({ left, right }, index) => {
     const inset = 0.5 * (1 - (index + 1) / spans.length);
-    return Math.abs(left - inset) + Math.abs(1 - right - inset) + (isSolid ? 0 : 1);
+    return Math.abs(left - inset) + Math.abs(1 - right - inset);
   });
-  return getSum(deviations) / spans.length < 0.14;
+  return spans.every((span) => span.isSolid) && getSum(deviations) / spans.length < 0.14;
 }
 
 function isPointingUp(spans: Span[]): boolean {

@@ -1,0 +1,102 @@
+import { isLabValueName } from '@venula/catalogue';
+import { isUnitText } from '../cells/unitText.ts';
+import type { TextToken } from '../textToken.ts';
+import { isCellBoundary, isNumberToken, joinTokens, listReadings } from './ocrToken.ts';
+import { findSimilarUnits, type UnitOption } from './unitSpellings.ts';
+
+/** A word without a slash or a percent sign could be prose, so it has to be nearer to a unit. */
+const MAX_QUOTIENT_COST = 0.85;
+const MAX_WORD_COST = 0.62;
+const FLAG_OR_CONNECTOR = /^(?:[HLNAax*+↑↓-]{1,2}|bis|to|de|ab)$/;
+const ATTACHED_UNIT = /^([<>]?\d+(?:[.,]\d+)*)(\p{L}{1,4}\/.+)$/u;
+
+function findUnit(token: TextToken): UnitOption | undefined {
+  if (isNumberToken(token) || FLAG_OR_CONNECTOR.test(token.text)) return undefined;
+  // "5/nl" is a result with its unit, and "9/dl" a misread "g/dl".
+  if (/^\d+(?:[.,]\d+)*(?:%|\/(?:[npµu]l|mm))/.test(token.text) && !/^10[369]?\//.test(token.text))
+    return undefined;
+  const readings = listReadings(token);
+  const [option] = findSimilarUnits(readings);
+  const maxCost = /[/%]/.test(readings.join('')) ? MAX_QUOTIENT_COST : MAX_WORD_COST;
+  return option !== undefined && option.cost <= maxCost ? option : undefined;
+}
+
+/** A unit follows a number, or fills a cell in a row that has one. */
+function isUnitPosition(tokens: TextToken[], index: number): boolean {
+  const [before, token, after] = [tokens[index - 1], tokens[index], tokens[index + 1]];
+  if (token === undefined || before === undefined) return false;
+  if (token.text.includes('/')) return true;
+  const fillsCell =
+    isCellBoundary(before, token) && (isCellBoundary(token, after) || isNumberToken(after));
+  const followsNumber =
+    isNumberToken(before) &&
+    (isCellBoundary(token, after) || !/^\p{L}{2}/u.test(after?.text ?? ''));
+  const isName = isLabValueName(token.text) && isNumberToken(after) && !isNumberToken(before);
+  return (followsNumber || fillsCell) && tokens.some(isNumberToken) && !isName;
+}
+
+/** Joins "mg/d" and "l", which the wide glyphs of a monospaced font make two words. */
+function joinUnitPieces(tokens: TextToken[]): TextToken[] {
+  const joinedTokens: TextToken[] = [];
+  for (const token of tokens) {
+    const previous = joinedTokens.at(-1);
+    const isPiece =
+      previous !== undefined &&
+      /^(?:\p{L}{1,4}\/[dmnµup]?|mmo|[µun]mo)$/u.test(previous.text) &&
+      /^[lLI1|](?:\/.)?$|^\/.$/.test(token.text) &&
+      !isCellBoundary(previous, token);
+    if (isPiece) joinedTokens.splice(-1, 1, joinTokens(previous, token));
+    else joinedTokens.push(token);
+  }
+  return joinedTokens;
+}
+
+/** Splits "4,7mmol/I", so that the unit can be repaired alone. */
+function splitAttachedUnit(token: TextToken): TextToken[] {
+  const [, numberText, unitText] = ATTACHED_UNIT.exec(token.text) ?? [];
+  if (numberText === undefined || unitText === undefined || findUnit(token) !== undefined)
+    return [token];
+  const [, secondNumber = token.secondReading, secondUnit] =
+    ATTACHED_UNIT.exec(token.secondReading ?? '') ?? [];
+  const boundary =
+    token.left + ((token.right - token.left) * numberText.length) / token.text.length;
+  return [
+    { ...token, right: boundary, text: numberText, secondReading: secondNumber },
+    { ...token, left: boundary, text: unitText, secondReading: secondUnit },
+  ];
+}
+
+/** Keeps the report's letter case and notation where the text already spells the unit. */
+function getSpelling(token: TextToken, unit: string): string {
+  const isSameUnit = token.text.replace(/L$/, 'l') === unit;
+  return isSameUnit && isUnitText(token.text) ? token.text : unit;
+}
+
+/** A token whose text is the unit that is nearest to what OCR read. */
+export interface UnitToken extends TextToken {
+  unitReadings: string[];
+}
+
+export function isUnitToken(token: TextToken): token is UnitToken {
+  return 'unitReadings' in token;
+}
+
+/**
+ * Replaces each misread unit of a line by the nearest unit, so that the parser recognises the cell.
+ * `resolveUnit` revises the choice once the lab value is known.
+ */
+export function repairUnitTokens(lineTokens: TextToken[]): TextToken[] {
+  const tokens = joinUnitPieces(lineTokens).flatMap(splitAttachedUnit);
+  return tokens.map((token, index): TextToken | UnitToken => {
+    const [, opening = '', , closing = ''] = /^([([]?)(.*?)([)\]]?[,;]?)$/.exec(token.text) ?? [];
+    const isBracketed = opening !== '' || /^[,;]$|\)/.test(closing);
+    const bareToken = isBracketed
+      ? { ...token, text: token.text.slice(opening.length, token.text.length - closing.length) }
+      : token;
+    const option = isUnitPosition(tokens, index) ? findUnit(bareToken) : undefined;
+    if (option === undefined) return token;
+    const spelling = getSpelling(bareToken, option.unit);
+    const text = isBracketed ? opening + spelling + closing : spelling;
+    return { ...token, text, unitReadings: listReadings(bareToken) };
+  });
+}
