@@ -6,6 +6,7 @@ export interface IndexedName {
   labValue: LabValue;
   /** Null for an alias. */
   language: Language | null;
+  text: string;
   words: string[];
   /** The words joined without spaces. */
   key: string;
@@ -31,7 +32,7 @@ export function splitName(name: string): string[] {
 
 function indexName(labValue: LabValue, name: string, language: Language | null): IndexedName {
   const words = splitName(name);
-  return { labValue, language, words, key: words.join('') };
+  return { labValue, language, text: name, words, key: words.join('') };
 }
 
 function indexLabValue(labValue: LabValue): IndexedName[] {

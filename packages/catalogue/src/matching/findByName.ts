@@ -4,11 +4,17 @@ import { isOptionalStem, listStems } from './nameWords.ts';
 
 /** "i.S.", "(P)", "S-Natrium" and "Sodium, S". The S of "Protein S" has none of these forms. */
 const BLOOD_ABBREVIATION =
-  /\bi\. ?(?:[sp]|pl|ser|[ve]?b)\b\.?|\((?:[spb]|se|pl|eb|cp|hp)\)|^f?[spb] ?[-.] ?(?=\p{L}{3})|(?:, ?|\/)[sp]$/iu;
+  /\bi\. ?(?:[sp]|pl|ser|[ve]?b)\b\.?|\((?:[spb]|se|pl|eb|cp|hp)\)|^f?[spb] ?[-.] ?(?=\p{L}{3})(?!l[iy][mn][fp]|zell|cell)|(?:, ?|\/)[sp]$/iu;
+
+/** A code after the name, as in "Zink S". After these nouns a letter names another analyte. */
+const SPECIMEN_CODE =
+  /(?<!(?:[Pp]rote[ií]n|PROTE[IÍ]N|globin|GLOBIN|itamin|ITAMIN|Vit\.?|Apo|Hb)[aeA]?) (?:[SPE]|SE|EB|HB|HP|CP|EP|VB|NF)(?=,|$)/;
 
 interface NameTables {
   byKey: Map<string, LabValue[]>;
   byStems: Map<string, LabValue[]>;
+  /** The stems of all names of each lab value. */
+  vocabularies: Map<LabValue, Set<string>>;
 }
 
 /** Word order is free, except in a ratio: HDL/LDL is not LDL/HDL. */
@@ -24,11 +30,15 @@ function addLabValue(table: Map<string, LabValue[]>, key: string, labValue: LabV
 }
 
 function buildTables(): NameTables {
-  const tables: NameTables = { byKey: new Map(), byStems: new Map() };
-  for (const { key, words, labValue } of getNameIndex()) {
-    const stems = listStems(words.join(' '));
+  const tables: NameTables = { byKey: new Map(), byStems: new Map(), vocabularies: new Map() };
+  for (const { key, text, labValue } of getNameIndex()) {
+    const stems = listStems(text);
     const isRatio = labValue.id.endsWith('-ratio') || stems.includes('ratio');
     addLabValue(tables.byKey, key, labValue);
+    tables.vocabularies.set(
+      labValue,
+      new Set([...(tables.vocabularies.get(labValue) ?? []), ...stems]),
+    );
     if (!stems.every(isOptionalStem)) {
       addLabValue(tables.byStems, createStemKey(stems, isRatio), labValue);
     }
@@ -44,7 +54,7 @@ export function getNameTables(): NameTables {
 }
 
 export function removeBloodAbbreviation(name: string): string {
-  return name.replace(BLOOD_ABBREVIATION, ' ');
+  return name.replace(BLOOD_ABBREVIATION, ' ').replace(SPECIMEN_CODE, ' ');
 }
 
 export function findLabValuesByStems(stems: string[], hasSlash = false): LabValue[] {
@@ -64,4 +74,8 @@ export function findLabValuesByName(name: string): LabValue[] {
   if (matches.length > 0) return matches;
   const requiredStems = stems.filter((stem) => !isOptionalStem(stem));
   return findLabValuesByStems(requiredStems, hasSlash);
+}
+
+export function isInVocabulary(labValue: LabValue, stem: string): boolean {
+  return getNameTables().vocabularies.get(labValue)?.has(stem) === true;
 }

@@ -2,6 +2,7 @@ import type { LabValue } from '../schema.ts';
 import {
   findLabValuesByName,
   findLabValuesByStems,
+  isInVocabulary,
   removeBloodAbbreviation,
 } from './findByName.ts';
 import { isDistinguishingStem, isOptionalStem, listStems } from './nameWords.ts';
@@ -45,7 +46,8 @@ function applyRemark(matches: LabValue[], head: string, remark: string): LabValu
   if (combinedMatches.length > 0) return combinedMatches;
   const remarkMatches = findByPart(remark);
   if (remarkMatches.length > 0) return intersect(matches, remarkMatches);
-  return listStems(remark).some(isDistinguishingStem) ? [] : matches;
+  const qualifiers = listStems(remark).filter(isDistinguishingStem);
+  return matches.filter((labValue) => qualifiers.every((stem) => isInVocabulary(labValue, stem)));
 }
 
 /**
@@ -56,13 +58,12 @@ export function findLabValuesByParts(name: string): LabValue[] {
   const matches = findByPart(name);
   if (matches.length > 0) return matches;
   const { head, remarks } = splitRemarks(name);
-  const remarkMatches = remarks.map((remark) => applyRemark(findByPart(head), head, remark));
-  // A remark can change the analyte, as in "Calcium (corrected) (Arsenazo)", but only one can.
+  const headMatches = findByPart(head);
+  const remarkMatches = remarks.map((remark) => applyRemark(headMatches, head, remark));
+  // A remark that changes the analyte, as in "Calcium (corrected) (Arsenazo)", overrules the others.
   const changedMatches = remarkMatches.filter(
-    (other) => intersect(other, findByPart(head)).length === 0,
+    (other) => intersect(other, headMatches).length === 0,
   );
-  return (changedMatches.length > 0 ? changedMatches : remarkMatches).reduce(
-    intersect,
-    changedMatches[0] ?? remarkMatches[0] ?? [],
-  );
+  const decisiveMatches = changedMatches.length > 0 ? changedMatches : remarkMatches;
+  return decisiveMatches.reduce(intersect, decisiveMatches[0] ?? []);
 }

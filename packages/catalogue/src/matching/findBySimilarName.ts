@@ -1,14 +1,14 @@
 import { distance } from 'fastest-levenshtein';
+import { labValues } from '../data.ts';
 import { getNameIndex, splitName } from '../nameIndex.ts';
 import type { LabValue } from '../schema.ts';
-import { findLabValuesByStems } from './findByName.ts';
+import { findLabValuesByStems, isInVocabulary } from './findByName.ts';
 import { findLabValuesByParts, splitRemarks } from './findByParts.ts';
-import { isDistinguishingStem, listStems } from './nameWords.ts';
+import { isDistinguishingStem, isOptionalStem, listStems } from './nameWords.ts';
 
 const MIN_FUZZY_KEY_LENGTH = 5;
 const KEY_LENGTH_FOR_TWO_EDITS = 11;
 const MIN_TRUNCATED_KEY_LENGTH = 8;
-const MAX_EXTRA_WORD_COUNT = 2;
 
 /** Another digit or single letter is another analyte: vitamins B2 and K misspell no other. */
 function listIdentifiers(words: string[]): string {
@@ -29,7 +29,9 @@ export function findLabValuesByMisspelling(name: string): LabValue[] {
     const editCount = distance(key, other.key);
     if (editCount > bestDistance || listIdentifiers(other.words) !== listIdentifiers(words))
       continue;
-    const otherStems = listStems(other.words.join(' '));
+    // One letter tells abbreviations apart: IDL is no misspelling of LDL.
+    if (!other.words.every((word) => word.length > 3 || key.includes(word))) continue;
+    const otherStems = listStems(other.text);
     if (!qualifiers.every((stem) => otherStems.includes(stem))) continue;
     nearest = editCount < bestDistance ? [other.labValue] : [...nearest, other.labValue];
     bestDistance = editCount;
@@ -57,31 +59,60 @@ export function findLabValuesByAbbreviation(name: string): LabValue[] {
   return [...new Set(matches.map((match) => match.labValue))];
 }
 
-/** Returns the lab values that a part of `name` denotes, if the rest implies no other analyte. */
-export function findLabValuesByFragment(name: string): LabValue[] {
-  const { head, remarks } = splitRemarks(name);
-  const stems = listStems(head);
-  const remarkMatches = remarks.flatMap(findLabValuesByParts);
-  if (remarkMatches.length > 0) {
-    const otherStems = stems.filter(
-      (stem) => !remarkMatches.some((match) => listStems(match.aliases.join(' ')).includes(stem)),
-    );
-    return otherStems.some(isDistinguishingStem) ? [] : [...new Set(remarkMatches)];
-  }
-  if (remarks.flatMap(listStems).some(isDistinguishingStem)) return [];
+function isOwnWord(labValue: LabValue, stem: string): boolean {
+  if (!isDistinguishingStem(stem)) return isInVocabulary(labValue, stem);
+  // A qualifier must be part of what the value is, not of one alias such as "TSH reflex to free T4".
+  return Object.values(labValue.names).some((name) => listStems(name).includes(stem));
+}
 
-  for (
-    let length = stems.length - 1;
-    length >= Math.max(1, stems.length - MAX_EXTRA_WORD_COUNT);
-    length -= 1
-  ) {
-    const [leadingStems, extraStems] = [stems.slice(0, length), stems.slice(length)];
-    const changesAnalyte = extraStems.some(
-      (stem) =>
-        isDistinguishingStem(stem) || stem.length < 3 || findLabValuesByStems([stem]).length > 0,
-    );
-    const matches = leadingStems.join('').length < 3 ? [] : findLabValuesByStems(leadingStems);
-    if (matches.length > 0) return changesAnalyte ? [] : matches;
-  }
-  return [];
+/** Returns the lab values whose names, taken together, contain every word of `name`. */
+export function findLabValuesByVocabulary(name: string): LabValue[] {
+  const stems = listStems(name).filter((stem) => !isOptionalStem(stem));
+  if (new Set(stems).size < 2 || name.includes('/')) return [];
+  return labValues.filter((labValue) =>
+    stems.every((stem) => isInVocabulary(labValue, stem) && isOwnWord(labValue, stem)),
+  );
+}
+
+/** Whether some consecutive words of `name` are a complete name of `labValue`. */
+export function containsNameOf(name: string, labValue: LabValue): boolean {
+  const stems = listStems(name);
+  return stems.some((_, start) =>
+    stems
+      .slice(start)
+      .some((__, length) =>
+        findLabValuesByStems(stems.slice(start, start + length + 1)).includes(labValue),
+      ),
+  );
+}
+
+/** Returns the lab values that a remark in brackets names, if the rest implies no other analyte. */
+export function findLabValuesByRemark(name: string): LabValue[] {
+  const { head, remarks } = splitRemarks(name);
+  const qualifiers = listStems(head).filter(isDistinguishingStem);
+  return [...new Set(remarks.flatMap(findLabValuesByParts))].filter((labValue) =>
+    qualifiers.every((stem) => isInVocabulary(labValue, stem)),
+  );
+}
+
+/** Whether most words of `name` outside brackets occur in the names of `labValue`. */
+export function sharesWordsWith(name: string, labValue: LabValue): boolean {
+  const stems = listStems(splitRemarks(name).head);
+  const sharedStems = stems.filter((stem) => isInVocabulary(labValue, stem));
+  return (
+    sharedStems.length > 0 &&
+    sharedStems.length >= stems.length / 2 &&
+    findLabValuesByParts(splitRemarks(name).head).length === 0 &&
+    stems.length > 1
+  );
+}
+
+/** Returns the lab values that `name` denotes up to a comma or a dash, after which a method may follow. */
+export function findLabValuesByPrefix(name: string): LabValue[] {
+  const [prefix = '', ...suffixes] = name.split(/, | - /);
+  const changesAnalyte = listStems(suffixes.join(' ')).some(
+    (stem) =>
+      isDistinguishingStem(stem) || stem.length < 3 || findLabValuesByStems([stem]).length > 0,
+  );
+  return suffixes.length === 0 || changesAnalyte ? [] : findLabValuesByParts(prefix);
 }

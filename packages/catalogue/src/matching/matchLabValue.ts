@@ -3,8 +3,12 @@ import type { LabValue } from '../schema.ts';
 import { findLabValuesByParts } from './findByParts.ts';
 import {
   findLabValuesByAbbreviation,
-  findLabValuesByFragment,
+  containsNameOf,
+  findLabValuesByPrefix,
+  findLabValuesByRemark,
+  sharesWordsWith,
   findLabValuesByMisspelling,
+  findLabValuesByVocabulary,
 } from './findBySimilarName.ts';
 import {
   getSpecimenGroup,
@@ -27,6 +31,8 @@ export interface LabValueMatch {
 }
 
 const MAX_NAME_LENGTH = 160;
+/** Reports that cut names off do so at this width or later. */
+const MIN_TRUNCATED_NAME_LENGTH = 18;
 
 /** Whether `labValue` is reported in `unit`. A D-dimer often lacks the "FEU" that would convert it. */
 export function acceptsUnit(labValue: LabValue, unit: string): boolean {
@@ -72,17 +78,29 @@ function selectCandidate(candidates: LabValue[], query: MatchQuery): LabValueMat
   return { labValue, isCertain: remaining.length === 1 && fitsUnit };
 }
 
-/** An approximate name needs a fitting unit. Only an abbreviation marked by a point is certain. */
+function isVisiblyShortened(name: string): boolean {
+  return /\p{L}\./u.test(name) || name.length >= MIN_TRUNCATED_NAME_LENGTH;
+}
+
+/** The ways to approximate a name, in order, each with the evidence that makes it certain. */
+const APPROXIMATIONS: {
+  findLabValues: (name: string) => LabValue[];
+  isConfirmed?: (name: string, labValue: LabValue) => boolean;
+}[] = [
+  { findLabValues: findLabValuesByAbbreviation, isConfirmed: isVisiblyShortened },
+  { findLabValues: findLabValuesByVocabulary, isConfirmed: containsNameOf },
+  { findLabValues: findLabValuesByRemark, isConfirmed: sharesWordsWith },
+  { findLabValues: findLabValuesByMisspelling },
+  { findLabValues: findLabValuesByPrefix },
+];
+
+/** An approximate name needs a fitting unit: Kalium and Kalzium differ by one edit. */
 function matchApproximately(name: string, query: MatchQuery): LabValueMatch | null {
-  for (const findLabValues of [
-    findLabValuesByAbbreviation,
-    findLabValuesByMisspelling,
-    findLabValuesByFragment,
-  ]) {
+  for (const { findLabValues, isConfirmed } of APPROXIMATIONS) {
     const candidates = findLabValues(name).filter((labValue) => acceptsUnit(labValue, query.unit));
     const match = selectCandidate(candidates, query);
-    const isAbbreviation = findLabValues === findLabValuesByAbbreviation && /\p{L}\./u.test(name);
-    if (match !== null) return { ...match, isCertain: match.isCertain && isAbbreviation };
+    if (match === null) continue;
+    return { ...match, isCertain: match.isCertain && isConfirmed?.(name, match.labValue) === true };
   }
   return null;
 }

@@ -24,8 +24,22 @@ const SYNONYMS = [
   'ratio quotient quot relación cociente razón index índice',
   'cholesterol cholesterin colesterol chol col cholest',
   'vitamin vit',
-  'hämoglobin hemoglobin',
+  'hämoglobin hemoglobin hb hgb',
+  'erythrozyten ery erys rbc hematíes eritrocitario eritrocitaria',
+  'thrombozyten thrombo platelet plaquetas plaquetario plaquetar plt trombocitos',
+  'mean medio media mittlere mittl promedio',
+  'corpuscular korpuskulär corp korp corpusc',
+  'concentration konzentration concentración conc konz',
+  'volume volumen vol',
+  'distribution distribución distrib dist dispersión',
+  'width ancho anchura amplitud',
+  'kreatinin krea crea creat',
+  'saturation sättigung saturación sat',
   'absolute abs',
+  'h std stunde hora hour hr hrs',
+  'min minuten minutes minutos',
+  '1 1a 1st 1ra 1era primera erste first',
+  'aminotransferase transferase transaminase',
   'direct dir',
   'indirect indir ind',
   'corrected korrigiert korr corregido corr adjusted',
@@ -34,31 +48,41 @@ const CANONICAL_STEMS = new Map(
   SYNONYMS.flatMap((stems) => stems.map((stem) => [stem, stems[0] ?? stem] as const)),
 );
 
+function getCanonicalStem(stem: string): string {
+  return CANONICAL_STEMS.get(stem) ?? stem;
+}
+
+function createCanonicalSet(words: string): Set<string> {
+  return new Set([...createStemSet(words)].map(getCanonicalStem));
+}
+
 /** Words for blood, for the method and for grammar, which leave the analyte the same. */
 const NEUTRAL_STEMS = createStemSet(
   `serum ser srm plasma plas pla san suero sérico plasmático sangre sanguíneo blood blut vollblut whole
    edta naf fluorid fluoride citrat heparin hep venös venous venosa kapillär
    im in en de del la el los of the by por nach mit using with method methode método test
    level levels nivel wert spiegel determinación dosaje dosificación bestimmung measurement
-   count recuento conteo cuenta zahl anzahl
-   eclia clia cmia cia elisa elfa eia ria ia feia lia hplc lcms lc ms ise ifcc jaffe idms dgkc
+   formel formula fórmula equation ecuación abbreviated estimación estimation
+   count ct recuento rcto rec rto conteo cuenta zahl anzahl
+   eclia clia cmia cia elisa elfa eia ria ia feia lia hplc lcms lc ms icp gc aas oes cleia eclia ecl clia ifa god pap chod bcg biuret ise ifcc jaffe idms dgkc
    enzymatisch enzymatic enzimático enz enzym kinetisch kinetic cinético hexokinase
    photometrisch turbidimetrisch nephelometrisch immunologisch quimioluminiscencia
    roche abbott siemens beckman clauss westergren friedewald
    berechnet ber errechnet rechnerisch calculated calc calculado estimated estimado geschätzt
    quantitativ quant qn cuantitativo automated auto automatizado maschinell masch mikroskopisch
-   standardised standardized`,
+   standardised standardized generation gen generación opt optimiert reflex w
+   direktmessung gemessen measured medido`,
 );
 
 /** Words that a name may add without changing the analyte, unless the catalogue says otherwise. */
-const OPTIONAL_STEMS = createStemSet(
+const OPTIONAL_STEMS = createCanonicalSet(
   `total absolute relativ rel percent percentage porcentaje prozent valor value basal
    fasting nüchtern nü ayunas ayuno concentration konzentration concentración conc aktivität activity
    ultrasensible ultrasensitiv sensitiv granulozyten`,
 );
 
 /** Words that turn a name into that of another analyte, or of a sample under other conditions. */
-const DISTINGUISHING_STEMS = createStemSet(
+const DISTINGUISHING_STEMS = createCanonicalSet(
   `anti free ratio direct indirect corrected non nicht no ionisiert ionised ionized iónico
    conjugated konjugiert conjugada unconjugated bioavailable bioverfügbar biodisponible
    receptor binding bindung bindendes saturation sättigung saturación capacity kapazität capacidad
@@ -66,7 +90,7 @@ const DISTINGUISHING_STEMS = createStemSet(
    oxidised oxidized oxidiert oxidada ox small dense sd large particle partículas partikel size remnant
    fetal fötal glycated glykiert glicada reduced isoenzym iso mb bb macro makro bone knochen ósea
    erythrozyten erythrocyte eritrocitario intraerythrozytär intrazellulär rbc
-   post postprandial pp carga stimulation stimuliert belastung dexamethason min minutos hour horas std
+   post postprandial pp carga stimulation stimuliert belastung dexamethason trh acth peg min h dihydroxy dihidroxi
    pm evening abends vespertino tarde nacht midnight african afroamericano black
    igg iga igm ige subklasse subclass subclase spezifisch specific específica antigen
    reactive reaktiv atypisch atypical immature unreif inmaduros
@@ -76,17 +100,21 @@ const DISTINGUISHING_STEMS = createStemSet(
 
 /** Returns the stems of `name` that can identify an analyte, in order. */
 export function listStems(name: string): string[] {
-  // "n." is short for "nach", while the N of "Harnstoff-N" is nitrogen.
-  return splitName(name.replace(/\bn\. ?(?=\p{L})/u, ''))
+  const plainName = name
+    // "n." is short for "nach", while the N of "Harnstoff-N" is nitrogen.
+    .replace(/\bn\. ?(?=\p{L})/u, '')
+    .replace(/\b(?:25|30|37) ?[°º] ?C?|\b[2-5](?:\.|rd|th|a|ª) ?(?=gen)/gi, '')
+    .replace(/\/? ?1[,.]73 ?(?:m\S{0,2}|qm)?|\bn[º°]/gi, '')
+    .replace(/\b1[,.]25\b/, 'dihydroxy 25')
+    .replace(/(?<=\d)(?=(?:h|hrs?|min|std)\b)|(?<=1)\.?ª/gi, ' ');
+  return splitName(plainName)
     .map(createStem)
     .filter((stem) => !NEUTRAL_STEMS.has(stem))
-    .map((stem) => CANONICAL_STEMS.get(stem) ?? stem);
+    .map(getCanonicalStem);
 }
 
-const OPTIONAL = new Set([...OPTIONAL_STEMS].map((stem) => CANONICAL_STEMS.get(stem) ?? stem));
-
 export function isOptionalStem(stem: string): boolean {
-  return OPTIONAL.has(stem);
+  return OPTIONAL_STEMS.has(stem);
 }
 
 export function isDistinguishingStem(stem: string): boolean {

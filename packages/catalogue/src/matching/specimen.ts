@@ -7,7 +7,7 @@ export type SpecimenGroup = 'blood' | 'urine' | 'other';
 const SPECIMEN_WORDS: [SpecimenGroup, RegExp][] = [
   [
     'urine',
-    /\b(?:(?:random|spot|24 ?-?h\w*)[ -])?(?:\w*urin(?:e|ary|ari[oa]s?)?|orina|(?:spontan|sammel|morgen)?harn|(?:urin|harn)?sedimento?)\b(?: (?:random|spot|aislada|espontanea|al azar|ocasional))?|\bi\. ?u\b\.?|\((?:u|su)\)|^(?:u|uri)-(?=[a-z]{2})|, ?(?:u|ur)$/g,
+    /\b(?:(?:random|spot|24 ?-?h\w*)[ -])?(?:\w*urin(?:e|ary|ari[oa]s?)?|orina|(?:spontan|sammel|morgen)?harn|(?:urin|harn)?sedimento?)\b(?: (?:random|spot|aislada|espontanea|al azar|ocasional))?|\bi\. ?u\b\.?|\((?:u|su)\)|^(?:u|uri)-(?=[a-z]{2})|[, ](?:u|ur|su)$/g,
   ],
   ['other', /\b(?:stuhl|stool|fa?ecal|fa?eces|heces|liquor|csf|lcr|speichel|saliva(?:ry|l)?)\b/g],
   ['blood', /\b(?:serum|suero|seric[oa]|plasma|blut|sangre|\w{3,}emia)\b|\bi\. ?[sp]\b/g],
@@ -29,7 +29,13 @@ export function splitSpecimen(name: string): { analyte: string; specimen: Specim
 
 /** Minerals have other ranges in whole blood than in serum, for which the catalogue lists them. */
 export function isWholeBloodVariant(name: string, labValue: LabValue): boolean {
-  const namesWholeBlood = /vollblut|whole blood|sangre total|\bi\. ?vb\b/i.test(name);
+  const namesWholeBlood =
+    /vollblut|whole blood|sangre total|\bi\. ?vb\b|[ (](?:e|eb|hb|vb)(?:[,)]|$)/i.test(name);
   const isMineral = ['vitamins-minerals', 'electrolytes-blood-gases'].includes(labValue.categoryId);
-  return namesWholeBlood && isMineral && labValue.specimen === 'serum';
+  return (
+    namesWholeBlood &&
+    isMineral &&
+    labValue.specimen === 'serum' &&
+    !labValue.id.startsWith('vitamin')
+  );
 }

@@ -6,12 +6,24 @@ import {
   type ImportWarningCode,
   type PrintedRange,
 } from '@venula/domain';
+import { isOcrCell } from '../cells/cell.ts';
 import { getExcessFactor } from './parsePrintedNumber.ts';
 import { isTableResult, type Reading } from './reading.ts';
 
 /** A lost decimal separator moves a normal result beyond its range by about this factor or more. */
 const MAX_UNFLAGGED_EXCESS_FACTOR = 5;
 const MIN_TABULAR_SHARE = 0.7;
+
+interface ReportStyle {
+  isTabular: boolean;
+  hasFlags: boolean;
+}
+
+/** In a report of tables, a number in running text may be a threshold that a comment cites. */
+function hasUncertainPosition(reading: Reading, { isTabular }: ReportStyle): boolean {
+  const { hasRivalNumber, valueCell } = reading.result;
+  return hasRivalNumber || (isTabular && !isTableResult(reading) && !valueCell.startsSegment);
+}
 
 function getComparableRange({ printedRange, unit }: Reading): PrintedRange | null {
   return printedRange !== null && areUnitsEquivalent(printedRange.unit, unit) ? printedRange : null;
@@ -21,7 +33,9 @@ function hasUncertainUnit({ match, unit }: Reading): boolean {
   return match !== null && !acceptsUnit(match.labValue, unit);
 }
 
-function isFarFromPrintedRange(reading: Reading): boolean {
+function isFarFromPrintedRange(reading: Reading, { hasFlags }: ReportStyle): boolean {
+  // The digits of a text layer are exact, so only a missing flag can cast doubt on them.
+  if (!hasFlags && !isOcrCell(reading.result.valueCell)) return false;
   const range = getComparableRange(reading);
   if (range === null || reading.result.flag !== null || reading.comparator !== null) return false;
   return getExcessFactor(reading.value, range) > MAX_UNFLAGGED_EXCESS_FACTOR;
@@ -37,9 +51,9 @@ function contradictsFlag(reading: Reading): boolean {
   return isAssessed(verdict) && verdict !== flag;
 }
 
-const CHECKS: [ImportWarningCode, (reading: Reading) => boolean][] = [
+const CHECKS: [ImportWarningCode, (reading: Reading, style: ReportStyle) => boolean][] = [
   ['uncertain_match', ({ match }) => match?.isCertain === false],
-  ['uncertain_value', ({ result }) => result.hasRivalNumber],
+  ['uncertain_value', hasUncertainPosition],
   ['uncertain_unit', hasUncertainUnit],
   [
     'implausible_value',
@@ -53,18 +67,14 @@ const CHECKS: [ImportWarningCode, (reading: Reading) => boolean][] = [
   ['ambiguous_date', ({ result }) => (result.drawDate?.alternativeDate ?? null) !== null],
 ];
 
-function checkReading(reading: Reading): Reading {
-  const codes = CHECKS.filter(([, isSuspect]) => isSuspect(reading)).map(([code]) => code);
-  return { ...reading, warnings: [...new Set([...reading.warnings, ...codes])] };
-}
-
 /** Adds a warning for each sign that a result was misread. */
 export function checkReadings(readings: Reading[]): Reading[] {
-  const isTabular = readings.filter(isTableResult).length >= MIN_TABULAR_SHARE * readings.length;
+  const style = {
+    isTabular: readings.filter(isTableResult).length >= MIN_TABULAR_SHARE * readings.length,
+    hasFlags: readings.some(({ result }) => result.flag !== null),
+  };
   return readings.map((reading) => {
-    // In a report of tables, a number in running text may be a threshold that a comment cites.
-    const isStray = isTabular && !isTableResult(reading) && !reading.result.valueCell.startsSegment;
-    const warnings = isStray ? [...reading.warnings, 'uncertain_value' as const] : reading.warnings;
-    return checkReading({ ...reading, warnings });
+    const codes = CHECKS.filter(([, isSuspect]) => isSuspect(reading, style)).map(([code]) => code);
+    return { ...reading, warnings: [...new Set([...reading.warnings, ...codes])] };
   });
 }

@@ -1,10 +1,16 @@
 import { foldText, isDimensionless } from '@venula/domain';
 import { hasComparator, splitSegments } from '../cells/cell.ts';
-import { isRangeLabel } from '../cells/vocabulary.ts';
+import { isRangeLabel, isResultLabel } from '../cells/vocabulary.ts';
 import type { Reading } from './reading.ts';
 
 const MAX_UNKNOWN_NAME_WORD_COUNT = 9;
 const MAX_TRAILING_WORD_COUNT = 2;
+/** A longer number without unit and range is that of an order or a patient. */
+const MAX_BARE_NUMBER_LENGTH = 5;
+const DOSE_UNIT =
+  /^(?:[mµu]?g|mcg|i\.? ?[eu]\.?|u\.? ?i\.?|tabl?\w*|comp\w*|caps?\w*|kaps\w*)(?![\p{L}/])/iu;
+/** In font sizes: the distance between two rows of one table. */
+const MAX_ROW_DISTANCE = 3;
 
 /** Patient data, vital signs and the tiers of interpretation tables, which resemble rows. */
 const NON_ANALYTE_NAME = new RegExp(
@@ -56,41 +62,58 @@ function hasUnknownNameEvidence({
   if (!/\p{L}.*[\p{L}\d]/u.test(name) || wordCount > MAX_UNKNOWN_NAME_WORD_COUNT) return false;
   if (NON_ANALYTE_NAME.test(name)) return false;
   const hasRange = printedRange !== null || result.range?.isConditional === true;
-  if (result.isInResultPosition && result.valueCell.startsSegment) return hasRange || unit !== '';
+  if (result.isInResultPosition && result.valueCell.startsSegment)
+    return hasRange || unit !== '' || result.valueCell.text.length <= MAX_BARE_NUMBER_LENGTH;
   if (result.isInResultPosition || hasRange)
     return unit !== '' || (hasRange && result.valueCell.startsSegment);
   return comparator === null && unit.includes('/') && wordCount <= 3;
+}
+
+/** "Vitamin D 1000 IE" and "Magnesium 300 mg" prescribe what other lines measure. */
+function isDose({ record, result, unit }: Reading): boolean {
+  const { cells } = record.row;
+  const nextCell = cells[cells.indexOf(result.valueCell) + 1];
+  return unit === '' && DOSE_UNIT.test(nextCell?.text ?? '');
 }
 
 /** A table of goals or tiers has only limits, where a result would have a number of its own. */
 function isTierRow({ record, result, comparator, unit }: Reading): boolean {
   if (comparator === null) return false;
   const hasOwnUnit = record.row.cells.some((cell) => cell.kind === 'unit');
-  if (record.row.name === '') return !hasOwnUnit && !result.isInResultPosition;
+  const isLabelled = record.row.cells.some((cell) => isResultLabel(cell.text));
+  if (record.row.name === '') return !hasOwnUnit && !isLabelled && !result.range?.unit;
   if (result.isInResultPosition && unit !== '') return false;
   const cells = record.row.cells.filter((cell) => cell.kind === 'range' || hasComparator(cell));
   return cells.length > 2 || (!result.isInResultPosition && unit === '');
 }
 
 function isLabResult(reading: Reading): boolean {
-  if (isTierRow(reading)) return false;
+  if (isTierRow(reading) || isDose(reading)) return false;
   const isTabular = reading.result.valueCell.startsSegment && reading.result.isInResultPosition;
   if (!isTabular && isInSentence(reading) && reading.result.range === null) return false;
   return reading.match === null ? hasUnknownNameEvidence(reading) : hasKnownNameEvidence(reading);
 }
 
+/** A number under an unknown name, without range or concentration, needs known results near it. */
+function hasSupport(reading: Reading, knownReadings: Reading[]): boolean {
+  if (reading.match !== null || reading.result.range !== null || reading.unit.includes('/'))
+    return true;
+  const { line } = reading.record.row;
+  const knownLines = knownReadings
+    .map(({ record }) => record.row.line)
+    .filter(({ pageNumber }) => pageNumber === line.pageNumber);
+  if (reading.unit !== '') return knownLines.length > 0;
+  return knownLines.some(
+    (other) =>
+      other.top < line.top &&
+      line.top - other.top <= MAX_ROW_DISTANCE * line.fontSize &&
+      Math.abs(other.left - line.left) < line.fontSize,
+  );
+}
+
 /** Separates results from the other numbers of a report: comments, goals, tiers and patient data. */
 export function selectLabResults(readings: Reading[]): Reading[] {
   const results = readings.filter(isLabResult);
-  const getPageNumber = (reading: Reading) => reading.record.row.line.pageNumber;
-  const resultPageNumbers = new Set(
-    results.filter(({ match }) => match !== null).map(getPageNumber),
-  );
-  // On a page without any known name, bare percentages are scores or statistics.
-  return results.filter(
-    (reading) =>
-      resultPageNumbers.has(getPageNumber(reading)) ||
-      reading.result.range !== null ||
-      reading.unit.includes('/'),
-  );
+  const knownResults = results.filter(({ match }) => match !== null);
+  return results.filter((reading) => hasSupport(reading, knownResults));
 }

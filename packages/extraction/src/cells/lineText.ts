@@ -20,6 +20,7 @@ function normalizeCharacters(text: string): string {
   return text
     .normalize('NFC')
     .replace(/[‐‑‒–—−]/g, '-')
+    .replace(/[ﬀ-ﬆ]/g, (ligature) => ligature.normalize('NFKC'))
     .replaceAll('μ', 'µ')
     .replace(/[\p{Cc}\p{Cf}]/gu, '');
 }

@@ -68,6 +68,7 @@ function countTrailingMarks(text: string, name: Lexeme[]): number {
     const isWordOfName = /^\(?\p{L}{3,}\)?$/u.test(getText(text, lexeme));
     if (!isMark || isWordOfName || /\([^)]*$/.test(text.slice(first?.start, lexeme.start))) break;
     if (lexeme.kind === 'flag' && /\p{L}$/u.test(prefix) && isLabValueName(prefix)) break;
+    if (isLabValueName(prefix) && !isLabValueName(text.slice(first?.start, lexeme.start))) break;
     count += 1;
   }
   return count;

@@ -64,7 +64,8 @@ function measureUnitAt(text: string, start: number): number {
   const isNumber = /^\d+\//.test(rest)
     ? !followsNumber && !fillsColumn
     : /^\d+ (?![369]\/)/.test(rest);
-  return isNumber ? 0 : measureUnit(rest);
+  const isSerumCode = /^S(?![\p{L}/])/u.test(rest) && !followsNumber;
+  return isNumber || isSerumCode ? 0 : measureUnit(rest);
 }
 
 /** In order of precedence: "10^3/µl" is a unit before it is a number. */

@@ -1,5 +1,5 @@
 import { isMeasurementCell, type Line } from '../cells/cell.ts';
-import { isResultLine } from '../cells/lineContent.ts';
+import { hasResultPart } from '../cells/lineContent.ts';
 import { isSubstituteKind } from './dateLabels.ts';
 import type { DateMention, DateMentions } from './findDateMentions.ts';
 import { selectAnchors, type Anchor } from './selectAnchors.ts';
@@ -22,12 +22,9 @@ export function createDrawDate(mention: DateMention, isCertain: boolean): DrawDa
 
 /** Whether each date stands below its results, as in the footer of a panel. */
 function areAnchorsTrailing(anchors: Anchor[], lines: Line[]): boolean {
-  const firstAnchorIndex = anchors.at(0)?.lineIndex ?? 0;
-  const lastAnchorIndex = anchors.at(-1)?.lineIndex ?? 0;
-  return (
-    lines.findIndex(isResultLine) < firstAnchorIndex &&
-    lines.findLastIndex(isResultLine) < lastAnchorIndex
-  );
+  const linesBefore = lines.slice(0, anchors.at(0)?.lineIndex);
+  const linesAfter = lines.slice(anchors.at(-1)?.lineIndex);
+  return linesBefore.some(hasResultPart) && !linesAfter.some(hasResultPart);
 }
 
 /** A header with two collection dates, for blood and for urine, leaves open which applies. */
@@ -62,6 +59,7 @@ function readLeadingDate({ cells }: Line, mentions: DateMentions): DrawDate | nu
 export function assignDrawDates(lines: Line[], mentions: DateMentions): DatedLine[] {
   const anchors = selectAnchors(lines, mentions);
   const isTrailing = areAnchorsTrailing(anchors, lines);
+  const dateCount = new Set(anchors.map(({ mention }) => mention.date)).size;
   const drawDates = new Map(
     anchors.map((anchor) => {
       const isCertain = anchor.isDrawDate && !hasRivalAnchor(anchor, anchors, lines);
@@ -73,7 +71,11 @@ export function assignDrawDates(lines: Line[], mentions: DateMentions): DatedLin
     const anchorBefore = anchors.findLast((anchor) => anchor.lineIndex <= index);
     const anchorAfter = anchors.find((anchor) => anchor.lineIndex >= index);
     const anchor = isTrailing ? (anchorAfter ?? anchorBefore) : (anchorBefore ?? anchorAfter);
-    const anchorDate = (anchor && drawDates.get(anchor)) ?? null;
+    const isUnanchored = !isTrailing && anchorBefore === undefined && dateCount > 1;
+    const drawDate = anchor && drawDates.get(anchor);
+    const anchorDate = drawDate
+      ? { ...drawDate, isCertain: drawDate.isCertain && !isUnanchored }
+      : null;
     return { ...line, drawDate: readLeadingDate(line, mentions) ?? anchorDate };
   });
 }

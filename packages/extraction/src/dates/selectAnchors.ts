@@ -1,5 +1,5 @@
 import type { Line } from '../cells/cell.ts';
-import { isResultLine } from '../cells/lineContent.ts';
+import { hasResultPart, isResultLine } from '../cells/lineContent.ts';
 import { hasDateColumns, type DateKind } from './dateLabels.ts';
 import type { DateMention, DateMentions } from './findDateMentions.ts';
 
@@ -44,7 +44,7 @@ function filterByKind(anchors: Anchor[], kind: DateKind): Anchor[] {
 function selectDrawHeadings(anchors: Anchor[], lines: Line[]): Anchor[] {
   const headings = filterByKind(anchors, 'heading');
   const drawHeadings = headings.filter((anchor, index) =>
-    lines.slice(anchor.lineIndex, headings[index + 1]?.lineIndex).some(isResultLine),
+    lines.slice(anchor.lineIndex, headings[index + 1]?.lineIndex).some(hasResultPart),
   );
   return new Set(drawHeadings.map(({ mention }) => mention.date)).size > 1 ? drawHeadings : [];
 }
