@@ -12,6 +12,7 @@ function getSkeleton(word: string): string {
   return foldText(word.replaceAll('ñ', 'fi'))
     .replace(/[i1|]/g, 'l')
     .replace(/[06]|oe/g, 'o')
+    .replace(/e/g, 'c')
     .replace(/5/g, 's')
     .replace(/8/g, 'b')
     .replace(/^[yv]$/, 'γ')
@@ -72,7 +73,12 @@ function takeName(tokens: TextToken[], start: number): TextToken[] {
 export function repairNameTokens(tokens: TextToken[]): TextToken[] {
   const repairedTokens = [...tokens];
   for (const [start, token] of tokens.entries()) {
-    if (!isCellBoundary(tokens[start - 1], token) || isNumberToken(token)) continue;
+    if (
+      !isCellBoundary(tokens[start - 1], token) ||
+      isNumberToken(token) ||
+      /^[([]/.test(token.text)
+    )
+      continue;
     const nameTokens = takeName(tokens, start);
     if (nameTokens.length > MAX_NAME_TOKEN_COUNT) continue;
     const texts = findNameSpelling(nameTokens);

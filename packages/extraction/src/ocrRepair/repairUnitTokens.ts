@@ -42,8 +42,9 @@ function joinUnitPieces(tokens: TextToken[]): TextToken[] {
     const previous = joinedTokens.at(-1);
     const isPiece =
       previous !== undefined &&
-      /^(?:\p{L}{1,4}\/[dmnµup]?|mmo|[µun]mo)$/u.test(previous.text) &&
-      /^[lLI1|](?:\/.)?$|^\/.$/.test(token.text) &&
+      ((/\/\|?$/.test(previous.text) && /^\p{L}{1,4}$/u.test(token.text)) ||
+        (/^(?:\p{L}{1,4}\/[dmnµup]?|mmo|[µun]mo)$/u.test(previous.text) &&
+          /^[lLI1|](?:\/.)?$|^\/.$/.test(token.text))) &&
       !isCellBoundary(previous, token);
     if (isPiece) joinedTokens.splice(-1, 1, joinTokens(previous, token));
     else joinedTokens.push(token);

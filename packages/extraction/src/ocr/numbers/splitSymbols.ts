@@ -9,12 +9,15 @@ export interface NumberParts {
   prefix: string;
   core: Segment;
   suffix: string;
+  /** Whether an arrow stands as close to the number as a digit would, and so may be one. */
+  hasCloseArrow: boolean;
 }
 
 // Lengths in text heights.
 const MIN_DESCENT = 0.16;
 const MIN_RAISE = 0.3;
 const MAX_RULE_WIDTH = 0.2;
+const MIN_SPACE_WIDTH = 0.3;
 
 /** A bracket or the remains of a rule: narrow, and longer than a digit. */
 function isTallStroke(glyph: Component, { baseline, textHeight }: Segment): boolean {
@@ -89,9 +92,11 @@ export function splitSymbols(image: GrayImage, word: Word): NumberParts {
     suffix = closing + suffix;
     components = components.slice(0, -1);
   }
-  return {
-    prefix: (opening ?? '') + comparator,
-    core: selectComponents(word.segment, components),
-    suffix,
-  };
+  const core = selectComponents(word.segment, components);
+  const isClose = (gap: number): boolean => gap < MIN_SPACE_WIDTH * core.textHeight;
+  const [first, next] = [word.segment.components[0]!, rest[components.length]];
+  const hasCloseArrow =
+    (/[↑↓]/.test(opening ?? '') && isClose(core.left - first.right)) ||
+    (/^[↑↓]/.test(suffix) && isClose(next!.left - core.right));
+  return { prefix: (opening ?? '') + comparator, core, suffix, hasCloseArrow };
 }

@@ -43,18 +43,23 @@ function getMeanCenter(spans: Span[]): number {
 /** A narrow tip and a head that juts out evenly on both sides of a stem, unlike "1", "4" and "T". */
 function isArrowUp(spans: Span[]): boolean {
   const head = findBest(spans, getSpanWidth)!;
-  const headPosition = spans.indexOf(head) / spans.length;
-  const tip = sliceSpans(spans, 0, 0.12);
+  const headPosition =
+    spans.findIndex((span) => getSpanWidth(span) >= 0.8 * getSpanWidth(head)) / spans.length;
+  const tip = sliceSpans(spans, 0, 0.06);
   const stem = sliceSpans(spans, 0.58, 1);
-  const stemLeft = Math.min(...stem.map(({ left }) => left));
-  const stemRight = Math.max(...stem.map(({ right }) => right));
+  const stemLeft = getMedian(stem.map(({ left }) => left));
+  const stemRight = getMedian(stem.map(({ right }) => right));
+  const isStraight = sliceSpans(spans, 0.48, 1).every(
+    ({ left, right }) => left > stemLeft - 0.21 && right < stemRight + 0.21,
+  );
   const overhangs = [stemLeft - head.left, head.right - stemRight];
   return (
-    headPosition > 0.12 &&
-    headPosition < 0.42 &&
-    tip.every((span) => getSpanWidth(span) < 0.75 * getSpanWidth(head)) &&
-    Math.abs(getMeanCenter(tip) - (stemLeft + stemRight) / 2) < 0.1 &&
-    stemRight - stemLeft <= 1.6 * getMedian(stem.map(getSpanWidth)) &&
+    headPosition > 0.1 &&
+    headPosition < 0.4 &&
+    getSpanWidth(spans[0]!) < 0.7 * getSpanWidth(head) &&
+    Math.abs(getMeanCenter(tip) - (stemLeft + stemRight) / 2) < 0.13 &&
+    isStraight &&
+    Math.abs(getMeanCenter(stem.slice(0, 3)) - getMeanCenter(stem.slice(-3))) < 0.11 &&
     Math.min(...overhangs) >= 0.17 &&
     Math.max(...overhangs) <= 2.1 * Math.min(...overhangs)
   );
@@ -84,7 +89,7 @@ function isPointingLeft(spans: Span[]): boolean {
 export function classifyArrow(image: GrayImage, glyph: Box): '↑' | '↓' | null {
   const spans = measureSpans(image, glyph);
   const aspectRatio = getWidth(glyph) / getHeight(glyph);
-  if (spans.length < 8 || aspectRatio < 0.3 || aspectRatio > 1.3) return null;
+  if (spans.length < 8 || aspectRatio < 0.25 || aspectRatio > 1.3) return null;
   if (isPointingUp(spans)) return '↑';
   return isPointingUp(spans.toReversed()) ? '↓' : null;
 }

@@ -17,7 +17,9 @@ function getDigits(text: string): string {
 
 /** Equal for two readings that differ at most in comma against point, or in letters. */
 export function getNumberKey(text: string): string {
-  return (text.match(/[<>]|^-|\d+(?:[.,:/-]\d+)*/g) ?? []).join(' ').replaceAll(',', '.');
+  return (text.match(/[<>]|^-|(?<!\p{L}{2})\d+(?:[.,:/-]\d+)*/gu) ?? [])
+    .join(' ')
+    .replaceAll(',', '.');
 }
 
 function countGlyphs(text: string): number {
@@ -98,7 +100,11 @@ export function voteOnNumber(rawReadings: Reading[], ink: InkEvidence): Vote {
 
   const hasUnreadSeparator = ink.separatorIndexes.length > listSeparatorIndexes(text).length;
   const hasUnreadGlyph = (ink.glyphCount ?? 0) > countGlyphs(text);
-  const contradictsInk = /^[\d.,]+$/.test(text) && (hasUnreadSeparator || hasUnreadGlyph);
+  const hasUnexplainedGap = ink.gapIndexes.some(
+    (index) => !listSeparatorIndexes(text).includes(index),
+  );
+  const contradictsInk =
+    /^[\d.,]+$/.test(text) && (hasUnreadSeparator || hasUnreadGlyph || hasUnexplainedGap);
   return {
     text,
     confidence: contradictsInk ? 0 : confidence,

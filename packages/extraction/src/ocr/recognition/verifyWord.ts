@@ -21,7 +21,7 @@ const NUMBER_LIKE_PATTERN =
 const UNIT_LIKE_PATTERN = /^[x*]?10\D?\d?\D?\/\D|^\D+\/|^\d\/\p{L}/u;
 
 async function verifyNumber(image: GrayImage, word: Word): Promise<Vote> {
-  const { prefix, core, suffix } = splitSymbols(image, word);
+  const { prefix, core, suffix, hasCloseArrow } = splitSymbols(image, word);
   if (core.components.length === 0)
     return { text: prefix + suffix, confidence: word.confidence, secondReading: prefix + suffix };
 
@@ -32,11 +32,11 @@ async function verifyNumber(image: GrayImage, word: Word): Promise<Vote> {
   if (getNumberKey(first.text) !== getNumberKey(second.text))
     readings.push(await readText(image, core, THIRD_READER));
 
-  const { text, confidence, secondReading } = voteOnNumber(readings, findInkEvidence(core));
+  const { text, confidence, secondReading } = voteOnNumber(readings, findInkEvidence(image, core));
   return {
     text: prefix + text + suffix,
     confidence,
-    secondReading: prefix + secondReading + suffix,
+    secondReading: hasCloseArrow ? word.text : prefix + secondReading + suffix,
   };
 }
 
