@@ -1,8 +1,77 @@
-import type { ReactNode } from 'react';
-import { TabScreen } from '../../design-system';
+import { useMemo, type ReactElement, type ReactNode } from 'react';
+import { useAddResults } from '../../components/useAddResults';
+import { useEvaluatedRecord, useSyncStatus } from '../../data';
+import {
+  Button,
+  EmptyState,
+  GroupedRow,
+  IconButton,
+  SectionLabel,
+  TabScreen,
+} from '../../design-system';
 import { useI18n } from '../../i18n';
+import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { createDrawListItems, type DrawListItem } from './drawListItems';
+import { DrawRow } from './DrawRow';
+
+function renderItem({ item }: { item: DrawListItem }): ReactElement {
+  if (item.type === 'year') return <SectionLabel label={String(item.year)} isListItem />;
+  return (
+    <GroupedRow isFirst={item.isFirst} isLast={item.isLast}>
+      <DrawRow evaluatedDraw={item.evaluatedDraw} />
+    </GroupedRow>
+  );
+}
 
 export function DrawsScreen(): ReactNode {
   const { t } = useI18n();
-  return <TabScreen title={t('common.tabs.Draws')} />;
+  const navigation = useAppNavigation();
+  const { draws } = useEvaluatedRecord();
+  const { refresh } = useSyncStatus();
+  const { openAddSheet, openReportSheet, sheets } = useAddResults();
+  const items = useMemo(() => createDrawListItems(draws), [draws]);
+
+  return (
+    <>
+      <TabScreen
+        title={t('common.tabs.Draws')}
+        action={
+          <IconButton
+            variant="primary"
+            icon="add"
+            label={t('addResults.title')}
+            onPress={openAddSheet}
+          />
+        }
+        onRefresh={refresh}
+        list={{
+          data: items,
+          renderItem,
+          keyExtractor: (item) => item.key,
+          getItemType: (item) => item.type,
+        }}
+      >
+        {draws.length === 0 && (
+          <EmptyState
+            icon="water-outline"
+            title={t('draws.empty.title')}
+            message={t('draws.empty.message')}
+          >
+            <Button
+              label={t('draws.empty.add')}
+              icon="add"
+              onPress={() => navigation.navigate('DrawEditor')}
+            />
+            <Button
+              label={t('draws.empty.import')}
+              icon="scan-outline"
+              variant="secondary"
+              onPress={openReportSheet}
+            />
+          </EmptyState>
+        )}
+      </TabScreen>
+      {sheets}
+    </>
+  );
 }

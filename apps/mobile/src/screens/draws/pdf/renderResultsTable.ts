@@ -1,0 +1,118 @@
+import {
+  formatRange,
+  formatResultValue,
+  formatUnit,
+  type EvaluatedRecord,
+  type Measurement,
+  type Verdict,
+} from '@venula/domain';
+import type { Localization } from '../../../i18n';
+import { appendUnit, describeOriginal, describePrintedRange } from '../describeResult';
+import { groupByCategory, type MeasurementGroup } from '../groupByCategory';
+import { html, type Markup } from './html';
+
+const MAX_PREVIOUS_RESULT_COUNT = 2;
+
+/** They keep the verdicts apart on a black-and-white printout. */
+const VERDICT_SYMBOLS: Record<Verdict, string> = {
+  low: '▼',
+  in_range: '✓',
+  high: '▲',
+  no_range: '–',
+  indeterminate: '?',
+  unit_differs: '≠',
+};
+
+export interface TableInputs {
+  record: EvaluatedRecord;
+  getName: (labValueId: string) => string;
+  localization: Localization;
+}
+
+export function renderVerdict(verdict: Verdict, label: string): Markup {
+  return html`<span class="verdict ${verdict}">${VERDICT_SYMBOLS[verdict]}&nbsp;${label}</span>`;
+}
+
+function renderNote(text: string | null): Markup | null {
+  return text === null ? null : html`<div class="note">${text}</div>`;
+}
+
+/** Each number names its unit, since an earlier laboratory may have used another. */
+function renderPreviousResults(measurement: Measurement, inputs: TableInputs): Markup[] {
+  const { language, formatDate } = inputs.localization;
+  const history = inputs.record.histories.get(measurement.definition.id) ?? [];
+  return history
+    .slice(0, history.indexOf(measurement))
+    .filter(({ draw }) => draw !== measurement.draw)
+    .slice(-MAX_PREVIOUS_RESULT_COUNT)
+    .reverse()
+    .map(({ result, definition, draw }) => {
+      const quantity = appendUnit(formatResultValue(result, definition, language), result.unit);
+      return html`<div class="previous">
+        <span>${quantity}</span><span class="note">${formatDate(draw.date, 'medium')}</span>
+      </div>`;
+    });
+}
+
+function renderResult(measurement: Measurement, inputs: TableInputs): Markup {
+  const { localization, getName } = inputs;
+  const { t, language } = localization;
+  const { result, definition, verdict, range } = measurement;
+  const printedRange = describePrintedRange(measurement, localization);
+  const isOwnRange = range !== null && range.origin !== 'catalogue';
+  return html`
+    <tr class="result ${verdict}">
+      <th scope="row">${getName(definition.id)}</th>
+      <td>
+        <b>${formatResultValue(result, definition, language)}</b> ${formatUnit(result.unit)}
+        ${renderNote(describeOriginal(result, localization))}
+      </td>
+      <td>${renderVerdict(verdict, t(`common.verdict.${verdict}`))}</td>
+      <td>
+        ${range && appendUnit(formatRange(range, language), definition.unit)}
+        ${isOwnRange && renderNote(t('draws.pdf.ownRange'))}
+        ${printedRange?.isDisagreeing === false && renderNote(printedRange.text)}
+      </td>
+      <td>${renderPreviousResults(measurement, inputs)}</td>
+    </tr>
+    ${
+      printedRange?.isDisagreeing === true &&
+      html`<tr class="remark ${verdict}">
+        <td></td>
+        <td colspan="4">${printedRange.text}</td>
+      </tr>`
+    }
+  `;
+}
+
+/** A page break never parts a heading from its first result, or a result from its remark. */
+function renderGroup({ title, measurements }: MeasurementGroup, inputs: TableInputs): Markup[] {
+  const heading = html`<tr class="category">
+    <th colspan="5">${title}</th>
+  </tr>`;
+  return measurements.map(
+    (measurement, index) =>
+      html`<tbody class="unbroken">
+        ${index === 0 && heading}${renderResult(measurement, inputs)}
+      </tbody>`,
+  );
+}
+
+export function renderResultsTable(measurements: Measurement[], inputs: TableInputs): Markup {
+  const { t } = inputs.localization;
+  const groups = groupByCategory(measurements, inputs.localization);
+  return html`
+    <table class="results">
+      <thead>
+        <tr>
+          <th style="width: 21%">${t('draws.pdf.labValue')}</th>
+          <th style="width: 17%">${t('draws.pdf.result')}</th>
+          <th style="width: 15%">${t('draws.pdf.verdict')}</th>
+          <th style="width: 21%">${t('draws.pdf.range')}</th>
+          <th style="width: 26%">${t('draws.pdf.previous')}</th>
+        </tr>
+      </thead>
+      ${groups.map((group) => renderGroup(group, inputs))}
+    </table>
+  `;
+}
