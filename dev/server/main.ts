@@ -1,4 +1,10 @@
-import { closeOnSignal, describeStartupError } from '@venula/server';
+import {
+  closeOnSignal,
+  createSummaryGenerator,
+  describeStartupError,
+  readLanguageModelSettings,
+  type RunningServer,
+} from '@venula/server';
 import { createDatabaseIfMissing, getDevDatabaseUrl } from '@venula/server/testing';
 import { seedDemoAccount } from '../demo/seedDemoAccount.ts';
 import { describeDatabaseError } from './describeDatabaseError.ts';
@@ -25,8 +31,13 @@ function reportServerError(error: unknown): never {
   exitWithMessage(`The server cannot start: ${describeStartupError(error)}`);
 }
 
+async function startApi(): Promise<RunningServer> {
+  const summaryGenerator = createSummaryGenerator(readLanguageModelSettings(process.env));
+  return startDevServer({ databaseUrl, host: HOST, port, summaryGenerator });
+}
+
 await createDatabaseIfMissing(databaseUrl).catch(reportDatabaseError);
-const server = await startDevServer({ databaseUrl, host: HOST, port }).catch(reportServerError);
+const server = await startApi().catch(reportServerError);
 closeOnSignal(server);
 
 export const apiPort = new URL(server.url).port;

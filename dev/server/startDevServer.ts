@@ -1,6 +1,7 @@
 import cors from '@fastify/cors';
 import {
   createLogger,
+  createSummaryGenerator,
   scaleAttemptLimits,
   startServer,
   type RunningServer,
@@ -29,6 +30,7 @@ export function startDevServer(options: DevServerOptions): Promise<RunningServer
     attemptLimits: scaleAttemptLimits(ATTEMPT_LIMIT_FACTOR),
     logger: createLogger('warn'),
     mailer: createConsoleMailer(),
+    summaryGenerator: createSummaryGenerator(null),
     registerPlugins: registerCors,
     ...options,
   };

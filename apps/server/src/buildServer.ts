@@ -6,6 +6,7 @@ import { registerCustomValueRoutes } from './customValues/customValueRoutes.ts';
 import type { ServerDependencies } from './dependencies.ts';
 import { registerDrawRoutes } from './draws/drawRoutes.ts';
 import { registerDrawSetRoutes } from './drawSets/drawSetRoutes.ts';
+import { registerDrugRoutes } from './drugs/drugRoutes.ts';
 import { registerHealthRoutes } from './health/healthRoutes.ts';
 import { createHttpServer, type HttpServer } from './http/httpServer.ts';
 import { registerOpenApi } from './http/openApi.ts';
@@ -14,6 +15,7 @@ import { registerMailCodeRoutes } from './mailCodes/mailCodeRoutes.ts';
 import { registerOverrideRoutes } from './overrides/overrideRoutes.ts';
 import { registerProfileRoutes } from './profile/profileRoutes.ts';
 import { registerResultRoutes } from './results/resultRoutes.ts';
+import { registerSummaryRoutes } from './summaries/summaryRoutes.ts';
 
 /** Builds the API. It does not listen yet. */
 export async function buildServer(dependencies: ServerDependencies): Promise<HttpServer> {
@@ -33,6 +35,8 @@ export async function buildServer(dependencies: ServerDependencies): Promise<Htt
   registerCustomValueRoutes(server, database);
   registerOverrideRoutes(server, database);
   registerDrawSetRoutes(server, dependencies);
+  registerSummaryRoutes(server, dependencies);
+  registerDrugRoutes(server);
   await registerImportRoutes(server, dependencies);
   return server;
 }

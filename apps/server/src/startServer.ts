@@ -10,7 +10,10 @@ import type { Logger } from './logger.ts';
 import { startCleanup } from './startCleanup.ts';
 import { startWorker } from './worker/startWorker.ts';
 
-export interface ServerAdapters extends Pick<ServerDependencies, 'mailer' | 'registerPlugins'> {
+export interface ServerAdapters extends Pick<
+  ServerDependencies,
+  'mailer' | 'summaryGenerator' | 'registerPlugins'
+> {
   logger: Logger;
   /** Replaces the entry point of the extraction child processes. */
   extractionModulePath?: string;

@@ -98,6 +98,13 @@ export const PRIVATE_ROUTE_REQUESTS = {
     foreignStatus: 404,
   }),
 
+  'GET /summaries': () => ({ foreignStatus: 200 }),
+  'POST /summaries': ({ draw }) => ({
+    body: { drawId: draw.id, depth: 'simple', language: 'en' },
+    foreignStatus: 404,
+  }),
+  'GET /drugs': () => ({ query: '?q=metformin&language=en', foreignStatus: 200 }),
+
   'POST /imports': () => ({ body: buildUpload(buildScriptedPdf('succeed')), foreignStatus: 202 }),
   'GET /imports/{id}': ({ importId }) => ({ id: importId, foreignStatus: 404 }),
   'DELETE /imports/{id}': ({ importId }) => ({ id: importId, foreignStatus: 404 }),

@@ -1,5 +1,5 @@
 import { fileURLToPath } from 'node:url';
-import { closeOnSignal, createLogger, startServer } from '../src/index.ts';
+import { closeOnSignal, createLogger, createSummaryGenerator, startServer } from '../src/index.ts';
 
 const configuration = {
   databaseUrl: process.env.DATABASE_URL,
@@ -11,6 +11,7 @@ const configuration = {
 const adapters = {
   logger: createLogger('info'),
   mailer: { sendMail: () => Promise.reject(new Error('A worker sends no mail')) },
+  summaryGenerator: createSummaryGenerator(null),
   extractionModulePath: fileURLToPath(new URL('./scriptedExtraction.ts', import.meta.url)),
 };
 closeOnSignal(await startServer(configuration, adapters));

@@ -1,6 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { afterAll, beforeAll, expect, vi } from 'vitest';
-import { createLogger, scaleAttemptLimits, startServer } from '../src/index.ts';
+import {
+  createLogger,
+  createSummaryGenerator,
+  scaleAttemptLimits,
+  startServer,
+} from '../src/index.ts';
 import { createTestDatabase, queryDatabase } from './testDatabase.ts';
 
 export const PASSWORD = 'correct horse battery';
@@ -60,6 +65,7 @@ export async function startTestServer(databaseUrl, options = {}) {
     databasePoolSize: 4,
     attemptLimits: scaleAttemptLimits(1000),
     mailer: { sendMail: async (mail) => void mails.push(mail) },
+    summaryGenerator: createSummaryGenerator(null),
     logger: createLogger('debug', { write: (line) => logLines.push(line) }),
     ...options,
   };

@@ -17,6 +17,7 @@ export const DEFAULT_ATTEMPT_LIMITS = {
   passwordResetMailByEmail: { maxCount: 5, windowMs: HOUR_MS },
   importByUser: { maxCount: 60, windowMs: HOUR_MS },
   drawSetByUser: { maxCount: 60, windowMs: HOUR_MS },
+  summaryByUser: { maxCount: 60, windowMs: HOUR_MS },
 } satisfies Record<string, AttemptLimit>;
 
 export type LimitedAction = keyof typeof DEFAULT_ATTEMPT_LIMITS;
