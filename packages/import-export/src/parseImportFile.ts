@@ -1,6 +1,6 @@
 import { getLocalDate, type IsoDate } from '@venula/domain';
-import { readFhir } from './apps/fhir.ts';
-import { readAppExport } from './apps/readAppExport.ts';
+import { readFhir } from './json/fhir.ts';
+import { readAppExport } from './json/readAppExport.ts';
 import { isAccountExport, readAccountExport } from './export/readAccountExport.ts';
 import { decodeText, parseJson } from './files/decodeText.ts';
 import { readCsvSheet } from './files/readCsvSheet.ts';

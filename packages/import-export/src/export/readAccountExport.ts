@@ -1,5 +1,5 @@
 import { formatQuantity, type Language } from '@venula/domain';
-import { isObject } from '../apps/jsonFields.ts';
+import { isObject } from '../json/jsonFields.ts';
 import { ImportFileError } from '../ImportFileError.ts';
 import { assertResultCount } from '../limits.ts';
 import type { ImportRow, ParsedImport, RowDetails } from '../parsedImport.ts';

@@ -9,6 +9,10 @@ import { cleanText, hasContent, type Row, type Sheet } from '../tables/sheet.ts'
 const DELIMITERS = [';', '\t', ',', '|'];
 /** Excel's way to name the delimiter. */
 const DELIMITER_LINE = /^"?sep=([;\t,|])"?[;\t,|]*\n/i;
+/** Spreadsheet programs save up to a million formatted but empty rows. */
+const EMPTY_LINES = /^[;\t,| \n]*\n/gm;
+/** The width of an Excel sheet. */
+const MAX_COLUMN_COUNT = 16_384;
 const PREVIEW_LENGTH = 64 * 1024;
 
 function splitRows(
@@ -24,6 +28,12 @@ function splitRows(
     delimiter,
     newline: '\n',
     step: ({ data, errors }, parser) => {
+      if (data.length > MAX_COLUMN_COUNT) {
+        throw new ImportFileError(
+          'file_too_large',
+          `A row has more than ${MAX_COLUMN_COUNT} fields`,
+        );
+      }
       hasQuoteError ||= errors.length > 0;
       const row = data.map((field) => cleanText(unescapeFormula(field)));
       if (hasContent(row)) rows.push(row);
@@ -49,7 +59,7 @@ function detectDelimiter(text: string, today: IsoDate): string {
 }
 
 export function readCsvSheet(fileText: string, today: IsoDate): Sheet {
-  const text = fileText.replace(/[\r\n]+/g, '\n');
+  const text = fileText.replace(/\r\n?/g, '\n').replace(EMPTY_LINES, '');
   const delimiterLine = DELIMITER_LINE.exec(text);
   const body = text.slice(delimiterLine?.[0].length ?? 0);
   const delimiter = delimiterLine?.[1] ?? detectDelimiter(body, today);

@@ -9,10 +9,9 @@ import { unzipEntries } from './unzipEntries.ts';
 
 const WORKBOOK_PATH = 'xl/workbook.xml';
 const WORKBOOK_PART_PATH = /^xl\/(?:_rels\/|worksheets\/)?[^/]+\.xml(?:\.rels)?$/;
-/** The start tag of a cell that is not self-closing, and so has a value. */
-const FILLED_CELL_TAG = /<(?:\w+:)?c [^<>]*?\br="([A-Z]+)(\d+)"[^<>/]*>/g;
-/** Excel's last row, 1,048,576, has seven digits. */
-const INVALID_ROW_TAG = /<(?:\w+:)?row [^<>]*?\br="(?!\d{1,7}")/;
+/** The address of a row or a cell. A tag that closes itself has no value. */
+const ADDRESSED_TAG = /<(?:\w+:)?(?:c|row)\s[^<>]*?\br\s*=\s*["']([^"'<>]*)["'][^<>]*>/g;
+const ADDRESS = /^([A-Z]{0,3})(\d{1,7})$/;
 const MAX_CELL_COUNT = 5_000_000;
 
 export function isWorkbook(bytes: Uint8Array): boolean {
@@ -27,11 +26,13 @@ function parseColumnNumber(letters: string): number {
 
 /** The reader allocates the whole rectangle up to the last filled cell, however sparse it is. */
 function assertSheetSize(xml: string): void {
-  if (INVALID_ROW_TAG.test(xml))
-    throw new ImportFileError('corrupt_file', 'A row number is invalid');
   let rowCount = 0;
   let columnCount = 0;
-  for (const [, letters = '', digits] of xml.matchAll(FILLED_CELL_TAG)) {
+  for (const [tag, address = ''] of xml.matchAll(ADDRESSED_TAG)) {
+    const [, letters = '', digits] = ADDRESS.exec(address) ?? [];
+    if (digits === undefined)
+      throw new ImportFileError('corrupt_file', 'A cell address is invalid');
+    if (letters === '' || tag.endsWith('/>')) continue;
     rowCount = Math.max(rowCount, Number(digits));
     columnCount = Math.max(columnCount, parseColumnNumber(letters));
   }

@@ -6,11 +6,11 @@ const URINE =
 const OTHER_SPECIMEN = /stuhl|stool|\bheces\b|liquor|\bcsf\b|spinal fluid|speichel|saliva/;
 const BLOOD = /blut|blood|sangre|serum|suero|plasma/;
 
-/** Returns the specimen that a heading names, or null if it names none or blood as well. */
+/** Returns the specimen that a heading names, or null. Blood wins if it names several. */
 export function findSpecimen(heading: string): SpecimenGroup | null {
   if (heading === '') return null;
   const foldedHeading = foldText(heading);
-  if (BLOOD.test(foldedHeading)) return null;
+  if (BLOOD.test(foldedHeading)) return 'blood';
   if (URINE.test(foldedHeading)) return 'urine';
   return OTHER_SPECIMEN.test(foldedHeading) ? 'other' : null;
 }

@@ -14,6 +14,9 @@ import { resolveRange, splitRange, type RangeParts } from './rangeCells.ts';
 import type { RecordSource, SourceRecord } from './sourceRecord.ts';
 import { isNotMeasured, splitValueCell, type ValueParts } from './valueCells.ts';
 
+/** A number in place of the unit shows that the cells have shifted. "1" is UCUM for no unit. */
+const MISPLACED_NUMBER = /^(?!1$)[\d.,]+$/;
+
 interface SplitRecord {
   record: SourceRecord;
   value: ValueParts | null;
@@ -21,7 +24,8 @@ interface SplitRecord {
 }
 
 function splitResult({ name, comparator = '', value, unit }: SourceRecord): ValueParts | null {
-  const parts = name === '' ? null : splitValueCell(value, unit);
+  if (name === '' || MISPLACED_NUMBER.test(unit)) return null;
+  const parts = splitValueCell(value, unit);
   if (parts === null || comparator === '') return parts;
   const { comparator: knownComparator, numberText: remainder } = splitComparator(comparator);
   return remainder === '' ? { ...parts, comparator: knownComparator } : null;

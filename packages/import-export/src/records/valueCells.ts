@@ -1,5 +1,5 @@
 import { areUnitsEquivalent, isKnownUnit, splitComparator, type Comparator } from '@venula/domain';
-import { NUMBER_PATTERN } from './numberCells.ts';
+import { NUMBER_PATTERN, readNumberCell } from './numberCells.ts';
 import type { Cell } from './sourceRecord.ts';
 
 const NOT_MEASURED = /^(?:[-–—.]*|n\/a|#n\/a|null|nan)$/i;
@@ -39,9 +39,12 @@ export function splitValueCell(cell: Cell, columnUnit: string): ValueParts | nul
   const number = exponent === undefined ? digits : Number(digits.replace(',', '.') + exponent);
   const repeatsUnit = columnUnit !== '' && areUnitsEquivalent(suffix, columnUnit);
   if (suffix === '' || repeatsUnit) return { comparator, number, unit: columnUnit };
-  return looksLikeUnit(suffix) ? { comparator, number, unit: suffix } : null;
+  // "5k" and "2 Mio" are multiples of the column's unit, not results in a unit of their own.
+  const isUnit = looksLikeUnit(suffix) && (columnUnit === '' || /[/%]/.test(suffix));
+  return isUnit ? { comparator, number, unit: suffix } : null;
 }
 
 export function isResultNumber(cell: Cell): boolean {
-  return splitValueCell(cell, '') !== null;
+  const parts = splitValueCell(cell, '');
+  return parts !== null && readNumberCell(parts.number, '.') !== null;
 }

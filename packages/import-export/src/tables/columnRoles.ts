@@ -2,7 +2,7 @@ import { foldText } from '@venula/domain';
 import type { Cell } from '../records/sourceRecord.ts';
 
 const RANGE_WORD =
-  '(?:ref|reference|referenz|normal|norm|referencia|rango|range|intervalo|lab|laboratory)';
+  '(?:ref|reference|referenz|normal|norm|referencia|rango|range|intervalo|lab(?:oratory)? range|laborbereich)';
 const LOWER_WORD = '(?:min|minimum|minimo|low|lower|from|von|unten|desde|inferior)';
 const UPPER_WORD = '(?:max|maximum|maximo|high|upper|to|bis|oben|hasta|superior)';
 
@@ -18,7 +18,7 @@ const TITLE_PATTERNS = {
   loinc: 'loinc(?: code)?',
   reportDate:
     '(?:report|result|order|entry)(?:ed)? date|date (?:reported|ordered)|reported|(?:befund|eingangs|auftrags)datum|fecha (?:del? )?(?:informe|resultado|solicitud)',
-  date: '(?:(?:draw|test|collection|sample|specimen|lab|blood draw) ?)?date(?: (?:time|collected|drawn|of (?:test|draw|collection)))?|collected(?: on| at)?|drawn|day|(?:abnahme|entnahme|untersuchungs|test|mess|proben|labor)?datum(?: .*)?|(?:blut)?(?:abnahme|entnahme)(?: am)?|tag|fecha(?: .*)?|dia',
+  date: '(?:(?:draw|test|collection|sample|specimen|lab|blood draw) ?)?date(?: (?:time|collected|drawn|of (?:test|draw|collection)))?|collected(?: on| at)?|drawn|(?:abnahme|entnahme|untersuchungs|test|mess|proben|labor)?datum(?: .*)?|(?:blut)?(?:abnahme|entnahme)(?: am)?|fecha(?: .*)?',
   rangeUnit: 'range unit|einheit des bereichs|unidad del rango',
   unit: 'units?(?: of measure(?:ment)?)?|uom|(?:result|value) units?|(?:mass)?einheit(?:en)?|unidad(?:es)?(?: de medida)?|uds?',
   low: createBoundPattern(LOWER_WORD, 'untergrenze|untere grenze'),

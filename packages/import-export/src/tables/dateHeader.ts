@@ -18,11 +18,12 @@ export interface DateHeader {
 const NON_RESULT_ROLES = new Set<ColumnRole | null>(['unit', 'range', 'low', 'high', 'ignored']);
 
 /** A spreadsheet program turns a typed "4.5" into a date, so a row of results can hold dates too. */
-function isResultRow(row: Row): boolean {
+function isResultRow(row: Row, dateCount: number): boolean {
   const label = String(row.find((cell) => cell !== ''));
   const { name, unit } = splitNameAndUnit(label);
   if (unit !== '' || row.some((cell) => looksLikeUnit(String(cell)))) return true;
-  return findLabValuesByName(name).length > 0;
+  // "Iron" before several dates is more likely the heading of a block.
+  return dateCount === 1 && findLabValuesByName(name).length > 0;
 }
 
 /** Returns the header if `row` has dates to the right of the column of names. */
@@ -45,5 +46,5 @@ export function findDateHeader(row: Row, today: IsoDate): DateHeader | null {
   const labelRole = roles[row.findIndex((cell) => cell !== '')];
   const isOtherDate = labelRole === 'ignored' || labelRole === 'reportDate';
   const hasResults = !acceptsSerial && row.some(isResultNumber);
-  return isOtherDate || hasResults || isResultRow(row) ? null : header;
+  return isOtherDate || hasResults || isResultRow(row, dateIndexes.length) ? null : header;
 }

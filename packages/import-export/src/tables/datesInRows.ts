@@ -36,11 +36,13 @@ export function findDateColumnBelow(rows: Row[], rowIndex: number, today: IsoDat
   );
   if (hasData) return -1;
   const titledIndex = header.map(findColumnRole).indexOf('date');
-  const dateIndex = Math.max(titledIndex, 0);
+  const rowsBelow = rows.slice(rowIndex + 1, rowIndex + 1 + MAX_ROWS_TO_FIRST_DATE);
+  const firstFilledIndex = rowsBelow[0]?.findIndex((cell) => cell !== '') ?? 0;
+  const dateIndex = titledIndex === -1 ? firstFilledIndex : titledIndex;
   if (!header.some((cell, index) => index !== dateIndex && namesLabValue(cell))) return -1;
-  const hasDateBelow = rows
-    .slice(rowIndex + 1, rowIndex + 1 + MAX_ROWS_TO_FIRST_DATE)
-    .some((row) => readDateCell(getCell(row, dateIndex), today) !== null);
+  const hasDateBelow = rowsBelow.some(
+    (row) => readDateCell(getCell(row, dateIndex), today) !== null,
+  );
   return hasDateBelow ? dateIndex : -1;
 }
 

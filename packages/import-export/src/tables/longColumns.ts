@@ -1,5 +1,6 @@
 import { findColumnRole, type ColumnRole } from './columnRoles.ts';
-import type { Row } from './sheet.ts';
+import { getText, type Row } from './sheet.ts';
+import { splitNameAndUnit } from './splitNameAndUnit.ts';
 
 export interface LongColumns {
   header: Row;
@@ -7,6 +8,8 @@ export interface LongColumns {
   date: number;
   name: number;
   value: number;
+  /** From a title such as "Result (mg/dL)". */
+  titleUnit: string;
 }
 
 /** "Name" may be the patient's, so any other title of a name column is preferred. */
@@ -28,5 +31,7 @@ export function findLongColumns(header: Row): LongColumns | null {
     name = value;
     value = roles.lastIndexOf('value');
   }
-  return [date, name, value].includes(-1) ? null : { header, roles, date, name, value };
+  if ([date, name, value].includes(-1)) return null;
+  const titleUnit = splitNameAndUnit(getText(header, value)).unit;
+  return { header, roles, date, name, value, titleUnit };
 }

@@ -1,31 +1,39 @@
 import { foldText, languageSchema } from '@venula/domain';
 import { CSV_DIALECTS } from '../export/csvDialects.ts';
 import type { RecordSource } from '../records/sourceRecord.ts';
-import { isResultNumber } from '../records/valueCells.ts';
+import { isResultNumber, looksLikeUnit } from '../records/valueCells.ts';
 import { readLongTable } from './longTable.ts';
-import { getCell, type Row, type Sheet } from './sheet.ts';
+import { getCell, getText, type Row, type Sheet } from './sheet.ts';
 
 const BLOODBOY_TITLES = 'test date,name,value,unit,normal range min';
+const BLOODBOY_FIELD_COUNT = 8;
+const BLOODBOY_VALUE_INDEX = 2;
+
+/** A spreadsheet program pads every row to the longest, so the field count alone can mislead. */
+function findBloodboyValueIndex(row: Row, header: Row): number {
+  const lastIndex = BLOODBOY_VALUE_INDEX + row.length - BLOODBOY_FIELD_COUNT;
+  for (let index = BLOODBOY_VALUE_INDEX; index <= lastIndex; index += 1) {
+    const unit = getText(row, index + 1);
+    if (isResultNumber(getCell(row, index)) && (unit === '' || looksLikeUnit(unit))) return index;
+    if (unit === '') break;
+  }
+  return BLOODBOY_VALUE_INDEX + Math.max(0, row.length - header.length);
+}
 
 /** Bloodboy never quotes, so each comma in "Cholesterol, Total" adds a field. */
-function joinBloodboyName(row: Row, fieldCount: number): Row {
-  const valueIndex = 2 + row.length - fieldCount;
-  if (valueIndex <= 2) return row;
-  const hasOnlyTrailingCommas =
-    isResultNumber(getCell(row, 2)) && !isResultNumber(getCell(row, valueIndex));
-  if (hasOnlyTrailingCommas) return row.slice(0, fieldCount);
+function joinBloodboyName(row: Row, header: Row): Row {
+  if (row.length <= BLOODBOY_FIELD_COUNT) return row;
+  const valueIndex = findBloodboyValueIndex(row, header);
   // The cells are trimmed. A comma between digits, as in "1,25-Dihydroxy", has no space after it.
   const name = row
     .slice(1, valueIndex)
     .join(', ')
     .replace(/(?<=\d), (?=\d)/g, ',');
-  return [getCell(row, 0), name, ...row.slice(valueIndex)];
+  return [getCell(row, 0), name, ...row.slice(valueIndex)].slice(0, header.length);
 }
 
 function readBloodboy(sheet: Sheet, header: Row): RecordSource {
-  const rows = sheet.isCommaDelimited
-    ? sheet.rows.map((row) => joinBloodboyName(row, header.length))
-    : sheet.rows;
+  const rows = sheet.rows.map((row) => joinBloodboyName(row, header));
   const records = readLongTable({ ...sheet, rows });
   return { format: 'bloodboy', records, conventions: { decimalSeparator: '.' } };
 }

@@ -9,9 +9,11 @@ import { splitNameAndUnit } from './splitNameAndUnit.ts';
 function readLongRow(row: Row, columns: LongColumns, heading: string): SourceRecord {
   const { roles } = columns;
   const label = getText(row, columns.name);
-  const { name, unit } = roles.includes('unit')
+  const labelParts = roles.includes('unit')
     ? { name: label, unit: getText(row, roles.indexOf('unit')) }
     : splitNameAndUnit(label);
+  const { name } = labelParts;
+  const unit = labelParts.unit || columns.titleUnit;
   const date = getCell(row, columns.date);
   const comparator = getText(row, roles.indexOf('comparator')).replace(/^=$/, '');
   const value = getCell(row, columns.value);

@@ -11,7 +11,7 @@ export interface Sheet {
 
 /** Reduces control characters, line breaks and every kind of space to single spaces. */
 export function cleanText(text: string): string {
-  // eslint-disable-next-line no-control-regex -- PostgreSQL cannot store U+0000.
+  // PostgreSQL cannot store U+0000.
   return text.replace(/[\s\u0000-\u001f\u200b]+/g, ' ').trim();
 }
 
