@@ -1,8 +1,73 @@
+import type { EvaluatedDraw } from '@venula/domain';
 import type { ReactNode } from 'react';
-import { TabScreen } from '../../design-system';
+import { useAddResults } from '../../components/useAddResults';
+import { useEvaluatedRecord, useSyncStatus } from '../../data';
+import { Columns, IconButton, ListGroup, ListRow, Logo, TabScreen } from '../../design-system';
 import { useI18n } from '../../i18n';
+import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { EarlierOutOfRange } from './EarlierOutOfRange';
+import { EmptyDashboard } from './EmptyDashboard';
+import { LatestDrawCard } from './LatestDrawCard';
+import { LatestDrawHeading } from './LatestDrawHeading';
+import { PinnedValues } from './PinnedValues';
 
 export function DashboardScreen(): ReactNode {
   const { t } = useI18n();
-  return <TabScreen title={t('common.tabs.Dashboard')} />;
+  const [latestDraw] = useEvaluatedRecord().draws;
+  const { refresh } = useSyncStatus();
+  const { openAddSheet, openReportSheet, sheets } = useAddResults();
+  return (
+    <TabScreen
+      title={t('common.tabs.Dashboard')}
+      largeTitle={<Logo />}
+      action={
+        <IconButton
+          icon="add"
+          variant="primary"
+          label={t('addResults.title')}
+          onPress={openAddSheet}
+        />
+      }
+      hasGradient
+      isWide={latestDraw !== undefined}
+      onRefresh={refresh}
+    >
+      {latestDraw === undefined ? (
+        <EmptyDashboard onImportReport={openReportSheet} />
+      ) : (
+        <RecordOverview latestDraw={latestDraw} />
+      )}
+      {sheets}
+    </TabScreen>
+  );
+}
+
+function RecordOverview({ latestDraw }: { latestDraw: EvaluatedDraw }): ReactNode {
+  const { t } = useI18n();
+  const navigation = useAppNavigation();
+  const { histories } = useEvaluatedRecord();
+  return (
+    <Columns
+      start={
+        <>
+          <LatestDrawHeading draw={latestDraw.draw} />
+          <LatestDrawCard evaluatedDraw={latestDraw} />
+          <EarlierOutOfRange />
+        </>
+      }
+      end={
+        <>
+          <PinnedValues />
+          <ListGroup>
+            <ListRow
+              icon="search"
+              title={t('dashboard.allValues.title')}
+              subtitle={t('common.valueCount', { count: histories.size })}
+              onPress={() => navigation.navigate('AllValues')}
+            />
+          </ListGroup>
+        </>
+      }
+    />
+  );
 }

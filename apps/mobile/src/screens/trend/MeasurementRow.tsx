@@ -1,0 +1,51 @@
+import { formatQuantity, formatResultValue, formatUnit, type Measurement } from '@venula/domain';
+import type { ReactNode } from 'react';
+import { describeMeasurement } from '../../components/measurementText';
+import { ValueWithUnit } from '../../components/ValueWithUnit';
+import { VerdictChip } from '../../components/VerdictChip';
+import { Text, Touchable, View, XStack, YStack } from '../../design-system';
+import { useI18n, type Localization } from '../../i18n';
+import { useAppNavigation } from '../../navigation/useAppNavigation';
+
+/** Fits the "In range" chip, so that the numbers of most rows line up. */
+const VERDICT_COLUMN_WIDTH = 100;
+
+function describeOriginal({ result }: Measurement, { t, language }: Localization): string | null {
+  const { originalValue, originalUnit, comparator } = result;
+  if (originalValue === null || originalUnit === null) return null;
+  const valueText = formatQuantity({ value: originalValue, comparator }, language);
+  return t('trend.original', { quantity: `${valueText} ${formatUnit(originalUnit)}` });
+}
+
+/** One line of the chart's text alternative. It opens the draw. */
+export function MeasurementRow({ measurement }: { measurement: Measurement }): ReactNode {
+  const { result, definition, verdict, draw } = measurement;
+  const localization = useI18n();
+  const navigation = useAppNavigation();
+  const originalText = describeOriginal(measurement, localization);
+  const description = describeMeasurement(measurement, localization);
+  return (
+    <Touchable
+      aria-label={originalText === null ? description : `${description}, ${originalText}`}
+      onPress={() => navigation.navigate('DrawDetail', { drawId: draw.id })}
+    >
+      <YStack py={13} gap={2}>
+        <XStack flexWrap="wrap" columnGap="2" rowGap="1" items="center" justify="flex-end">
+          <Text grow={1}>{localization.formatDate(draw.date, 'medium')}</Text>
+          <ValueWithUnit
+            valueText={formatResultValue(result, definition, localization.language)}
+            unit={verdict === 'unit_differs' ? result.unit : ''}
+          />
+          <View minW={VERDICT_COLUMN_WIDTH} items="flex-end">
+            <VerdictChip verdict={verdict} />
+          </View>
+        </XStack>
+        {originalText !== null && (
+          <Text variant="small" color="textSecondary">
+            {originalText}
+          </Text>
+        )}
+      </YStack>
+    </Touchable>
+  );
+}
