@@ -39,7 +39,8 @@ function buildTables(): NameTables {
       labValue,
       new Set([...(tables.vocabularies.get(labValue) ?? []), ...stems]),
     );
-    if (!stems.every(isOptionalStem)) {
+    // Of "Blut im Urin" only the specimen remains, which names no analyte.
+    if (!stems.every((stem) => isOptionalStem(stem) || /^(?:urin|orin|harn|stuhl)$/.test(stem))) {
       addLabValue(tables.byStems, createStemKey(stems, isRatio), labValue);
     }
   }
@@ -61,7 +62,8 @@ export function findLabValuesByStems(stems: string[], hasSlash = false): LabValu
   const { byKey, byStems } = getNameTables();
   const ratioMatches = hasSlash ? byStems.get(createStemKey(stems, true)) : undefined;
   const key = createStemKey(stems, stems.includes('ratio'));
-  return ratioMatches ?? byStems.get(key) ?? byKey.get(stems.join('')) ?? [];
+  const matches = byStems.get(key) ?? byKey.get(stems.join('')) ?? [];
+  return [...new Set([...(ratioMatches ?? []), ...matches])];
 }
 
 /** Returns the lab values with this name or alias, whatever its spelling, word order and method. */

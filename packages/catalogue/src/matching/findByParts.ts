@@ -5,7 +5,7 @@ import {
   isInVocabulary,
   removeBloodAbbreviation,
 } from './findByName.ts';
-import { isDistinguishingStem, isOptionalStem, listStems } from './nameWords.ts';
+import { isDistinguishingStem, isOptionalStem, isTimeStem, listStems } from './nameWords.ts';
 
 const MAX_STEM_COUNT = 12;
 const REMARK = /\(([^)]*)\)?|\[([^\]]*)\]?|;(.*)$/g;
@@ -47,7 +47,9 @@ function applyRemark(matches: LabValue[], head: string, remark: string): LabValu
   const remarkMatches = findByPart(remark);
   if (remarkMatches.length > 0) return intersect(matches, remarkMatches);
   const qualifiers = listStems(remark).filter(isDistinguishingStem);
-  return matches.filter((labValue) => qualifiers.every((stem) => isInVocabulary(labValue, stem)));
+  return matches.filter((labValue) =>
+    qualifiers.every((stem) => !isTimeStem(stem) && isInVocabulary(labValue, stem)),
+  );
 }
 
 /**

@@ -16,6 +16,11 @@ function listIdentifiers(words: string[]): string {
   return letters.join('') + words.join('').replace(/\D/g, '');
 }
 
+/** One letter tells abbreviations apart: IDL is no misspelling of LDL. */
+function keepsShortWords(words: string[], otherKey: string): boolean {
+  return words.every((word) => word.length > 3 || otherKey.includes(word));
+}
+
 /** Returns the lab values whose name is nearest, within one edit or two for a long name. */
 export function findLabValuesByMisspelling(name: string): LabValue[] {
   const words = splitName(name);
@@ -29,8 +34,7 @@ export function findLabValuesByMisspelling(name: string): LabValue[] {
     const editCount = distance(key, other.key);
     if (editCount > bestDistance || listIdentifiers(other.words) !== listIdentifiers(words))
       continue;
-    // One letter tells abbreviations apart: IDL is no misspelling of LDL.
-    if (!other.words.every((word) => word.length > 3 || key.includes(word))) continue;
+    if (!keepsShortWords(other.words, key) || !keepsShortWords(words, other.key)) continue;
     const otherStems = listStems(other.text);
     if (!qualifiers.every((stem) => otherStems.includes(stem))) continue;
     nearest = editCount < bestDistance ? [other.labValue] : [...nearest, other.labValue];

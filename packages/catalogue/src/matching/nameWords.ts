@@ -102,7 +102,7 @@ const DISTINGUISHING_STEMS = createCanonicalSet(
 export function listStems(name: string): string[] {
   const plainName = name
     // "n." is short for "nach", while the N of "Harnstoff-N" is nitrogen.
-    .replace(/\bn\. ?(?=\p{L})/u, '')
+    .replace(/\bn\. ?(?=\p{L})|\bi\. ?(?=\p{L}{4})/u, '')
     .replace(/\b(?:25|30|37) ?[°º] ?C?|\b[2-5](?:\.|rd|th|a|ª) ?(?=gen)/gi, '')
     .replace(/\/? ?1[,.]73 ?(?:m\S{0,2}|qm)?|\bn[º°]/gi, '')
     .replace(/\b1[,.]25\b/, 'dihydroxy 25')
@@ -119,4 +119,9 @@ export function isOptionalStem(stem: string): boolean {
 
 export function isDistinguishingStem(stem: string): boolean {
   return DISTINGUISHING_STEMS.has(stem);
+}
+
+/** A time such as "2 h" distinguishes an analyte by its number, not by the word. */
+export function isTimeStem(stem: string): boolean {
+  return stem === 'h' || stem === 'min';
 }

@@ -2,7 +2,13 @@ import { isLabValueName } from '@venula/catalogue';
 import { isMeasurementCell, joinCellTexts, splitSegments } from '../cells/cell.ts';
 import { isAnnotation, isSpecimenLabel } from '../cells/vocabulary.ts';
 import type { ReportRecord } from '../rows/readRecords.ts';
-import { findSpecimens, NO_SECTION, readSectionTitle, type Section } from '../rows/sections.ts';
+import {
+  findSpecimens,
+  NO_SECTION,
+  parseSpecimenCode,
+  readSectionTitle,
+  type Section,
+} from '../rows/sections.ts';
 import { isBloodOnlyName } from './matchResult.ts';
 
 const MAX_TITLE_WORD_COUNT = 9;
@@ -42,7 +48,7 @@ function readTitle(record: ReportRecord, current: Section): Section | null {
 }
 
 /** Returns the specimen that a row names in a cell of its own. */
-function readRowSpecimen({ row }: ReportRecord): Section | null {
+function readRowSpecimen({ row, results }: ReportRecord): Section | null {
   const cells = row.line.cells.filter(
     (cell) =>
       cell.kind === 'text' &&
@@ -50,7 +56,10 @@ function readRowSpecimen({ row }: ReportRecord): Section | null {
       cell.startsSegment &&
       cell.text.split(' ').length <= MAX_SPECIMEN_WORD_COUNT,
   );
-  return createSpecimenSection(joinCellTexts(cells));
+  // After the number, a "U" is a unit.
+  const codeCells = cells.filter((cell) => cell.left < (results[0]?.valueCell.left ?? 0));
+  const [specimen] = codeCells.flatMap((cell) => parseSpecimenCode(cell.text) ?? []);
+  return specimen ? { ...NO_SECTION, specimen } : createSpecimenSection(joinCellTexts(cells));
 }
 
 function isAbove({ row: first }: ReportRecord, { row: second }: ReportRecord): boolean {

@@ -22,7 +22,9 @@ interface ReportStyle {
 /** In a report of tables, a number in running text may be a threshold that a comment cites. */
 function hasUncertainPosition(reading: Reading, { isTabular }: ReportStyle): boolean {
   const { hasRivalNumber, valueCell } = reading.result;
-  return hasRivalNumber || (isTabular && !isTableResult(reading) && !valueCell.startsSegment);
+  const isInRunningText = !isTableResult(reading) && !valueCell.startsSegment;
+  const canBeGoal = reading.comparator !== null && !reading.record.rawText.includes(':');
+  return hasRivalNumber || (isInRunningText && (isTabular || canBeGoal));
 }
 
 function getComparableRange({ printedRange, unit }: Reading): PrintedRange | null {
@@ -70,7 +72,9 @@ const CHECKS: [ImportWarningCode, (reading: Reading, style: ReportStyle) => bool
 /** Adds a warning for each sign that a result was misread. */
 export function checkReadings(readings: Reading[]): Reading[] {
   const style = {
-    isTabular: readings.filter(isTableResult).length >= MIN_TABULAR_SHARE * readings.length,
+    isTabular:
+      readings.filter(({ result }) => result.valueCell.startsSegment).length >=
+      MIN_TABULAR_SHARE * readings.length,
     hasFlags: readings.some(({ result }) => result.flag !== null),
   };
   return readings.map((reading) => {

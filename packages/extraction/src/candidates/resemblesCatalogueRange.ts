@@ -16,8 +16,7 @@ export function resemblesCatalogueRange(labValue: LabValue, range: PrintedRange)
   }
   return labValue.rangeRules.some(
     (rule) =>
-      range.high !== null &&
-      rule.high !== null &&
+      (range.high === null) === (rule.high === null) &&
       isNear(range.low, rule.low) &&
       isNear(range.high, rule.high),
   );

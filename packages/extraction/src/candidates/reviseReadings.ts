@@ -39,6 +39,23 @@ function inheritUnit(reading: Reading, readings: Reading[]): Reading {
   return isSimilar ? { ...reading, unit: source.unit, match: source.match } : reading;
 }
 
+/** Without any unit, the printed range can show which one is meant. The user has to confirm it. */
+function inferUnitFromRange(reading: Reading): Reading {
+  const { match, printedRange } = reading;
+  if (reading.unit !== '' || !match || !printedRange || acceptsUnit(match.labValue, ''))
+    return reading;
+  const { labValue } = match;
+  const fractionUnits = labValue.id === 'haematocrit' ? ['L/L'] : [];
+  const [unit, otherUnit] = [
+    labValue.unit,
+    ...labValue.conversions.map((other) => other.unit),
+    ...fractionUnits,
+  ].filter((candidate) => resemblesCatalogueRange(labValue, { ...printedRange, unit: candidate }));
+  if (unit === undefined || otherUnit !== undefined) return reading;
+  const warnings = [...reading.warnings, 'uncertain_unit' as const];
+  return { ...reading, unit, printedRange: { ...printedRange, unit }, warnings };
+}
+
 /** The mass of an electrophoresis fraction is not the measured albumin of the catalogue. */
 function reviseFractionMass(reading: Reading, siblings: Reading[]): Reading {
   const isFractionRow = siblings.some(({ match }) => match?.labValue.id === 'albumin-fraction');
@@ -68,5 +85,6 @@ export function reviseReadings(readings: Reading[]): Reading[] {
     .map(dropForeignRange)
     .map(reviseSpecimen)
     .map((reading) => reviseFractionMass(reading, readingsByRecord.get(reading.record) ?? []))
-    .map((reading) => inheritUnit(reading, readings));
+    .map((reading) => inheritUnit(reading, readings))
+    .map(inferUnitFromRange);
 }

@@ -1,10 +1,9 @@
 import { foldText, isDimensionless } from '@venula/domain';
-import { hasComparator, splitSegments } from '../cells/cell.ts';
-import { isRangeLabel, isResultLabel } from '../cells/vocabulary.ts';
+import { hasComparator } from '../cells/cell.ts';
+import { isResultLabel } from '../cells/vocabulary.ts';
 import type { Reading } from './reading.ts';
 
 const MAX_UNKNOWN_NAME_WORD_COUNT = 9;
-const MAX_TRAILING_WORD_COUNT = 2;
 /** A longer number without unit and range is that of an order or a patient. */
 const MAX_BARE_NUMBER_LENGTH = 5;
 const DOSE_UNIT =
@@ -27,23 +26,8 @@ const NON_ANALYTE_NAME = new RegExp(
   'u',
 );
 
-/** Whether the words after the number make the line a sentence. */
-function isInSentence({ record, result }: Reading): boolean {
-  const segment =
-    splitSegments(record.row.line.cells).find((cells) => cells.includes(result.valueCell)) ?? [];
-  const trailingText = segment
-    .slice(segment.indexOf(result.valueCell) + 1)
-    .filter((cell) => cell.kind === 'text' && !isRangeLabel(cell.text))
-    .map((cell) => cell.text)
-    .join(' ');
-  return (trailingText.match(/\p{L}{2,}/gu)?.length ?? 0) > MAX_TRAILING_WORD_COUNT;
-}
-
-function hasKnownNameEvidence({ record, result, match, unit, comparator }: Reading): boolean {
+function hasKnownNameEvidence({ record, result, match, unit }: Reading): boolean {
   if (result.isInResultPosition || result.range !== null) return true;
-  // "LDL < 100 mg/dl" outside the column of results states a goal.
-  if (comparator !== null && !result.valueCell.startsSegment && !record.rawText.includes(':'))
-    return false;
   if (unit !== '') return true;
   return (
     match?.isCertain === true && (isDimensionless(match.labValue.unit) || record.name.length > 3)
@@ -89,8 +73,6 @@ function isTierRow({ record, result, comparator, unit }: Reading): boolean {
 
 function isLabResult(reading: Reading): boolean {
   if (isTierRow(reading) || isDose(reading)) return false;
-  const isTabular = reading.result.valueCell.startsSegment && reading.result.isInResultPosition;
-  if (!isTabular && isInSentence(reading) && reading.result.range === null) return false;
   return reading.match === null ? hasUnknownNameEvidence(reading) : hasKnownNameEvidence(reading);
 }
 

@@ -36,7 +36,11 @@ export function joinWrappedCells(lines: Line[], today: IsoDate): Line[] {
         below.some((cell) => segment.some((other) => getGap(cell, other) < 0)),
       );
       const joinedCell = lastCell && segmentBelow && joinCells(lastCell, segmentBelow, line, today);
-      if (!joinedCell) return segment;
+      // A line with a number of its own is the next row, and "/nl" is its unit.
+      const isNextRow = lineBelow?.cells.some(
+        (cell) => cell.kind === 'number' && !segmentBelow?.includes(cell),
+      );
+      if (!joinedCell || (joinedCell.kind === 'unit' && isNextRow)) return segment;
       for (const cell of segmentBelow) absorbedCells.add(cell);
       return [...segment.slice(0, -1), joinedCell];
     });

@@ -16,6 +16,15 @@ function splitLexemeSegments(text: string, lexemes: Lexeme[]): Lexeme[][] {
   return segments;
 }
 
+/** A line that is only a name can end like a result: "Proteína C reactiva", "CA 125". */
+function endsBareName(text: string, segment: Lexeme[], lexeme: Lexeme): boolean {
+  const [first = lexeme] = segment;
+  const isResult =
+    /^\d\d?$/.test(getText(text, lexeme)) && isLabValueName(text.slice(first.start, lexeme.start));
+  const hasUnit = segment.some(({ kind, start }) => kind === 'unit' && start > lexeme.start);
+  return !isResult && !hasUnit && isLabValueName(getText(text, first, segment.at(-1)));
+}
+
 /** Whether the lexeme at `index` continues the name that starts its segment, as in "CA 125". */
 function continuesName(text: string, segment: Lexeme[], index: number, rest: Lexeme[]): boolean {
   const [first, lexeme, next] = [segment[0], segment[index], segment[index + 1]];
@@ -27,7 +36,9 @@ function continuesName(text: string, segment: Lexeme[], index: number, rest: Lex
   const hasLaterResult = laterLexemes.some(
     ({ kind }) => kind === 'number' || kind === 'textResult',
   );
-  if (!hasLaterResult || isRangeLabel(prefix.trim())) return false;
+  if (isRangeLabel(prefix.trim())) return false;
+  if (!hasLaterResult) return endsBareName(text, segment, lexeme);
+  if (lexeme.kind === 'number' && next?.kind === 'unit' && isLabValueName(prefix)) return false;
   if (/\([^)]*$/.test(prefix) || /^\(.*\)$/.test(getText(text, lexeme))) return true;
   if (prefix.trim().endsWith(':')) return false;
   const nameEnds = segment.slice(index).filter((end) => end === lexeme || end.kind !== 'number');
@@ -48,7 +59,10 @@ function countNameLexemes(text: string, segment: Lexeme[], rest: Lexeme[]): numb
     const nameEnd = segment.findLastIndex(
       (end) => end.kind !== 'number' && isLabValueName(getText(text, first, end)),
     );
-    const isWord = /^\p{L}{3}/u.test(getText(text, first)) && second?.kind === 'text';
+    const isWord =
+      /^\p{L}{3}/u.test(getText(text, first)) &&
+      second?.kind === 'text' &&
+      /\p{L}/u.test(getText(text, second));
     const isSymbolFlag = first.kind === 'flag' && !isWord;
     if (isSymbolFlag || (nameEnd === -1 && !isWord)) return 0;
     if (first.kind === 'number' && second?.kind === 'unit') return 0;

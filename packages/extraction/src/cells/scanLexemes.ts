@@ -29,6 +29,9 @@ const NUMBER = new RegExp(
 );
 const TIME_OR_FOOTNOTE =
   /(?:[01]\d|2[0-3]|[2-9]):[0-5]\d\S*|(?:\(\d\)|\[\d\]|(?<!\([^)]*)\d\))(?!\S)/y;
+/** An age, a time of day or a period of collection: "25 - 29 Jahre", "24 horas". */
+const DURATION =
+  /(?:[<>≥≤] ?)?\d+(?: ?(?:-|bis|a|to) ?\d+)? ?(?:jahren?|j\.|monaten?|wochen|tagen?|stunden|uhr|ssw|years?|yrs?|months|weeks|days|hours|hrs|a[ñn]os|meses|semanas|d[ií]as|horas)(?!\p{L})\S*/iuy;
 /** A word ends after a colon or an equals sign, so that "Glucose:98" gives two lexemes. */
 const WORD = /[^\s:=]*[:=]+(?<!\d:)|\S+/y;
 
@@ -71,6 +74,7 @@ function measureUnitAt(text: string, start: number): number {
 /** In order of precedence: "10^3/µl" is a unit before it is a number. */
 const SCANNERS: [CellKind, (text: string, start: number) => number][] = [
   ['text', (text, start) => measurePattern(TIME_OR_FOOTNOTE, text, start)],
+  ['text', (text, start) => measurePattern(DURATION, text, start)],
   ['unit', measureUnitAt],
   ['textResult', (text, start) => measurePattern(TEXT_RESULT, text, start)],
   ['range', measureRange],

@@ -22,7 +22,7 @@ export function isUnitText(text: string): boolean {
 /** Returns the length of the longest unit at the start of `text`, or 0. */
 export function measureUnit(text: string): number {
   const [segment = ''] = text.split('\t');
-  const words = segment.split(' ').slice(0, MAX_UNIT_WORD_COUNT);
+  const words = segment.trimEnd().split(' ').slice(0, MAX_UNIT_WORD_COUNT);
   for (let wordCount = words.length; wordCount > 0; wordCount -= 1) {
     const phrase = words.slice(0, wordCount).join(' ');
     const withoutPunctuation = phrase.replace(/[,;:]$/, '');

@@ -48,11 +48,15 @@ const LABEL_PATTERNS: [DateKind, RegExp][] = [
   ['generic', /datum|\bdate\b|fecha|\bvom$|analisis|\btested\b/],
 ];
 
+const WEEKDAY_SUFFIX =
+  / (?:(?:el|am|on) )?(?:(?:mon|diens|donners|frei|sams|sonn)tag|mittwoch|(?:mon|tues|wednes|thurs|fri|satur|sun)day|lunes|martes|miercoles|jueves|viernes|sabado|domingo|mon|tue|wed|thu|fri|sat|sun|lun|mar|mie|jue|vie|sab|dom|mo|di|mi|do|fr|sa|so)[.,]*(?: den)?$/;
 /** A label is the end of the text before a date, which may start with other fields. */
 const MAX_LABEL_WORD_COUNT = 7;
 
 export function classifyDateLabel(text: string): DateKind | null {
-  const fields = foldText(text).split(/[·•;]|, (?=\D{4})|:(?=.*\p{L}{3})/u);
+  const fields = foldText(text)
+    .replace(WEEKDAY_SUFFIX, '')
+    .split(/[·•;]|, (?=\D{4})|(?<=\p{L}{6})\. (?=\p{L}{4})|:(?=.*\p{L}{3})/u);
   const words = (fields.at(-1) ?? '').trim().split(' ');
   const label = words.slice(-MAX_LABEL_WORD_COUNT).join(' ');
   return LABEL_PATTERNS.find(([, pattern]) => pattern.test(label))?.[0] ?? null;

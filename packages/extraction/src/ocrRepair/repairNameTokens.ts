@@ -3,13 +3,15 @@ import { foldText } from '@venula/domain';
 import type { TextToken } from '../textToken.ts';
 import { isCellBoundary, isNumberToken, listReadings } from './ocrToken.ts';
 
-const WORD = /[\p{L}\d|]+/gu;
+const WORD = /[\p{L}\d|£]+/gu;
+/** Long enough that a look-alike is no coincidence. */
+const LONG_WORD = /\p{L}[\p{L}\d|]{4,}/gu;
 const MAX_NAME_TOKEN_COUNT = 8;
 const MAX_VARIANT_COUNT = 32;
 
 /** Gives one form to the characters that OCR confuses: "HbAlc", "HbA1c" and "HbA1lc" are alike. */
 function getSkeleton(word: string): string {
-  return foldText(word.replaceAll('ñ', 'fi'))
+  return foldText(word.replaceAll('ñ', 'fi').replaceAll('£', 'f'))
     .replace(/[i1|]/g, 'l')
     .replace(/[06]|oe/g, 'o')
     .replace(/e/g, 'c')
@@ -37,16 +39,31 @@ function getCatalogueWords(skeleton: string): string[] {
   return wordsBySkeleton.get(skeleton) ?? [];
 }
 
-/** Replaces a word that the catalogue lacks by the one catalogue word that looks the same. */
+/** Returns the catalogue's other words that look like `word`. */
+function findLookalikes(word: string): string[] {
+  if (!/\p{L}/u.test(word)) return [];
+  return getCatalogueWords(getSkeleton(word)).filter((other) => foldText(other) !== foldText(word));
+}
+
+/** Replaces a word by the one catalogue word that looks the same, which also restores its accents. */
 function correctWord(word: string): string {
   const [lookalike, ...others] = getCatalogueWords(getSkeleton(word));
-  const isOtherWord = lookalike !== undefined && foldText(lookalike) !== foldText(word);
-  return isOtherWord && others.length === 0 && /\p{L}/u.test(word) ? lookalike : word;
+  if (lookalike === undefined || others.length > 0) return word;
+  if (word === word.toUpperCase()) return lookalike.toUpperCase();
+  const initial = /^\p{Lu}/u.test(word)
+    ? lookalike.charAt(0).toUpperCase()
+    : lookalike.charAt(0).toLowerCase();
+  return initial + lookalike.slice(1);
 }
 
 function listVariants(token: TextToken): string[] {
   const readings = listReadings(token);
-  return [...new Set(readings.flatMap((reading) => [reading, reading.replace(WORD, correctWord)]))];
+  const variants = readings.flatMap((reading) =>
+    (reading.match(WORD) ?? []).flatMap((word) =>
+      findLookalikes(word).map((lookalike) => reading.replace(word, lookalike)),
+    ),
+  );
+  return [...new Set([...readings, ...variants])];
 }
 
 /** Returns the texts with which `tokens` spell a catalogue name, or undefined if none do. */
@@ -83,7 +100,7 @@ export function repairNameTokens(tokens: TextToken[]): TextToken[] {
     if (nameTokens.length > MAX_NAME_TOKEN_COUNT) continue;
     const texts = findNameSpelling(nameTokens);
     for (const [offset, nameToken] of nameTokens.entries()) {
-      const text = texts?.[offset] ?? nameToken.text.replace(/[\p{L}\d|]{4,}/gu, correctWord);
+      const text = (texts?.[offset] ?? nameToken.text).replace(LONG_WORD, correctWord);
       repairedTokens[start + offset] = { ...nameToken, text };
     }
   }

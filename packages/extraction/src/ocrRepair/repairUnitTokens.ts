@@ -43,7 +43,7 @@ function joinUnitPieces(tokens: TextToken[]): TextToken[] {
     const isPiece =
       previous !== undefined &&
       ((/\/\|?$/.test(previous.text) && /^\p{L}{1,4}$/u.test(token.text)) ||
-        (/^(?:\p{L}{1,4}\/[dmnµup]?|mmo|[µun]mo)$/u.test(previous.text) &&
+        (/^(?:\p{L}{1,4}\/[dmnµup]?|mmo|[µunpm]mol?)$/u.test(previous.text) &&
           /^[lLI1|](?:\/.)?$|^\/.$/.test(token.text))) &&
       !isCellBoundary(previous, token);
     if (isPiece) joinedTokens.splice(-1, 1, joinTokens(previous, token));

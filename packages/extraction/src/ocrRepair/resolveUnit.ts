@@ -20,17 +20,19 @@ const MAX_CERTAIN_COST = 1;
 const MIN_CERTAIN_MARGIN = 0.25;
 const MAX_OPTION_COUNT = 14;
 /** Laboratories' ranges differ from the catalogue's by less; results, by less than the second. */
-const MAX_RANGE_FACTOR = 3;
-const MAX_VALUE_FACTOR = 10;
+const MAX_RANGE_FACTOR = 1.5;
+const MAX_VALUE_FACTOR = 4;
+const ADULT_AGE_YEARS = 18;
 
 interface ScoredReading {
   reading: Reading;
   cost: number;
 }
 
-/** Returns the span of all limits that the catalogue has for `labValue`. */
+/** Returns the span of the catalogue's limits for adults of `labValue`. */
 function getTypicalRange({ rangeRules, plausibleRange }: LabValue): Range {
   const bounds = rangeRules
+    .filter(({ ageMaxYears }) => (ageMaxYears ?? Infinity) > ADULT_AGE_YEARS)
     .flatMap(({ low, high }) => [low ?? 0, high ?? 0])
     .filter((bound) => bound > 0);
   return bounds.length === 0

@@ -9,10 +9,11 @@ function combineSymbols(numerators: string, denominators: string): string[] {
 
 /** The units that reports print. Of two that are equally near a reading, the earlier is the more common. */
 const UNIT_SPELLINGS = [
-  ...'% fl pg s sec sek seg fmol mmHg kPa mm/h mm/hr mm/1h l/l ml/min ml/min/1.73m^2 ml/min/1.73 µm^3'.split(
+  ...'% ‰ fl pg s sec sek seg fmol mmHg kPa mm/h mm/hr mm/1h l/l ml/min ml/min/1.73m^2 ml/min/1.73 µm^3'.split(
     ' ',
   ),
-  ...combineSymbols('mg g µg ng pg mcg', 'dl l ml'),
+  ...combineSymbols('mg g µg ng mcg', 'dl l ml'),
+  'pg/ml',
   ...combineSymbols('U IU UI IE mU mIU mUI mIE µU µIU µUI µIE mcIU kU kIU', 'l ml'),
   ...combineSymbols('mmol µmol nmol pmol mEq mval µkat nkat mOsm G T Gpt Tpt', 'l'),
   ...'/nl /pl /µl /mm^3 /cumm /HPF'.split(' '),
@@ -62,7 +63,7 @@ export function findSimilarUnits(readings: string[]): UnitOption[] {
       (ranking) => ranking.find((option) => option.unit === unit)?.cost ?? MAX_COST,
     );
     // The nearer reading decides, and the other breaks ties.
-    return { unit, cost: 0.85 * Math.min(...costs) + 0.15 * Math.max(...costs) };
+    return { unit, cost: 0.7 * Math.min(...costs) + 0.3 * Math.max(...costs) };
   });
   return options.sort((first, second) => first.cost - second.cost);
 }

@@ -24,8 +24,7 @@ function assertAtMost(count: number, limit: number, code: ExtractionError['code'
 async function needsOcr(file: Uint8Array, pageNumber: number, tokens: TextToken[]) {
   const undecodableTokens = tokens.filter((token) => UNDECODABLE_CHARACTER.test(token.text));
   if (undecodableTokens.length > tokens.length * MAX_UNDECODABLE_WORD_SHARE) return true;
-  if (tokens.length > MAX_SCAN_STAMP_WORD_COUNT) return false;
-  return tokens.length === 0 || hasRasterContent(file, pageNumber);
+  return tokens.length <= MAX_SCAN_STAMP_WORD_COUNT && hasRasterContent(file, pageNumber);
 }
 
 async function listPdfPageSources(file: Uint8Array): Promise<PageSource[]> {

@@ -48,9 +48,9 @@ export function hasRasterContent(file: Uint8Array, pageNumber: number): Promise<
         const [, width, height] = argsArray[index] as [string, number, number];
         pixelCount += width * height;
       }
-      if (operator === OPS.paintImageMaskXObject) {
-        const [mask] = argsArray[index] as [{ width: number; height: number }];
-        pixelCount += mask.width * mask.height;
+      if (operator === OPS.paintImageMaskXObject || operator === OPS.paintInlineImageXObject) {
+        const [image] = argsArray[index] as [{ width: number; height: number }];
+        pixelCount += image.width * image.height;
       }
     }
     return pixelCount >= MIN_SCAN_PIXEL_COUNT || pathCount >= MIN_OUTLINED_TEXT_PATH_COUNT;

@@ -53,8 +53,9 @@ export function findRanges(cells: Cell[], resultCells: Cell[], columns: Columns)
 
   return otherCells.flatMap((cell) => {
     if (cell.kind === 'range' || hasComparator(cell)) return [createRangeText(cell, cell.text)];
-    // Some practice systems print an upper limit as "- 50".
-    const followsDash = cell.kind === 'number' && cells[cells.indexOf(cell) - 1]?.text === '-';
-    return followsDash ? [createRangeText(cell, `< ${cell.text}`)] : [];
+    // Some practice systems print an upper limit as "- 50" or "-50".
+    const hasDash = cell.text.startsWith('-') || cells[cells.indexOf(cell) - 1]?.text === '-';
+    const isLimit = cell.kind === 'number' && hasDash && columns.get(cell)?.role !== 'other';
+    return isLimit ? [createRangeText(cell, `< ${cell.text.replace('-', '')}`)] : [];
   });
 }

@@ -9,7 +9,7 @@ import { findMinimum } from '../statistics.ts';
 import type { Columns } from '../tables/inferColumns.ts';
 import type { Heading } from '../tables/readHeadings.ts';
 import { findLabel } from './rowCells.ts';
-import type { Row } from './splitRow.ts';
+import type { Row } from './splitRows.ts';
 
 /** What a row needs to know of its table and its document. */
 export interface TableContext {
@@ -91,7 +91,10 @@ export function findResultDate(
   if (!isFirstResult) return createDrawDate(mention, true);
 
   const dateRole = columns.get(dateCell)?.role;
+  const label = findLabel(row.cells, dateCell);
+  const isInComment = label !== undefined && mention.kind === 'unlabelled';
   const isOtherDate =
+    isInComment ||
     dateRole === 'previous' ||
     dateRole === 'other' ||
     mention.kind === 'previous' ||

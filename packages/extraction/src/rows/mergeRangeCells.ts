@@ -3,7 +3,7 @@ import type { Cell } from '../cells/cell.ts';
 import { listNumberTexts } from '../cells/numberPatterns.ts';
 import { getGap, uniteBoxes } from '../layout/geometry.ts';
 import { isResultHeading, type Heading } from '../tables/readHeadings.ts';
-import type { Row } from './splitRow.ts';
+import type { Row } from './splitRows.ts';
 
 /** In font sizes, from the lower to the upper bound. Draws in columns lie further apart. */
 const MAX_ALIGNED_RANGE_GAP = 6;

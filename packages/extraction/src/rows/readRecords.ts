@@ -1,6 +1,6 @@
 import { isLabValueName } from '@venula/catalogue';
 import { areUnitsEquivalent } from '@venula/domain';
-import { isMeasurementCell, joinCellTexts } from '../cells/cell.ts';
+import { isMeasurementCell, joinCellTexts, splitSegments } from '../cells/cell.ts';
 import { isRangeLabel } from '../cells/vocabulary.ts';
 import type { DateMentions } from '../dates/findDateMentions.ts';
 import { inferColumns, type Columns } from '../tables/inferColumns.ts';
@@ -10,7 +10,7 @@ import { inheritName } from './inheritName.ts';
 import { mergeRangeCells } from './mergeRangeCells.ts';
 import { findRowUnit, readRowResults, type PrintedResult } from './readRowResults.ts';
 import { resolveName } from './resolveName.ts';
-import { splitRow, type Row } from './splitRow.ts';
+import { splitRows, type Row } from './splitRows.ts';
 
 /** A row with its complete name. Without results it is a title, a comment or a text result. */
 export interface ReportRecord {
@@ -37,17 +37,33 @@ function hasTextResult(row: Row, columns: Columns): boolean {
   });
 }
 
+function isCommentWithRange({ name, cells }: Row): boolean {
+  return (
+    !isLabValueName(name) && cells.some((cell) => cell.startsSegment && isRangeLabel(cell.text))
+  );
+}
+
 /** Lists the nameless lines after `row`, where cards and paragraphs print unit and range. */
 function listDetailRows(rows: Row[], row: Row, freeRows: Set<Row>): Row[] {
   const start = rows.indexOf(row) + 1;
   const rowsBelow = rows.slice(start, start + MAX_DETAIL_LINE_COUNT);
-  const end = rowsBelow.findIndex((other) => other.name !== '' || !freeRows.has(other));
+  const end = rowsBelow.findIndex(
+    (other) => !freeRows.has(other) || (other.name !== '' && !isCommentWithRange(other)),
+  );
   return end === -1 ? rowsBelow : rowsBelow.slice(0, end);
 }
 
 function completeResult(result: PrintedResult, detailRows: Row[], columns: Columns): PrintedResult {
-  const [detailRange = null] = detailRows.flatMap((row) => findRanges(row.cells, [], columns));
-  const units = detailRows.map((row) => findRowUnit(row.cells, columns));
+  // The numbers in the running text of a comment describe nothing.
+  const details = detailRows.map(({ name, cells }) =>
+    name === '' || isLabValueName(name)
+      ? cells
+      : splitSegments(cells)
+          .filter(([first]) => first?.startsSegment)
+          .flat(),
+  );
+  const [detailRange = null] = details.flatMap((cells) => findRanges(cells, [], columns));
+  const units = details.map((cells) => findRowUnit(cells, columns));
   const unit = result.unit || (units.find((other) => other !== '') ?? '');
   return { ...result, unit, range: result.range ?? detailRange };
 }
@@ -69,7 +85,7 @@ function completeFromRecord(
 
 /** Reads the rows of a table, and joins the lines that belong to one result. */
 export function readRecords({ headings, lines }: Table, mentions: DateMentions): ReportRecord[] {
-  const rows = mergeRangeCells(lines.map(splitRow), headings);
+  const rows = mergeRangeCells(splitRows(lines), headings);
   const columns = inferColumns(
     rows.filter(isTableRow).map((row) => row.cells),
     headings,

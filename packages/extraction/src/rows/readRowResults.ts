@@ -8,7 +8,7 @@ import { findRanges, type RangeText } from './findRanges.ts';
 import { findResultDate, isPreviousResult, type TableContext } from './findResultDate.ts';
 import { findUnitAfter, getUnitText } from './rowCells.ts';
 import { selectResultCells } from './selectResultCells.ts';
-import type { Row } from './splitRow.ts';
+import type { Row } from './splitRows.ts';
 
 /** One result as the report prints it, before its number is parsed and its name matched. */
 export interface PrintedResult {

@@ -1,7 +1,7 @@
 import { isLabValueName } from '@venula/catalogue';
 import { getGap } from '../layout/geometry.ts';
 import { readSectionTitle } from './sections.ts';
-import type { Row } from './splitRow.ts';
+import type { Row } from './splitRows.ts';
 
 /** A complete name, and the rows besides the result's own that spell it. */
 export interface ResolvedName {

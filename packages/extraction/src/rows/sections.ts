@@ -1,5 +1,6 @@
 import { isLabValueName, type SpecimenGroup } from '@venula/catalogue';
 import { foldText } from '@venula/domain';
+import { removeBrackets } from '../cells/unitText.ts';
 
 /** What the headings above a row say about its sample. */
 export interface Section {
@@ -56,4 +57,15 @@ export function readSectionTitle(title: string): Section | null {
     isVenousBloodGas: VENOUS_BLOOD_GAS.test(foldedTitle),
     isSingleTest: isLabValueName(title),
   };
+}
+
+const SPECIMEN_CODES: [SpecimenGroup, RegExp][] = [
+  ['urine', /^(?:U|UR|URI|SU|MU|SPU|U24|24U)$/],
+  ['other', /^(?:ST|LQ|LI|LIQ)$/],
+  ['blood', /^(?:S|SE|SER|P|PL|E|EB|EP|B|VB|HP|CP|CB|FP|NF)$/],
+];
+
+/** Reads the code that some tables print for the sample of each row. */
+export function parseSpecimenCode(text: string): SpecimenGroup | null {
+  return SPECIMEN_CODES.find(([, pattern]) => pattern.test(removeBrackets(text)))?.[0] ?? null;
 }

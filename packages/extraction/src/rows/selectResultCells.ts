@@ -1,15 +1,32 @@
 import { areUnitsEquivalent } from '@venula/domain';
-import { hasComparator, type Cell } from '../cells/cell.ts';
+import { hasComparator, joinCellTexts, splitSegments, type Cell } from '../cells/cell.ts';
 import { isPreviousLabel, isRangeLabel, isResultLabel } from '../cells/vocabulary.ts';
 import type { Columns } from '../tables/inferColumns.ts';
 import { findLabel, findUnitAfter, getUnitText } from './rowCells.ts';
-import type { Row } from './splitRow.ts';
+import type { Row } from './splitRows.ts';
+
+const MAX_TRAILING_WORD_COUNT = 2;
 
 /** A number after words belongs to a comment or a tier, unless the words announce a result. */
 function isLabelledAsOther(row: Row, cell: Cell): boolean {
   const label = findLabel(row.cells, cell)?.text;
   if (label === undefined || isResultLabel(label) || isPreviousLabel(label)) return false;
   return isRangeLabel(label) || label.length > 2;
+}
+
+/** Whether the words that follow a number, before any range, make its line a sentence. */
+function isInSentence({ cells, line }: Row, cell: Cell): boolean {
+  const segment = splitSegments(cells).find((other) => other.includes(cell)) ?? [];
+  const cellsAfter = segment.slice(segment.indexOf(cell) + 1);
+  const rangeIndex = cellsAfter.findIndex(
+    (other) => other.kind === 'range' || isRangeLabel(other.text),
+  );
+  const texts = (rangeIndex === -1 ? cellsAfter : cellsAfter.slice(0, rangeIndex)).filter(
+    ({ kind }) => kind === 'text',
+  );
+  const wordCount = joinCellTexts(texts).match(/\p{L}{2,}/gu)?.length ?? 0;
+  const isInColumn = cell.startsSegment && cell !== line.cells[0];
+  return wordCount > MAX_TRAILING_WORD_COUNT && !isInColumn;
 }
 
 function hasOwnUnit(cells: Cell[], cell: Cell, otherCell: Cell): boolean {
@@ -23,7 +40,8 @@ function isUnheadedLimit(row: Row, cell: Cell, numbers: Cell[]): boolean {
   const [firstNumber = cell] = numbers;
   const cellsBefore = row.cells.slice(0, row.cells.indexOf(cell));
   const followsDash = cellsBefore.at(-1)?.text === '-' && !cell.startsSegment;
-  if (followsDash && cell !== firstNumber) return true;
+  const isNegated = cell.text.startsWith('-') && !firstNumber.text.startsWith('-');
+  if ((followsDash || isNegated) && cell !== firstNumber) return true;
   if (!hasComparator(cell)) return false;
   if (cellsBefore.some(({ kind }) => kind === 'textResult')) return true;
   if (cell !== firstNumber) return !hasOwnUnit(row.cells, cell, firstNumber);
@@ -43,7 +61,7 @@ function isDisplacedResult(row: Row, cell: Cell, numbers: Cell[]): boolean {
 /** Selects the numbers of a row that are results, current or previous, from left to right. */
 export function selectResultCells(row: Row, columns: Columns): Cell[] {
   const numbers = row.cells.filter(
-    (cell) => cell.kind === 'number' && !isLabelledAsOther(row, cell),
+    (cell) => cell.kind === 'number' && !isLabelledAsOther(row, cell) && !isInSentence(row, cell),
   );
   const headedNumbers = numbers.filter((cell) => {
     const column = columns.get(cell);

@@ -22,7 +22,8 @@ function inferRole({ cells }: Cluster): ColumnRole | null {
     (cell) => /^0\d$/.test(cell.text) && cell.text === cells[0]?.text,
   );
   if (isRepeatedCode && cells.length >= MIN_CODE_ROW_COUNT) return 'other';
-  if (cells.filter(isPlainNumber).length >= cells.length / 2) return 'result';
+  const positiveNumbers = cells.filter((cell) => isPlainNumber(cell) && !cell.text.startsWith('-'));
+  if (positiveNumbers.length >= cells.length / 2) return 'result';
   return cells.some((cell) => cell.kind === 'range') ? 'range' : null;
 }
 

@@ -39,4 +39,48 @@ describe('matchLabValue', () => {
   it('does not take vitamin B2 for a misspelling', () => {
     expect(matchId({ name: 'Vitamin B2', unit: 'µg/l' })).toBeNull();
   });
+
+  it.each([
+    ['Kalzium', 'mmol/l', 'calcium'],
+    ['Ca++', 'mmol/l', 'calcium-ionised'],
+    ['Serum urea level', 'mmol/L', 'urea'],
+    ['Harnstoff-N', 'mg/dl', 'bun'],
+    ['Aspartato aminotransferasa (AST/GOT)', 'U/L', 'ast'],
+    ['GPT (ALAT) 37°C', 'U/l', 'alt'],
+    ['Zink S, ICP-MS', 'µg/l', 'zinc'],
+    ['Conc. media de Hb corp.', 'g/dL', 'mchc'],
+    ['Alkal. Phosph.', 'U/l', 'alkaline-phosphatase'],
+    ['SEX HORMONE BINDING GLOB', 'nmol/L', 'shbg'],
+    ['Colesterol-HDL / suero', 'mg/dL', 'hdl-cholesterol'],
+    ['Calcium (korrigiert) (Arsenazo)', 'mmol/l', 'calcium-corrected'],
+    ['Natrium i.U.', 'mmol/l', 'urine-sodium'],
+    ['D-Dimer', 'ng/ml', 'd-dimer'],
+  ])('is certain of "%s" in %s', (name, unit, expectedId) => {
+    expect(matchLabValue({ name, unit })).toMatchObject({
+      labValue: { id: expectedId },
+      isCertain: true,
+    });
+  });
+
+  it.each([
+    ['HDL/LDL', ''],
+    ['IDL-Cholesterin', 'mg/dl'],
+    ['Oxidiertes LDL', 'mg/dl'],
+    ['Vitamin K', 'µg/l'],
+    ['Kreatin', 'mg/dl'],
+    ['DHEA', 'ng/ml'],
+    ['Cortisol (Speichel)', 'ng/ml'],
+    ['Magnesium im Vollblut', 'mmol/l'],
+    ['B-Lymphozyten', '%'],
+    ['Hämoglobin S', '%'],
+    ['BSG (2. Stunde)', 'mm'],
+    ['Gliadin-Antikörper (IgA)', 'U/ml'],
+    ['Gamma-Globulin', 'g/dl'],
+  ])('proposes nothing for the related analyte "%s" in %s', (name, unit) => {
+    expect(matchId({ name, unit })).toBeNull();
+  });
+
+  it('prefers the specimen in the name to that of the section', () => {
+    expect(matchId({ name: 'Glucemia', unit: 'mg/dl', specimen: 'urine' })).toBe('glucose');
+  });
 });

@@ -1,0 +1,255 @@
+import { describe, expect, it } from 'vitest';
+import {
+  buildTokens,
+  formatResult,
+  listResults,
+  listWarnings,
+  parseText,
+  parseTokens,
+} from '../../test/parseText.ts';
+
+function listRanges(text) {
+  return parseText(text).candidates.map(({ printedRange }) => [
+    printedRange?.low,
+    printedRange?.high,
+  ]);
+}
+
+describe('column order', () => {
+  it.each([
+    'Glucose   92   mg/dl   70 - 100',
+    'Glucose   92   70 - 100   mg/dl',
+    'Glucose   70 - 100   mg/dl   92',
+    'Glucose   mg/dl   92   (70-100)',
+    'Glucose   92 mg/dl   mg/dl   70 - 100 mg/dl',
+    'Glucose 92 mg/dl [70 - 100]',
+    'Glucose: 92mg/dl (70-100)',
+    'Glucose..........: 92 mg/dl   V.R.: 70 a 100',
+    'Glucose (mg/dl)   92   70 - 100',
+    '12   Glucose   92   mg/dl   70   -   100',
+    'Glucose | 92 | mg/dl | 70 - 100 | ..[--*--]..',
+  ])('reads result, unit and range of "%s"', (line) => {
+    expect(parseText(line).candidates).toMatchObject([
+      {
+        proposedLabValueId: 'glucose',
+        value: 92,
+        unit: 'mg/dl',
+        printedRange: { low: 70, high: 100 },
+      },
+    ]);
+  });
+
+  it('takes an upper limit before the result for the range', () => {
+    expect(listResults('CRP   < 5,0   mg/l   2,4')).toEqual(['crp 2.4 mg/l']);
+  });
+
+  it('takes the first of two limits for the result', () => {
+    expect(listResults('CRP   <0,3   mg/l   < 5,0')).toEqual(['crp <0.3 mg/l']);
+  });
+
+  it('follows the headings where result and range both have a comparator', () => {
+    expect(
+      listResults(`
+        Test   Range   Unit   Result
+        CRP    < 5.0   mg/L   <0.3`),
+    ).toEqual(['crp <0.3 mg/L']);
+  });
+
+  it('does not take the range of a pending result for the result', () => {
+    expect(
+      listResults(`
+        GPT   31            U/l    < 50
+        GGT   18            U/l    < 60
+        CRP   s. Bemerkung  mg/l   < 5
+        LDH   180           U/l    135 - 225`),
+    ).toEqual(['alt 31 U/l', 'ggt 18 U/l', 'ldh 180 U/l']);
+  });
+
+  it('reads results from the columns for in range and out of range', () => {
+    expect(
+      listResults(`
+        Test      In Range   Out Of Range   Reference Range
+        SODIUM    140                       135-146 mmol/L
+        GLUCOSE              121 H          65-99 mg/dL`),
+    ).toEqual(['sodium 140 mmol/L', 'glucose 121 mg/dL']);
+  });
+
+  it('reads results from columns headed low, normal and high', () => {
+    expect(
+      listResults(`
+        Test      Low   Normal   High   Units    Range
+        Sodium          140             mmol/L   135-146
+        Glucose                  121    mg/dL    65-99`),
+    ).toEqual(['sodium 140 mmol/L', 'glucose 121 mg/dL']);
+  });
+
+  it('ignores numeric codes beside a headed result column', () => {
+    expect(
+      listResults(`
+        Ziffer   Analyse     Ergebnis   Einheit   Tarif
+        3585     Kreatinin   0,91       mg/dl     2,33
+        3557     Kalium      4,2        mmol/l    1,75`),
+    ).toEqual(['creatinine 0.91 mg/dl', 'potassium 4.2 mmol/l']);
+  });
+
+  it('takes the unit from the column heading', () => {
+    expect(
+      listResults(`
+        Test          Result (mg/dL)   Range
+        Cholesterol   182              < 200`),
+    ).toEqual(['total-cholesterol 182 mg/dL']);
+  });
+
+  it('joins a unit that wraps', () => {
+    expect(
+      listResults(`
+        WBC   5.8   3.8-10.8 Thousand
+                    /uL`),
+    ).toEqual(['leukocytes 5.8 Thousand/uL']);
+  });
+
+  it('does not join the unit of the next row', () => {
+    expect(
+      listResults(`
+        MCH            31    pg
+        Thrombozyten   205   /nl`),
+    ).toEqual(['mch 31 pg', 'platelets 205 /nl']);
+  });
+
+  it('reads two results in different units from one line', () => {
+    expect(listResults('HbA1c   5,4 %   36 mmol/mol')).toEqual([
+      'hba1c 5.4 %',
+      'hba1c-ifcc 36 mmol/mol',
+    ]);
+  });
+
+  it('keeps one result of a value that is printed in two convertible units', () => {
+    expect(listResults('Glucosa   90 mg/dL   5,0 mmol/L')).toEqual(['glucose 90 mg/dL']);
+  });
+
+  it('warns if nothing says which of two numbers is the result', () => {
+    expect(listWarnings('Entnahme: 04.03.2025\nFerritin   88   91   ng/ml')).toEqual([
+      'uncertain_value',
+    ]);
+  });
+});
+
+describe('limits as bare numbers', () => {
+  it('follows their headings', () => {
+    expect(
+      listRanges(`
+        Examen    Mínimo   Máximo   Resultado   Unidad
+        Glucosa   70       100      92          mg/dL`),
+    ).toEqual([[70, 100]]);
+  });
+
+  it.each([
+    ['after', ['140   135   145', '4,2   3,5   5,1', '112   98    107']],
+    ['before', ['135   145   140', '3,5   5,1   4,2', '98    107   112']],
+    ['around', ['135   140   145', '3,5   4,2   5,1', '98    112   107']],
+  ])('finds them without headings %s the result', (_position, numbers) => {
+    const text = ['Natrium', 'Kalium ', 'Chlorid'].map(
+      (name, index) => `${name}   ${numbers[index]}   mmol/l`,
+    );
+
+    expect(listResults(text.join('\n'))).toEqual([
+      'sodium 140 mmol/l',
+      'potassium 4.2 mmol/l',
+      'chloride 112 mmol/l',
+    ]);
+  });
+
+  it('reads the labels of a scale beneath the row as its range', () => {
+    expect(
+      listRanges(`
+        Ferritin   85 ng/ml
+                              30        400`),
+    ).toEqual([[30, 400]]);
+  });
+
+  it.each(['-40', '- 40', 'bis 40'])('reads "%s" as an upper limit', (limit) => {
+    expect(listRanges(`GGT   26   U/l   ${limit}`)).toEqual([[null, 40]]);
+  });
+
+  it('stores no range that holds only for one sex', () => {
+    expect(parseText('Hemoglobina   13,1   g/dL   Hombres: 13,5 - 17,5').candidates).toMatchObject([
+      { printedRange: null },
+    ]);
+  });
+
+  it('does not take an age band for the range', () => {
+    expect(parseText('AMH   7,84   ng/ml   25 - 29 Jahre: 0,89 - 9,85').candidates).toMatchObject([
+      { printedRange: null },
+    ]);
+  });
+});
+
+describe('page layout', () => {
+  it('reads two tables side by side', () => {
+    expect(
+      listResults(`
+        WBC   6.2    K/uL   4-10      Glucose   86     mg/dL   70-100
+        Hgb   14.1   g/dL   12-16     Sodium    138    mEq/L   135-145`),
+    ).toEqual([
+      'leukocytes 6.2 K/uL',
+      'haemoglobin 14.1 g/dL',
+      'glucose 86 mg/dL',
+      'sodium 138 mEq/L',
+    ]);
+  });
+
+  it('reads cards whose names wrap differently', () => {
+    expect(
+      listResults(`
+        Ferritin      Thyreoidea-stimulierendes
+        30 µg/l       Hormon (TSH)
+                      2,95 mIU/l`),
+    ).toEqual(['ferritin 30 µg/l', 'tsh 2.95 mIU/l']);
+  });
+
+  it('reads a result on a gauge beneath its name and range', () => {
+    expect(
+      listResults(`
+        Sodium
+        Normal range: 136 - 145 mmol/L
+                   138
+               136         145`),
+    ).toEqual(['sodium 138 mmol/L']);
+  });
+
+  it('reads paragraphs of name, method, result and range', () => {
+    expect(
+      listResults(`
+        PROTEÍNA C REACTIVA
+          Método: turbidimetría a 340 nm
+          Resultado: 2,3 mg/l
+          Valor de referencia: menor de 5 mg/l`),
+    ).toEqual(['crp 2.3 mg/l']);
+  });
+
+  it('reads the enumeration of a letter across its line breaks', () => {
+    expect(
+      listResults(`
+        Labor: Leukozyten 15,8 /nl (4,0-10,0), Hb 12,9 g/dl, Natrium 133
+        mmol/l, CRP <0,5 mg/dl.`),
+    ).toEqual([
+      'leukocytes 15.8 /nl',
+      'haemoglobin 12.9 g/dl',
+      'sodium 133 mmol/l',
+      'crp <0.5 mg/dl',
+    ]);
+  });
+
+  it('joins a result that is centred beside a name of two lines', () => {
+    const name = buildTokens('Alkalische\nPhosphatase');
+    const result = buildTokens('              79   U/l').map((token) => ({
+      ...token,
+      top: 7,
+      bottom: 17,
+    }));
+
+    expect(parseTokens([...name, ...result]).candidates.map(formatResult)).toEqual([
+      'alkaline-phosphatase 79 U/l',
+    ]);
+  });
+});

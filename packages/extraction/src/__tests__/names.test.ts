@@ -1,0 +1,131 @@
+import { describe, expect, it } from 'vitest';
+import { listResults, parseText } from '../../test/parseText.ts';
+
+describe('names', () => {
+  it.each([
+    ['Vitamin B 12 410 pg/ml', 'vitamin-b12 410 pg/ml'],
+    ['25 OH Vitamin D 31 ng/ml', 'vitamin-d 31 ng/ml'],
+    ['CA 19-9 12 U/ml', 'ca-19-9 12 U/ml'],
+    ['CA 125   12   U/ml', 'ca-125 12 U/ml'],
+    ['TSH 3 mU/l <4', 'tsh 3 mU/l'],
+    ['Glucose 120 min   131   mg/dl', 'glucose-ogtt-2h 131 mg/dl'],
+    ['% Linfocitos   31   %', 'lymphocytes-percent 31 %'],
+    ['Relación A/G   1.5   1.1 - 2.3', 'albumin-globulin-ratio 1.5'],
+    ['Magnesium S   0,79   mmol/l', 'magnesium 0.79 mmol/l'],
+    ['Sodium   钠   141   mmol/L', 'sodium 141 mmol/L'],
+    ['TSH   Chemilumineszenz   1,9   mU/l', 'tsh 1.9 mU/l'],
+  ])('finds the name in "%s"', (line, expected) => {
+    expect(listResults(line)).toEqual([expected]);
+  });
+
+  it('proposes nothing for a name that the catalogue lacks', () => {
+    expect(parseText('Zonulin   50,4   ng/ml   < 48').candidates).toMatchObject([
+      { rawName: 'Zonulin', value: 50.4, proposedLabValueId: null, decision: 'skip' },
+    ]);
+  });
+
+  it('does not take the code of a specimen for the name', () => {
+    expect(
+      listResults(`
+        SE   Lipase   0,66   µkat/l
+        SE   GLDH     88     nkat/l`),
+    ).toEqual(['lipase 0.66 µkat/l', '"GLDH" 88 nkat/l']);
+  });
+
+  it('includes the second line of a name', () => {
+    expect(listResults('Bilirubin   0,2   mg/dl\ndirekt')).toEqual(['bilirubin-direct 0.2 mg/dl']);
+  });
+
+  it('includes the first line of a name', () => {
+    expect(listResults('Cholesterin   190   mg/dl\nLDL-\nCholesterin   120   mg/dl')).toEqual([
+      'total-cholesterol 190 mg/dl',
+      'ldl-cholesterol 120 mg/dl',
+    ]);
+  });
+
+  it('completes a qualifier with the name above', () => {
+    expect(
+      listResults(`
+        Bilirrubina
+          Total       0,9   mg/dL
+          Directa     0,2   mg/dL
+          Indirecta   0,7   mg/dL`),
+    ).toEqual([
+      'bilirubin-total 0.9 mg/dL',
+      'bilirubin-direct 0.2 mg/dL',
+      'bilirubin-indirect 0.7 mg/dL',
+    ]);
+  });
+
+  it('gives a second unit on the next line the same name', () => {
+    expect(listResults('HbA1c   5,4   %\n        36    mmol/mol')).toEqual([
+      'hba1c 5.4 %',
+      'hba1c-ifcc 36 mmol/mol',
+    ]);
+  });
+
+  it('tells percentage and absolute count apart by the unit', () => {
+    expect(listResults('Lymphozyten   31    %\nLymphozyten   1,9   /nl')).toEqual([
+      'lymphocytes-percent 31 %',
+      'lymphocytes-absolute 1.9 /nl',
+    ]);
+  });
+});
+
+describe('specimens', () => {
+  it('follows the title of a section', () => {
+    expect(listResults('Glucose   92   mg/dl\nUrin\nGlucose   30   mg/dl')).toEqual([
+      'glucose 92 mg/dl',
+      'urine-glucose 30 mg/dl',
+    ]);
+  });
+
+  it('keeps the specimen under a subtitle', () => {
+    expect(listResults('ORINA\n\nExamen químico\n\nGlucosa   30   mg/dL')).toEqual([
+      'urine-glucose 30 mg/dL',
+    ]);
+  });
+
+  it('ends a urine section at a value that exists only in blood', () => {
+    expect(listResults('Urin\n\nTSH   1,9   mU/l\nKalium   4,2   mmol/l')).toEqual([
+      'tsh 1.9 mU/l',
+      'potassium 4.2 mmol/l',
+    ]);
+  });
+
+  it('does not apply a title to the table beside it', () => {
+    expect(
+      listResults(`
+        WBC   6.2   K/uL          Glucose   86    mg/dL
+        URINALYSIS                Sodium    138   mEq/L
+        pH    5.5`),
+    ).toContain('glucose 86 mg/dL');
+  });
+
+  it('follows the specimen code of a row', () => {
+    expect(listResults('SE   Creatinin   112   µmol/l\nUR   Creatinin   9,8   mmol/l')).toEqual([
+      'creatinine 112 µmol/l',
+      'urine-creatinine 9.8 mmol/l',
+    ]);
+  });
+
+  it('applies an indented note on the sample to the row above only', () => {
+    expect(
+      listResults(`
+        Creatinine   88   mg/dL
+          Sample: Urine
+
+        Glucose      92   mg/dL`),
+    ).toEqual(['urine-creatinine 88 mg/dL', 'glucose 92 mg/dL']);
+  });
+
+  it('recognises urine by the printed range', () => {
+    expect(listResults('pH   6,0   5,0 - 8,0')).toEqual(['urine-ph 6']);
+  });
+
+  it('proposes nothing for a venous blood gas', () => {
+    expect(listResults('Gasometría venosa\n\npO2   38   mmHg   30 - 50')).toEqual([
+      '"pO2" 38 mmHg',
+    ]);
+  });
+});
