@@ -1,18 +1,12 @@
 import { buildDraw, buildResult } from '@venula/domain/testing';
 import type { AppDriver } from '../support/appDriver.ts';
+import { openLatestDraw } from '../support/drawSteps.ts';
 import type { Scene } from './scene.ts';
 
 async function openDemoDraws(app: AppDriver): Promise<void> {
   await app.openWithDemoRecord();
   await app.openTab('Draws');
   await app.getButton(app.t('addResults.title')).waitFor();
-}
-
-/** Opens the first draw of the Draws tab. */
-export async function openLatestDraw(app: AppDriver): Promise<void> {
-  await app.openTab('Draws');
-  await app.page.getByTestId('draw-row').first().click();
-  await app.getButton(app.t('draws.edit')).waitFor();
 }
 
 async function openDemoDraw(app: AppDriver): Promise<void> {

@@ -1,7 +1,16 @@
 import { FlashList } from '@shopify/flash-list';
 import { formatUnit } from '@venula/domain';
 import type { ReactElement, ReactNode } from 'react';
-import { Divider, Icon, ListRow, SearchField, Sheet, Text, View } from '../design-system';
+import {
+  ActionRow,
+  Divider,
+  Icon,
+  ListRow,
+  SearchField,
+  Sheet,
+  Text,
+  View,
+} from '../design-system';
 import { useI18n } from '../i18n';
 import { getCategoryIcon } from './categoryIcons';
 import type { LabValueOption } from './labValueOptions';
@@ -11,11 +20,18 @@ interface LabValueListProps {
   onSelect: (option: LabValueOption) => void;
   /** These values are marked "Already added". They stay selectable. */
   addedIds?: string[];
+  /** Offers the search text as a new custom value, beneath the matches. */
+  onCreate?: (name: string) => void;
   /** Shown between the search field and the list. */
   children?: ReactNode;
 }
 
-function LabValueList({ onSelect, addedIds = [], children }: LabValueListProps): ReactNode {
+function LabValueList({
+  onSelect,
+  addedIds = [],
+  onCreate,
+  children,
+}: LabValueListProps): ReactNode {
   const { t } = useI18n();
   const { query, setQuery, appliedQuery, options } = useLabValueSearch();
 
@@ -56,6 +72,15 @@ function LabValueList({ onSelect, addedIds = [], children }: LabValueListProps):
           renderItem={renderOption}
           ItemSeparatorComponent={Divider}
           keyboardShouldPersistTaps="handled"
+          ListFooterComponent={
+            onCreate && appliedQuery !== '' ? (
+              <ActionRow
+                icon="add-circle"
+                label={t('addResults.picker.create', { name: query.trim() })}
+                onPress={() => onCreate(query.trim())}
+              />
+            ) : null
+          }
           ListEmptyComponent={
             <Text color="textSecondary" text="center" p="5" aria-live="polite">
               {t('addResults.picker.noMatch')}

@@ -26,11 +26,10 @@ export type RootParamList = {
   Summary: { drawId: string };
   Category: { categoryId: string };
   LabValue: { labValueId: string };
-  CustomValueEditor: { customValueId?: string } | undefined;
+  CustomValueEditor: { customValueId?: string; initialName?: string } | undefined;
   ContextEditor: { entryId?: string } | undefined;
   ImportReport: { source: 'photo' | 'pdf' };
   ImportPreviousApp: undefined;
-  ImportReview: undefined;
   Profile: undefined;
   EmailVerification: undefined;
   Export: undefined;

@@ -2,7 +2,7 @@ import { apiErrorCodeSchema, importFailureCodeSchema } from '@venula/domain';
 import { messagesByLanguage } from '../messages';
 
 /** Words that are spelled as in English. A text made only of these needs no translation. */
-const SHARED_WORDS = ['Venula', 'Serum', 'Plasma', 'PDF', 'CSV', 'JSON', 'FHIR', 'kg'];
+const SHARED_WORDS = ['Venula', 'No', 'Serum', 'Plasma', 'PDF', 'CSV', 'JSON', 'FHIR', 'kg'];
 
 function flattenMessages(node, prefix = '') {
   return Object.entries(node).flatMap(([key, value]) =>

@@ -58,13 +58,12 @@ export const drawsTranslations = defineTranslations({
     convert: {
       one: 'Convert to {{unit}}',
       oneLabel: 'Convert to {{unit}}: {{name}}',
-      offer: '{{count}} values are in another unit and have no verdict yet.',
+      offer: '{{count}} values need converting to get a verdict.',
       all: 'Convert all',
       done: { one: '{{count}} value converted', other: '{{count}} values converted' },
     },
     override: {
       action: 'Use the printed range',
-      actionLabel: 'Use the printed range: {{name}}',
       title: 'Use the printed range?',
       message:
         '{{range}} becomes your own range for {{name}}, for all past and future results. You can restore the default in the catalogue.',
@@ -157,7 +156,6 @@ export const drawsTranslations = defineTranslations({
     },
     override: {
       action: 'Bereich laut Befund verwenden',
-      actionLabel: 'Bereich laut Befund verwenden: {{name}}',
       title: 'Bereich laut Befund verwenden?',
       message:
         '{{range}} wird Ihr eigener Bereich für {{name}}, für alle bisherigen und künftigen Ergebnisse. Im Katalog können Sie den Standard wiederherstellen.',
@@ -250,7 +248,6 @@ export const drawsTranslations = defineTranslations({
     },
     override: {
       action: 'Usar el rango del informe',
-      actionLabel: 'Usar el rango del informe: {{name}}',
       title: '¿Usar el rango del informe?',
       message:
         '{{range}} pasará a ser su propio rango para {{name}}, en todos los resultados pasados y futuros. Puede restaurar el rango predeterminado en el catálogo.',

@@ -74,6 +74,12 @@ export function ResultRow({ measurement, actions }: ResultRowProps): ReactNode {
   ];
   const convertedResult = convertMeasurement(measurement);
   const override = printedRange?.override;
+  const overrideAction = override
+    ? {
+        label: t('draws.override.action'),
+        onPress: () => void actions.applyOverride(measurement, override),
+      }
+    : undefined;
   const unit = formatUnit(definition.unit) || definition.unit;
 
   return (
@@ -114,17 +120,7 @@ export function ResultRow({ measurement, actions }: ResultRowProps): ReactNode {
         </YStack>
       </Touchable>
       {printedRange?.isDisagreeing && (
-        <Banner variant="warning" icon={null} message={printedRange.text} />
-      )}
-      {override && (
-        <XStack pt="1">
-          <TextButton
-            label={t('draws.override.action')}
-            accessibilityLabel={t('draws.override.actionLabel', { name })}
-            onPress={() => void actions.applyOverride(measurement, override)}
-            isSmall
-          />
-        </XStack>
+        <Banner variant="warning" icon={null} message={printedRange.text} action={overrideAction} />
       )}
       {convertedResult && (
         <XStack>

@@ -1,0 +1,22 @@
+import { convertResult, findEffectiveRange, type Language, type RangeInputs } from '@venula/domain';
+import { findEntryDoubt } from './entryDoubt';
+import { createEntry, readEntry, type ValueEntry } from './valueEntry';
+
+/**
+ * Returns `entry` in the unit of its lab value, or null if there is nothing to convert. A doubtful
+ * number is not converted, because the converted entry would no longer raise the doubt.
+ */
+export function convertEntry(
+  entry: ValueEntry,
+  rangeInputs: RangeInputs | null,
+  language: Language,
+): ValueEntry | null {
+  const result = readEntry(entry);
+  if (result === null || rangeInputs === null || findEntryDoubt(entry) !== null) return null;
+  const convertedResult = convertResult(
+    result,
+    rangeInputs.definition,
+    findEffectiveRange(rangeInputs),
+  );
+  return convertedResult && createEntry(convertedResult, language);
+}
