@@ -1,8 +1,37 @@
 import type { ReactNode } from 'react';
-import { StackScreen } from '../../design-system';
+import { ProfileFields } from '../../components/ProfileFields';
+import { SubmitButton } from '../../components/SubmitButton';
+import { useFormSubmit } from '../../components/useFormSubmit';
+import { useLanguagePicker } from '../../components/useLanguagePicker';
+import { useProfileForm } from '../../components/useProfileForm';
+import { useSignOut } from '../../components/useSignOut';
+import { useProfileActions } from '../../data';
+import { Button, Card, Footnote, SelectField, StackScreen } from '../../design-system';
 import { useI18n } from '../../i18n';
 
 export function ProfileSetupScreen(): ReactNode {
   const { t } = useI18n();
-  return <StackScreen title={t('common.appName')} />;
+  const { updateProfile } = useProfileActions();
+  const requestSignOut = useSignOut();
+  const languagePicker = useLanguagePicker();
+  const form = useProfileForm();
+  const submission = useFormSubmit(form, updateProfile);
+
+  return (
+    <StackScreen
+      title={t('auth.profile.title')}
+      isTitleLarge
+      subtitle={t('auth.profile.reason')}
+      actions={
+        <Button label={t('common.signOut')} variant="plain" isCompact onPress={requestSignOut} />
+      }
+      footer={<SubmitButton label={t('common.continue')} submission={submission} />}
+    >
+      <Card>
+        <ProfileFields control={form.control} />
+        <SelectField {...languagePicker} />
+      </Card>
+      <Footnote icon="information-circle-outline" text={t('auth.profile.changeLater')} />
+    </StackScreen>
+  );
 }

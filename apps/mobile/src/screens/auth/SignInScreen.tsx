@@ -1,8 +1,62 @@
-import type { ReactNode } from 'react';
-import { StackScreen } from '../../design-system';
+import { credentialsSchema } from '@venula/domain';
+import { useEffect, type ReactNode } from 'react';
+import { SubmitButton } from '../../components/SubmitButton';
+import { useFormSubmit } from '../../components/useFormSubmit';
+import { useAuthActions, useSession } from '../../data';
+import { Button, Card, FormTextField, StackScreen, useZodForm } from '../../design-system';
 import { useI18n } from '../../i18n';
+import type { ScreenProps } from '../../navigation/routes';
+import { EMAIL_INPUT_PROPS } from './inputProps';
 
-export function SignInScreen(): ReactNode {
+export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactNode {
   const { t } = useI18n();
-  return <StackScreen title={t('common.appName')} />;
+  const session = useSession();
+  const { signIn } = useAuthActions();
+  const hasSession = session.status === 'signedIn';
+  const form = useZodForm(credentialsSchema, {
+    email: hasSession ? session.email : '',
+    password: '',
+  });
+  const submission = useFormSubmit(form, signIn);
+
+  // The root replaces a visitor's screens, but keeps them when an expired session is renewed.
+  const isRenewed = hasSession && !session.isExpired;
+  useEffect(() => {
+    if (isRenewed) navigation.popToTop();
+  }, [isRenewed, navigation]);
+
+  return (
+    <StackScreen
+      title={t('auth.signIn')}
+      isTitleLarge
+      subtitle={t(hasSession ? 'auth.login.expiredSubtitle' : 'auth.login.subtitle')}
+      footer={<SubmitButton label={t('auth.signIn')} submission={submission} />}
+    >
+      <Card>
+        <FormTextField
+          {...EMAIL_INPUT_PROPS}
+          control={form.control}
+          name="email"
+          label={t('auth.email')}
+          returnKeyType="next"
+          submitBehavior="submit"
+          onSubmitEditing={() => form.setFocus('password')}
+        />
+        <FormTextField
+          control={form.control}
+          name="password"
+          label={t('auth.password')}
+          isPassword
+          autoComplete="current-password"
+          returnKeyType="go"
+          onSubmitEditing={submission.submitForm}
+        />
+      </Card>
+      <Button
+        label={t('auth.login.forgotPassword')}
+        variant="plain"
+        onPress={() => navigation.navigate('PasswordReset', { email: form.getValues('email') })}
+      />
+    </StackScreen>
+  );
 }

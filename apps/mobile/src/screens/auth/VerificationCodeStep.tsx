@@ -1,0 +1,69 @@
+import { emailVerificationSchema } from '@venula/domain';
+import type { ReactNode } from 'react';
+import { SubmitButton } from '../../components/SubmitButton';
+import { useFormSubmit } from '../../components/useFormSubmit';
+import { useAuthActions } from '../../data';
+import {
+  Card,
+  Footnote,
+  FormTextField,
+  StackScreen,
+  useToast,
+  useZodForm,
+} from '../../design-system';
+import { useI18n } from '../../i18n';
+import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { useServices } from '../../ports/ServicesProvider';
+import { CodeActions } from './CodeActions';
+import { MAIL_CODE_INPUT_PROPS } from './inputProps';
+
+interface VerificationCodeStepProps {
+  email: string;
+  onChangeAddress: () => void;
+}
+
+export function VerificationCodeStep({
+  email,
+  onChangeAddress,
+}: VerificationCodeStepProps): ReactNode {
+  const { t } = useI18n();
+  const navigation = useAppNavigation();
+  const { device } = useServices();
+  const showToast = useToast();
+  const { requestEmailVerification, confirmEmailVerification } = useAuthActions();
+  const form = useZodForm(emailVerificationSchema, { code: '' });
+
+  async function confirmCode({ code }: { code: string }): Promise<void> {
+    await confirmEmailVerification(code);
+    device.playHaptic('success');
+    showToast(t('auth.verification.done'), 'success');
+    if (navigation.isFocused()) navigation.goBack();
+  }
+
+  const submission = useFormSubmit(form, confirmCode, { invalid_code: 'code' });
+
+  return (
+    <StackScreen
+      title={t('auth.verification.title')}
+      isTitleLarge
+      subtitle={t('auth.verification.codeSubtitle', { email })}
+      footer={<SubmitButton label={t('auth.verification.submit')} submission={submission} />}
+    >
+      <Card>
+        <FormTextField
+          {...MAIL_CODE_INPUT_PROPS}
+          control={form.control}
+          name="code"
+          label={t('auth.code')}
+          onSubmitEditing={submission.submitForm}
+        />
+      </Card>
+      <Footnote icon="mail-outline" text={t('auth.verification.help')} />
+      <CodeActions
+        onResend={() => requestEmailVerification()}
+        resentMessage={t('auth.codeSent')}
+        onChangeAddress={onChangeAddress}
+      />
+    </StackScreen>
+  );
+}
