@@ -9,6 +9,7 @@ import { orientPage } from './recognition/orientPage.ts';
 import { FIRST_READER, SECOND_READER } from './recognition/readers.ts';
 import { readWords } from './recognition/readSegment.ts';
 import { removeClutter } from './recognition/removeClutter.ts';
+import { splitMergedWords } from './recognition/splitMergedWords.ts';
 import { verifyWord, type VerifiedWord } from './recognition/verifyWord.ts';
 import { startWorkers } from './recognition/workerPool.ts';
 
@@ -40,13 +41,12 @@ export async function recognizePage(bytes: Uint8Array): Promise<TextToken[]> {
 
   const { image, segments, textHeight } = await orientPage(preparedPage);
   if (segments.length === 0) return [];
-  const firstWords = await mapConcurrently(segments, (segment) =>
+  const segmentWords = await mapConcurrently(segments, (segment) =>
     readWords(image, segment, FIRST_READER),
   );
-  const words = await mapConcurrently(
-    removeClutter(firstWords.flatMap(joinNumberPieces), textHeight),
-    (word) => verifyWord(image, word),
-  );
+  const textWords = removeClutter(segmentWords.flatMap(joinNumberPieces), textHeight);
+  const splitWords = await mapConcurrently(textWords, (word) => splitMergedWords(image, word));
+  const words = await mapConcurrently(splitWords.flat(), (word) => verifyWord(image, word));
 
   const rowField = alignRows(segments, textHeight);
   return words.filter((word) => word.text !== '').map((word) => buildToken(word, rowField));

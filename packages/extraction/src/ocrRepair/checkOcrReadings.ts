@@ -4,7 +4,7 @@ import type { Reading } from '../candidates/reading.ts';
 import { isOcrCell, type Cell, type Line } from '../cells/cell.ts';
 import { getNumberKey } from '../ocr/numbers/voteOnNumber.ts';
 
-const MIN_NUMBER_CONFIDENCE = Number(process.env.MC ?? 0.5);
+const MIN_NUMBER_CONFIDENCE = 0.5;
 
 function hasDoubtfulDigits({ tokens }: Cell): boolean {
   return tokens

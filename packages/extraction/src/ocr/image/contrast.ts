@@ -9,7 +9,7 @@ const NOISE_AMPLITUDE = 40;
 const MIN_CONTRAST = 60;
 const MIN_FAINT_TEXT_DARKNESS = 120;
 const BLOCK_SIZE = 8;
-const GRAIN_SHARE = Number(process.env.GR ?? 0.1);
+const GRAIN_SHARE = 0.1;
 
 /** Maps the paper of an evenly lit image to white and the cores of its strokes to black. */
 export function stretchContrast(image: GrayImage): GrayImage {

@@ -38,8 +38,8 @@ function findBands(image: GrayImage, textHeight: number): Box[] {
     }
   }
 
-  // Closing removes the rules and bold strokes that remain attached to a band.
-  return findComponents(erodeImage(dilateImage(blocks, 1, 1), 1, 1), WHITE)
+  // Closing removes the vertical rules and bold strokes that remain attached to a band.
+  return findComponents(erodeImage(dilateImage(blocks, 3, 0), 3, 0), WHITE)
     .filter((band) => band.area >= MIN_FILL_SHARE * getWidth(band) * getHeight(band))
     .map(({ left, top, right, bottom }) => ({
       left: left * BLOCK_SIZE,

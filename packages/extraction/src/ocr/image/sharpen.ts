@@ -2,9 +2,9 @@ import sharp from 'sharp';
 import type { GrayImage } from './grayImage.ts';
 
 /** Standard deviations of the two Gaussian filters, in text heights. */
-const NOISE_SIGMA = Number(process.env.NS ?? 0.04);
-const BLUR_SIGMA = Number(process.env.BS ?? 0.1);
-const AMOUNT = Number(process.env.AM ?? 2);
+const NOISE_SIGMA = 0.04;
+const BLUR_SIGMA = 0.1;
+const AMOUNT = 2;
 
 function blurImage({ pixels, width, height }: GrayImage, sigma: number): Promise<Buffer> {
   return sharp(pixels, { raw: { width, height, channels: 1 } })

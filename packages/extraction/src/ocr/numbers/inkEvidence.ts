@@ -21,6 +21,7 @@ const MAX_DIGIT_WIDTH = 0.98;
 const MIN_DIGIT_HEIGHT = 0.8;
 const MIN_SEPARATOR_SIZE = 0.12;
 const MAX_SEPARATOR_WIDTH = 0.42;
+const MIN_SEPARATOR_PITCH = 0.9;
 const MIN_GAP = 0.36;
 /** Digits have one width, so their centres are at most this far apart, even after a narrow "1". */
 const MAX_DIGIT_PITCH = 1.08;
@@ -35,10 +36,14 @@ function isSeparator(component: Component, { baseline, textHeight }: Segment): b
   );
 }
 
+function getPitch(first: Component, second: Component): number {
+  return getCenter(second).x - getCenter(first).x;
+}
+
 function findGapIndexes(glyphs: Component[], textHeight: number): number[] {
   return glyphs.flatMap((glyph, index) => {
     const previous = glyphs[index - 1] ?? glyph;
-    const pitch = getCenter(glyph).x - getCenter(previous).x;
+    const pitch = getPitch(previous, glyph);
     const isGap =
       glyph.left - previous.right >= MIN_GAP * textHeight && pitch > MAX_DIGIT_PITCH * textHeight;
     return isGap ? [index] : [];
@@ -63,7 +68,11 @@ function measureComponents(components: Component[], segment: Segment): InkEviden
     // A mark beneath a glyph is a piece of that glyph.
     .filter((x) => !glyphs.some((glyph) => x > glyph.left + 1 && x < glyph.right - 1))
     .map((x) => glyphs.filter((glyph) => getCenter(glyph).x < x).length)
-    .filter((index) => index > 0 && index < glyphs.length);
+    .filter((index) => index > 0 && index < glyphs.length)
+    // A separator takes room. A detached serif does not.
+    .filter(
+      (index) => getPitch(glyphs[index - 1]!, glyphs[index]!) >= MIN_SEPARATOR_PITCH * textHeight,
+    );
   return {
     glyphCount: isCountable && glyphs.length > 0 ? glyphs.length : null,
     separatorIndexes: [...new Set(separatorIndexes)],

@@ -13,6 +13,11 @@ export interface NumberParts {
   hasCloseArrow: boolean;
 }
 
+type Side = 'start' | 'end';
+
+/** The digits that no model reads an arrow as. */
+const UNLIKE_ARROW = /[025689]/;
+
 // Lengths in text heights.
 const MIN_DESCENT = 0.16;
 const MIN_RAISE = 0.3;
@@ -38,15 +43,18 @@ function classifySymbol(
   image: GrayImage,
   component: Component,
   word: Word,
-  bracket: string,
+  side: Side,
 ): string | null {
   const { segment } = word;
   if (isRaised(component, segment)) return word.text.includes('*') ? '*' : '';
   if (!isGlyphSized(component, segment.textHeight)) return null;
   const arrow = classifyArrow(image, component);
-  if (arrow !== null) return arrow;
+  const character = word.text.at(side === 'start' ? 0 : -1) ?? '';
+  if (arrow !== null && !UNLIKE_ARROW.test(character)) return arrow;
   if (!isTallStroke(component, segment)) return null;
-  return getWidth(component) > MAX_RULE_WIDTH * segment.textHeight ? bracket : '';
+  if (getWidth(component) <= MAX_RULE_WIDTH * segment.textHeight) return '';
+  if ('[]'.includes(character)) return character;
+  return side === 'start' ? '(' : ')';
 }
 
 function splitComparator(image: GrayImage, { components }: Segment): [string, Component[]] {
@@ -69,12 +77,7 @@ function splitComparator(image: GrayImage, { components }: Segment): [string, Co
 /** Separates brackets, flags, footnote marks and a comparator from a number. Each can read as a digit. */
 export function splitSymbols(image: GrayImage, word: Word): NumberParts {
   let { components } = word.segment;
-  const opening = classifySymbol(
-    image,
-    components[0]!,
-    word,
-    word.text.startsWith('[') ? '[' : '(',
-  );
+  const opening = classifySymbol(image, components[0]!, word, 'start');
   if (opening !== null) components = components.slice(1);
 
   const [comparator, rest] = splitComparator(image, { ...word.segment, components });
@@ -82,12 +85,7 @@ export function splitSymbols(image: GrayImage, word: Word): NumberParts {
 
   let suffix = '';
   while (components.length > 0) {
-    const closing = classifySymbol(
-      image,
-      components.at(-1)!,
-      word,
-      word.text.endsWith(']') ? ']' : ')',
-    );
+    const closing = classifySymbol(image, components.at(-1)!, word, 'end');
     if (closing === null) break;
     suffix = closing + suffix;
     components = components.slice(0, -1);

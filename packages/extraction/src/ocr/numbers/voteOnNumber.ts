@@ -9,7 +9,7 @@ export interface Vote extends Reading {
 
 /** Digits with separators, a range or a date, with a sign, a comparator, a flag or a unit attached. */
 const NUMBER_PATTERN =
-  /^[([*+<>=-]*\d+(?:[.,:/-]\d+)*(?![\d.,])(?:[-)\]*+%]|[a-z/%][a-z/%\d]{1,8}|[HL])*[.,:;]?$/i;
+  /^[([*+<>=-]*(?!0\d\d)\d+(?:[.,:/-]\d+)*(?:[-)\]*+%HL]|[a-z]*\/[a-z/\d]+|[fp][lLg])*[.,:;]?$/;
 
 function getDigits(text: string): string {
   return text.replace(/\D/g, '');
@@ -30,6 +30,14 @@ function listSeparatorIndexes(text: string): number[] {
   return [...text.matchAll(/(?<=\d)[.,:](?=\d)/g)].map(({ index }) =>
     countGlyphs(text.slice(0, index)),
   );
+}
+
+/** Replaces "O" and "l" where every glyph has the height of a digit. A unit or a flag has no such letter. */
+function replaceLookalikes(text: string, { glyphCount }: InkEvidence): string {
+  const isNumber = /^[\d.,oO]+$/.test(text) || (/^[\d.,oOlI]+$/.test(text) && /\d/.test(text));
+  return isNumber && glyphCount === countGlyphs(text)
+    ? text.replace(/o/gi, '0').replace(/[lI]/g, '1')
+    : text;
 }
 
 /** Adds the separators that the ink shows between two digits of `text`. */
@@ -89,7 +97,7 @@ function findRival(text: string, readings: Reading[], ink: InkEvidence): string 
 /** Chooses among readings of one number by agreement, form and ink. */
 export function voteOnNumber(rawReadings: Reading[], ink: InkEvidence): Vote {
   const readings = rawReadings.map(({ text, confidence }) => ({
-    text: insertSeparators(text, ink),
+    text: insertSeparators(replaceLookalikes(text, ink), ink),
     confidence,
   }));
   const { text } = findBest(readings, (reading) => scoreReading(reading, readings, ink))!;
@@ -98,6 +106,9 @@ export function voteOnNumber(rawReadings: Reading[], ink: InkEvidence): Vote {
   );
   const confidence = Math.max(...agreeingReadings.map((reading) => reading.confidence));
 
+  const isSeparatorRead = rawReadings.some(
+    (reading) => listSeparatorIndexes(reading.text).length >= listSeparatorIndexes(text).length,
+  );
   const hasUnreadSeparator = ink.separatorIndexes.length > listSeparatorIndexes(text).length;
   const hasUnreadGlyph = (ink.glyphCount ?? 0) > countGlyphs(text);
   const hasUnexplainedGap = ink.gapIndexes.some(
@@ -108,6 +119,7 @@ export function voteOnNumber(rawReadings: Reading[], ink: InkEvidence): Vote {
   return {
     text,
     confidence: contradictsInk ? 0 : confidence,
-    secondReading: findRival(text, readings, ink) ?? text,
+    secondReading:
+      findRival(text, readings, ink) ?? (isSeparatorRead ? text : rawReadings[0]!.text),
   };
 }

@@ -3,7 +3,7 @@ import type { Segment } from '../segmentation/segments.ts';
 
 /** The input height of Tesseract's networks. */
 const LINE_HEIGHT = 48;
-const SIDE_PADDING = 12;
+const SIDE_PADDING = 7;
 
 /** How a segment is drawn for the network. Different styles give partly independent readings. */
 export interface LineStyle {

@@ -1,6 +1,7 @@
 import { encodePgm, type GrayImage } from '../image/grayImage.ts';
 import { selectComponents, type Segment } from '../segmentation/segments.ts';
 import { findBest } from '../statistics.ts';
+import { cleanReading } from './cleanReading.ts';
 import { drawLineImage, type LineStyle } from './lineImage.ts';
 import { runOnWorker, type Model } from './workerPool.ts';
 
@@ -23,9 +24,6 @@ interface PlacedReading extends Reading {
   /** Approximate, on the page. */
   left: number;
 }
-
-/** Quotation marks and underscores at the ends of a word come from specks, not from the report. */
-const STRAY_PUNCTUATION = /^[‚„‘’“”'"_«»]+|[‚„‘’“”'_«»]+$/g;
 
 async function recognizeLine(
   page: GrayImage,
@@ -69,11 +67,8 @@ export function sliceSegment(segment: Segment, startIndex: number, endIndex?: nu
   return selectComponents(segment, segment.components.slice(startIndex, endIndex));
 }
 
-function joinReadings(readings: Reading[]): Reading {
-  const text = readings
-    .map((reading) => reading.text)
-    .join('')
-    .replace(STRAY_PUNCTUATION, '');
+function joinReadings(readings: Reading[], segment: Segment): Reading {
+  const text = cleanReading(readings.map((reading) => reading.text).join(''), segment);
   const confidences = readings.map((reading) => reading.confidence);
   return { text, confidence: readings.length === 0 ? 0 : Math.min(...confidences) };
 }
@@ -84,7 +79,7 @@ export async function readText(
   segment: Segment,
   reader: Reader,
 ): Promise<Reading> {
-  return joinReadings(await recognizeLine(page, segment, reader));
+  return joinReadings(await recognizeLine(page, segment, reader), segment);
 }
 
 /** Reads `segment` and divides its ink among the words, because Tesseract's own boxes are loose. */
@@ -101,8 +96,8 @@ export async function readWords(
     if (startIndex === undefined) lastGroup?.readings.push(reading);
     else groups.push({ startIndex, readings: [reading] });
   }
-  return groups.map(({ startIndex, readings }, index) => ({
-    ...joinReadings(readings),
-    segment: sliceSegment(segment, startIndex, groups[index + 1]?.startIndex),
-  }));
+  return groups.map(({ startIndex, readings }, index) => {
+    const wordSegment = sliceSegment(segment, startIndex, groups[index + 1]?.startIndex);
+    return { ...joinReadings(readings, wordSegment), segment: wordSegment };
+  });
 }

@@ -1,8 +1,9 @@
 import type { GrayImage } from '../image/grayImage.ts';
 import { findInkEvidence } from '../numbers/inkEvidence.ts';
 import { splitSymbols } from '../numbers/splitSymbols.ts';
-import { classifyArrow, classifyComparator } from '../numbers/symbolShapes.ts';
+
 import { getNumberKey, voteOnNumber, type Vote } from '../numbers/voteOnNumber.ts';
+import { classifyByShape } from './classifyByShape.ts';
 import { FIRST_READER, SECOND_READER, THIRD_READER } from './readers.ts';
 import { readText, type Reading, type Word } from './readSegment.ts';
 
@@ -11,14 +12,14 @@ export interface VerifiedWord extends Word {
 }
 
 /** Words at or above this confidence are read once, unless they are numbers. */
-const CERTAIN_WORD_CONFIDENCE = Number(process.env.CW ?? 0.6);
+const CERTAIN_WORD_CONFIDENCE = 0.6;
 /** The second model is the more confident one, so it replaces a word only with this lead. */
 const CONFIDENCE_LEAD = 0.3;
 /** A number with at most a flag attached, or a short word of letters that resemble digits. */
 const NUMBER_LIKE_PATTERN =
   /^(?![A-Z]\d+[a-z]?$)\P{L}*\p{L}?\P{L}*\d\P{L}*\p{L}?\P{L}*$|^[<>]?[BDOSZlIosz|][.,]?[BDOSZlIosz|]?$/u;
 /** "U/1", "9/dl" and "10^3/l" hold digits, but are units. */
-const UNIT_LIKE_PATTERN = /^[x*]?10\D?\d?\D?\/\D|^\D+\/|^\d\/\p{L}/u;
+const UNIT_LIKE_PATTERN = /^[x*]?10\D?\d?\D?\/\D|^\D+\/|^\d\/\p{L}|°C/u;
 
 async function verifyNumber(image: GrayImage, word: Word): Promise<Vote> {
   const { prefix, core, suffix, hasCloseArrow } = splitSymbols(image, word);
@@ -52,16 +53,9 @@ async function verifyText(
   return { text: best.text, confidence: best.confidence, secondReading: other.text };
 }
 
-/** Returns a word of one arrow or comparator, which the models misread or lack. */
-function classifyLoneSymbol(image: GrayImage, { segment, text }: Word): string | null {
-  const [glyph, ...otherGlyphs] = segment.components;
-  if (glyph === undefined || otherGlyphs.length > 0 || /^[+*A]$/.test(text)) return null;
-  return classifyArrow(image, glyph) ?? classifyComparator(image, glyph);
-}
-
 /** Checks the first reading of `word` against its ink and against other models. */
 export async function verifyWord(image: GrayImage, word: Word): Promise<VerifiedWord> {
-  const symbol = classifyLoneSymbol(image, word);
+  const symbol = classifyByShape(image, word);
   if (symbol !== null) return { ...word, text: symbol, confidence: 1 };
   const isNumber = NUMBER_LIKE_PATTERN.test(word.text) && !UNIT_LIKE_PATTERN.test(word.text);
   return { ...word, ...(await (isNumber ? verifyNumber(image, word) : verifyText(image, word))) };
