@@ -16,7 +16,12 @@ export interface LabValueDefinition {
 
 const CUSTOM_VALUE_DECIMALS = 1;
 
-export function defineCustomLabValue({ id, unit, low, high }: CustomLabValue): LabValueDefinition {
+export function defineCustomLabValue({
+  id,
+  unit,
+  low,
+  high,
+}: Omit<CustomLabValue, 'revisionId'>): LabValueDefinition {
   return {
     id,
     unit,

@@ -17,7 +17,6 @@ import { DrawDetailScreen } from '../screens/draws/DrawDetailScreen';
 import { DrawEditorScreen } from '../screens/editor/DrawEditorScreen';
 import { ImportPreviousAppScreen } from '../screens/import/ImportPreviousAppScreen';
 import { ImportReportScreen } from '../screens/import/ImportReportScreen';
-import { ImportReviewScreen } from '../screens/review/ImportReviewScreen';
 import { AboutScreen } from '../screens/settings/AboutScreen';
 import { AppearanceScreen } from '../screens/settings/AppearanceScreen';
 import { DeleteAccountScreen } from '../screens/settings/DeleteAccountScreen';
@@ -67,7 +66,6 @@ export function RootStack({ audience }: { audience: Audience }): ReactNode {
           <Stack.Screen name="ContextEditor" component={ContextEditorScreen} />
           <Stack.Screen name="ImportReport" component={ImportReportScreen} />
           <Stack.Screen name="ImportPreviousApp" component={ImportPreviousAppScreen} />
-          <Stack.Screen name="ImportReview" component={ImportReviewScreen} />
           <Stack.Screen name="Profile" component={ProfileScreen} />
           <Stack.Screen name="EmailVerification" component={EmailVerificationScreen} />
           <Stack.Screen name="Export" component={ExportScreen} />

@@ -1,0 +1,120 @@
+import {
+  canAddAsCustom,
+  convertLines,
+  includeLine,
+  updateLine,
+  type EvaluatedLine,
+} from '@venula/domain';
+import type { IconName } from '../../design-system';
+import type { Localization } from '../../i18n';
+import { formatResult } from './formatResult';
+import type { ReviewEditor } from './useReview';
+
+export type LineSheetName = 'menu' | 'editor' | 'match' | 'photo';
+
+export interface LineAction {
+  label: string;
+  icon: IconName;
+  run: () => void;
+  isAvailable: boolean;
+  /** Also offered in the row itself, because the line calls for it. */
+  isSuggested: boolean;
+}
+
+export interface LineControls {
+  editor: ReviewEditor;
+  hasPhotos: boolean;
+  openSheet: (name: LineSheetName, evaluatedLine: EvaluatedLine) => void;
+}
+
+type LineActionName =
+  | 'confirmMatch'
+  | 'changeMatch'
+  | 'addAsCustom'
+  | 'edit'
+  | 'convert'
+  | 'undoConversion'
+  | 'showPhoto'
+  | 'include'
+  | 'skip';
+
+/** Returns what can be done with a line, in the order of its menu. */
+export function createLineActions(
+  evaluatedLine: EvaluatedLine,
+  { editor, hasPhotos, openSheet }: LineControls,
+  { t, language }: Localization,
+): Record<LineActionName, LineAction> {
+  const { line, definition, status, conversion, isIncluded, needsAttention } = evaluatedLine;
+  const isMatchUncertain = line.warningCodes.includes('uncertain_match') && definition !== null;
+  const isMatchOpen = needsAttention && (status === 'unmatched' || isMatchUncertain);
+  const isNumberDoubtful =
+    needsAttention && isIncluded && line.warningCodes.some((code) => code !== 'uncertain_match');
+  const convertedText = conversion === null ? '' : formatResult(conversion, definition, language);
+
+  return {
+    confirmMatch: {
+      label: t('review.line.confirmMatch'),
+      icon: 'checkmark-done-outline',
+      run: () => definition && editor.matchLine(line, definition.id),
+      isAvailable: isMatchUncertain,
+      isSuggested: isMatchOpen,
+    },
+    changeMatch: {
+      label: t('review.line.changeMatch'),
+      icon: 'search-outline',
+      run: () => openSheet('match', evaluatedLine),
+      isAvailable: true,
+      isSuggested: isMatchOpen,
+    },
+    addAsCustom: {
+      label: t('review.line.addAsCustom'),
+      icon: 'add-circle-outline',
+      run: () => editor.addLineAsCustom(line),
+      isAvailable: canAddAsCustom(line),
+      isSuggested: isMatchOpen && !isMatchUncertain,
+    },
+    edit: {
+      label: t('review.line.edit'),
+      icon: 'create-outline',
+      run: () => openSheet('editor', evaluatedLine),
+      isAvailable: true,
+      isSuggested: isNumberDoubtful || status === 'invalid',
+    },
+    convert: {
+      label: t('review.line.convert', { result: convertedText }),
+      icon: 'swap-horizontal-outline',
+      run: () => editor.editReview((review) => convertLines(review, new Set([line.key]))),
+      isAvailable: conversion !== null,
+      isSuggested: isIncluded,
+    },
+    undoConversion: {
+      label: t('review.line.undoConversion'),
+      icon: 'arrow-undo-outline',
+      run: () =>
+        editor.editReview((review) => updateLine(review, line.key, { isConverted: false })),
+      isAvailable: line.isConverted,
+      isSuggested: false,
+    },
+    showPhoto: {
+      label: t('review.photo.open'),
+      icon: 'image-outline',
+      run: () => openSheet('photo', evaluatedLine),
+      isAvailable: hasPhotos,
+      isSuggested: isNumberDoubtful,
+    },
+    include: {
+      label: t(status === 'conflict' ? 'review.line.keepBoth' : 'review.line.include'),
+      icon: 'checkmark-circle-outline',
+      run: () => editor.editReview((review) => includeLine(review, evaluatedLine)),
+      isAvailable: !isIncluded && status !== 'unmatched' && status !== 'invalid',
+      isSuggested: needsAttention,
+    },
+    skip: {
+      label: t('review.line.skip'),
+      icon: 'remove-circle-outline',
+      run: () => editor.editReview((review) => updateLine(review, line.key, { decision: 'skip' })),
+      isAvailable: isIncluded || needsAttention,
+      isSuggested: needsAttention && !isIncluded,
+    },
+  };
+}
