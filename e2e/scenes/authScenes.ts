@@ -1,3 +1,54 @@
+import { requestResetCode, submitCredentials } from '../support/accountSteps.ts';
+import { createCredentials } from '../support/testAccount.ts';
 import type { Scene } from './scene.ts';
 
-export const authScenes: Scene[] = [];
+export const authScenes: Scene[] = [
+  {
+    name: 'welcome',
+    isMain: true,
+    async open(app) {
+      await app.openAsVisitor();
+      await app.getText(app.t('auth.welcome.title')).waitFor();
+    },
+  },
+  {
+    name: 'register',
+    async open(app) {
+      await app.openAsVisitor();
+      await app.pressButton(app.t('auth.createAccount'));
+      await app.getText(app.t('auth.register.promise')).waitFor();
+    },
+  },
+  {
+    name: 'sign-in-refused',
+    async open(app) {
+      await app.openAsVisitor();
+      await app.pressButton(app.t('auth.signIn'));
+      await submitCredentials(app, createCredentials());
+      await app.getText(app.t('errors.invalid_credentials')).waitFor();
+    },
+  },
+  {
+    name: 'password-reset',
+    async open(app) {
+      await app.openAsVisitor();
+      await requestResetCode(app, createCredentials().email);
+    },
+  },
+  {
+    name: 'profile-setup',
+    isMain: true,
+    async open(app) {
+      await app.openSignedIn({ profile: null });
+      await app.getText(app.t('auth.profile.reason')).waitFor();
+    },
+  },
+  {
+    name: 'email-verification',
+    async open(app) {
+      await app.openSignedIn();
+      await app.pressButton(app.t('auth.verification.enterCode'));
+      await app.getField(app.t('auth.code')).waitFor();
+    },
+  },
+];

@@ -29,6 +29,7 @@ export { useZodForm } from './forms/useZodForm';
 export { Columns } from './layout/Columns';
 export { PlainScreen } from './layout/PlainScreen';
 export { StackScreen } from './layout/StackScreen';
+export { TabNoticeContext } from './layout/tabNoticeContext';
 export { TabScreen } from './layout/TabScreen';
 export { SIDE_RAIL_WIDTH, TAB_BAR_HEIGHT, useLayout } from './layout/useLayout';
 export { ActionRow } from './lists/ActionRow';

@@ -1,4 +1,5 @@
 import type { Language } from '@venula/domain';
+import { aboutTranslations } from './translations/about';
 import { addResultsTranslations } from './translations/addResults';
 import { authTranslations } from './translations/auth';
 import { catalogueTranslations } from './translations/catalogue';
@@ -9,6 +10,7 @@ import { dashboardTranslations } from './translations/dashboard';
 import { drawsTranslations } from './translations/draws';
 import { editorTranslations } from './translations/editor';
 import { importTranslations } from './translations/import';
+import { privacyTranslations } from './translations/privacy';
 import { reviewTranslations } from './translations/review';
 import { settingsTranslations } from './translations/settings';
 import { summaryTranslations } from './translations/summary';
@@ -18,6 +20,7 @@ import { errorTranslations } from './translations/errors';
 import { validationTranslations } from './translations/validation';
 
 const FEATURES = {
+  about: aboutTranslations,
   addResults: addResultsTranslations,
   auth: authTranslations,
   catalogue: catalogueTranslations,
@@ -28,6 +31,7 @@ const FEATURES = {
   draws: drawsTranslations,
   editor: editorTranslations,
   import: importTranslations,
+  privacy: privacyTranslations,
   review: reviewTranslations,
   settings: settingsTranslations,
   summary: summaryTranslations,

@@ -24,6 +24,7 @@ import { ExportScreen } from '../screens/settings/ExportScreen';
 import { PrivacyScreen } from '../screens/settings/PrivacyScreen';
 import { ProfileScreen } from '../screens/settings/ProfileScreen';
 import { SummaryScreen } from '../screens/summary/SummaryScreen';
+import { RejectedEditsScreen } from '../screens/sync/RejectedEditsScreen';
 import { TrendScreen } from '../screens/trend/TrendScreen';
 import type { RootParamList } from './routes';
 import { TabNavigator } from './TabNavigator';
@@ -70,6 +71,7 @@ export function RootStack({ audience }: { audience: Audience }): ReactNode {
           <Stack.Screen name="EmailVerification" component={EmailVerificationScreen} />
           <Stack.Screen name="Export" component={ExportScreen} />
           <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
+          <Stack.Screen name="RejectedEdits" component={RejectedEditsScreen} />
         </Stack.Group>
       )}
       {/* Open to everyone: an expired session signs in again. A new key closes these screens. */}

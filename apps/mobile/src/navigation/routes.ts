@@ -36,6 +36,7 @@ export type RootParamList = {
   Privacy: undefined;
   About: undefined;
   DeleteAccount: undefined;
+  RejectedEdits: undefined;
 };
 
 export type ScreenProps<Name extends keyof RootParamList> = StackScreenProps<RootParamList, Name>;

@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { use, useState, type ReactNode } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { View, YStack } from 'tamagui';
 import { Text } from '../primitives/Text';
@@ -6,6 +6,7 @@ import { MIN_TOUCH_SIZE, SCREEN_GAP, SCREEN_MARGIN } from '../theme/metrics';
 import { HEADER_HEIGHT, HeaderBar } from './HeaderBar';
 import { HeaderGradient } from './HeaderGradient';
 import { ScreenBody, type ScreenContentProps } from './ScreenBody';
+import { TabNoticeContext } from './tabNoticeContext';
 import { TAB_BAR_HEIGHT, useLayout, useSidePadding } from './useLayout';
 
 interface TabScreenProps<Item> extends ScreenContentProps<Item> {
@@ -31,6 +32,7 @@ export function TabScreen<Item>({
   children,
   ...contentProps
 }: TabScreenProps<Item>): ReactNode {
+  const notices = use(TabNoticeContext);
   const insets = useSafeAreaInsets();
   const { hasSideRail, tabBarOffset } = useLayout();
   const side = useSidePadding({ isWide, hasTabs: true });
@@ -65,6 +67,7 @@ export function TabScreen<Item>({
           </View>
           {subtitle !== undefined && <Text color="textSecondary">{subtitle}</Text>}
         </YStack>
+        {notices}
         {children}
       </ScreenBody>
     </View>

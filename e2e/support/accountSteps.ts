@@ -1,0 +1,53 @@
+import { expect } from '@playwright/test';
+import { MAIL_CODE_LENGTH, type Credentials } from '@venula/domain';
+import type { AppDriver } from './appDriver.ts';
+import type { TestAccount } from './testAccount.ts';
+import type { TestServer } from './testServer.ts';
+
+/** Returns the code of the mail to `email` at `mailIndex`. The server mails after it has answered. */
+export async function waitForMailCode(
+  server: TestServer,
+  email: string,
+  mailIndex = 0,
+): Promise<string> {
+  function findCode(): string {
+    const mail = server.mails.filter(({ to }) => to === email)[mailIndex];
+    return mail?.text.match(new RegExp(`\\d{${MAIL_CODE_LENGTH}}`))?.[0] ?? '';
+  }
+  await expect.poll(findCode).not.toBe('');
+  return findCode();
+}
+
+export async function verifyEmail(server: TestServer, account: TestAccount): Promise<void> {
+  const code = await waitForMailCode(server, account.email);
+  await account.sendRequest('POST', '/auth/email-verification/confirm', { code });
+}
+
+/** Fills the e-mail and password fields and presses the button `submitLabel`. */
+export async function submitCredentials(
+  app: AppDriver,
+  { email, password }: Credentials,
+  submitLabel = app.t('auth.signIn'),
+): Promise<void> {
+  await app.getField(app.t('auth.email')).fill(email);
+  await app.getField(app.t('auth.password')).fill(password);
+  await app.pressButton(submitLabel);
+}
+
+/** Goes from Welcome to the second step of the password reset. */
+export async function requestResetCode(app: AppDriver, email: string): Promise<void> {
+  await app.pressButton(app.t('auth.signIn'));
+  await app.getField(app.t('auth.email')).fill(email);
+  await app.pressButton(app.t('auth.login.forgotPassword'));
+  await app.pressButton(app.t('auth.sendCode'));
+  await app.getField(app.t('auth.code')).waitFor();
+}
+
+/** Opens the Settings row whose text starts with `title`. */
+export async function openSettingsRow(app: AppDriver, title: string): Promise<void> {
+  await app.openTab('Settings');
+  await app.page
+    .getByRole('button')
+    .filter({ has: app.getText(title) })
+    .click();
+}
