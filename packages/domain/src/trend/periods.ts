@@ -1,4 +1,4 @@
-import { addDays, addYears } from '../dates/calendar.ts';
+import { addDays, addYears, getEpochDay } from '../dates/calendar.ts';
 import type { Measurement } from '../record/evaluateRecord.ts';
 import type { IsoDate } from '../schemas/common.ts';
 
@@ -29,8 +29,10 @@ export function getPeriodSpan(
   if (period !== 'all') return { start: addYears(today, -PERIOD_YEAR_COUNTS[period]), end };
 
   const firstDate = history[0]?.draw.date ?? today;
-  const latestStart = addDays(today, -MIN_SPAN_DAYS);
-  return { start: firstDate < latestStart ? firstDate : latestStart, end };
+  const elapsedDays = getEpochDay(today) - getEpochDay(firstDate);
+  // A single date is centred, where it would otherwise sit at the edge of an empty chart.
+  const spanDays = firstDate === lastDate ? 2 * elapsedDays : elapsedDays;
+  return { start: addDays(today, -Math.max(spanDays, MIN_SPAN_DAYS)), end };
 }
 
 export function filterMeasurementsBySpan(history: Measurement[], span: DateSpan): Measurement[] {
