@@ -1,11 +1,13 @@
-import { isOutOfRange, type Measurement } from '@venula/domain';
+import type { Measurement } from '@venula/domain';
 import type { ReactNode } from 'react';
-import Svg, { Circle, G, Path, Polyline, Rect } from 'react-native-svg';
+import Svg, { Path, Rect } from 'react-native-svg';
 import { useColors } from '../design-system';
+import { getLinePath, getMarkerPath } from './chartPaths';
 import { getSparklineGeometry, SPARKLINE_HEIGHT } from './sparklineGeometry';
 import { getVerdictColor } from './verdictStyles';
 
-const TRIANGLE_PATHS = { low: 'M-4.5-3.5h9L0 4.5Z', high: 'M-4.5 3.5h9L0-4.5Z' };
+const MARKER_RADIUS = 3.5;
+const LIMIT_RADIUS = 2;
 
 interface SparklineProps {
   /** The measurements of one lab value, oldest first. */
@@ -16,54 +18,49 @@ interface SparklineProps {
 /** A small trend over the range band. It is decorative: the row around it states the result. */
 export function Sparkline({ history, width = 170 }: SparklineProps): ReactNode {
   const colors = useColors();
-  const { points, band } = getSparklineGeometry(history, width);
+  const { points, bands } = getSparklineGeometry(history, width);
   const lastPoint = points.at(-1);
+  if (lastPoint === undefined) return null;
+
+  const { verdict, result } = lastPoint.measurement;
+  const markerColor = getVerdictColor(verdict, colors);
+  const limitsPath = points
+    .filter(({ measurement }) => measurement.result.comparator !== null)
+    .map((point) => getMarkerPath(point, LIMIT_RADIUS))
+    .join('');
+
   return (
     <Svg width={width} height={SPARKLINE_HEIGHT} aria-hidden>
-      {band && (
+      {bands.length === 0 && (
+        <Rect y={4} width={width} height={SPARKLINE_HEIGHT - 8} rx={4} fill={colors.background} />
+      )}
+      {bands.map(({ left, right, top, bottom }) => (
         <Rect
-          y={band.top}
-          width={width}
-          height={band.bottom - band.top}
-          rx={4}
+          key={left}
+          x={left}
+          y={top}
+          width={right - left}
+          height={bottom - top}
+          rx={bands.length === 1 ? 4 : 0}
           fill={colors.inRangeSurface}
         />
-      )}
-      <Polyline
-        points={points.map(({ x, y }) => `${x},${y}`).join(' ')}
+      ))}
+      <Path
+        d={getLinePath(points)}
         fill="none"
         stroke={colors.accent}
         strokeWidth={2.2}
         strokeLinecap="round"
         strokeLinejoin="round"
       />
-      {lastPoint && (
-        <G transform={`translate(${lastPoint.x} ${lastPoint.y})`}>
-          <PointMarker measurement={lastPoint.measurement} />
-        </G>
-      )}
+      {limitsPath !== '' && <Path d={limitsPath} fill={colors.surface} stroke={colors.accent} />}
+      <Path
+        d={getMarkerPath(lastPoint, MARKER_RADIUS)}
+        fill={result.comparator === null ? markerColor : colors.surface}
+        stroke={markerColor}
+        strokeWidth={1.5}
+        strokeLinejoin="round"
+      />
     </Svg>
-  );
-}
-
-function PointMarker({
-  measurement: { verdict, result },
-}: {
-  measurement: Measurement;
-}): ReactNode {
-  const colors = useColors();
-  const color = getVerdictColor(verdict, colors);
-  const paint = {
-    fill: result.comparator === null ? color : colors.surface,
-    stroke: color,
-    strokeWidth: 1.5,
-  };
-  if (isOutOfRange(verdict))
-    return <Path {...paint} d={TRIANGLE_PATHS[verdict]} strokeLinejoin="round" />;
-  return (
-    <>
-      <Circle r={6} fill={colors.surface} />
-      <Circle {...paint} r={3.5} />
-    </>
   );
 }

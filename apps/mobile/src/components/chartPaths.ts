@@ -1,6 +1,6 @@
 import type { Measurement } from '@venula/domain';
 
-interface PlottedMeasurement {
+export interface ChartPoint {
   x: number;
   y: number;
   measurement: Measurement;
@@ -10,7 +10,7 @@ interface PlottedMeasurement {
 const TRIANGLE_SCALE = 1.25;
 
 /** Returns the SVG path of a marker: a triangle that points down if low and up if high, or a circle. */
-export function getMarkerPath({ x, y, measurement }: PlottedMeasurement, radius: number): string {
+export function getMarkerPath({ x, y, measurement }: ChartPoint, radius: number): string {
   if (measurement.verdict === 'low' || measurement.verdict === 'high') {
     const size = radius * TRIANGLE_SCALE;
     const tipOffset = measurement.verdict === 'low' ? size : -size;
@@ -22,7 +22,7 @@ export function getMarkerPath({ x, y, measurement }: PlottedMeasurement, radius:
 }
 
 /** Returns the SVG path through `points`. It skips results with a comparator, which are only limits. */
-export function getLinePath(points: PlottedMeasurement[]): string {
+export function getLinePath(points: ChartPoint[]): string {
   return points
     .filter(({ measurement }) => measurement.result.comparator === null)
     .map(({ x, y }, index) => `${index === 0 ? 'M' : 'L'}${x} ${y}`)

@@ -1,46 +1,73 @@
-import { getEpochDay, haveSameUnit, type Measurement } from '@venula/domain';
+import { createSeries, getEpochDay, haveSameBounds, type Measurement } from '@venula/domain';
+import type { ChartPoint } from './chartPaths';
 
 export const SPARKLINE_HEIGHT = 56;
 /** Keeps the last point's marker inside the drawing. */
 const INSET = 8;
 
 interface SparklineGeometry {
-  points: { x: number; y: number; measurement: Measurement }[];
-  /** The range of the latest measurement. An open bound extends to the edge. */
-  band: { top: number; bottom: number } | null;
+  points: ChartPoint[];
+  /** One per run of points with the same range. An open bound extends to the edge. */
+  bands: { left: number; right: number; top: number; bottom: number }[];
 }
 
-/** Returns where `value` lies between the least and the greatest of `values`, from 0 to 1. */
-function getFraction(value: number, values: number[], fallback: number): number {
+/** Returns a function that maps the least of `values` to 0 and the greatest to 1. */
+function createScale(values: number[], fallbackFraction: number): (value: number) => number {
   const min = Math.min(...values);
   const span = Math.max(...values) - min;
-  return span === 0 ? fallback : (value - min) / span;
+  return (value) => (span === 0 ? fallbackFraction : (value - min) / span);
 }
 
 /** Plots the measurements of `history` (oldest first) that are in the unit of the latest one. */
 export function getSparklineGeometry(history: Measurement[], width: number): SparklineGeometry {
   const latest = history.at(-1);
-  if (latest === undefined) return { points: [], band: null };
+  if (latest === undefined) return { points: [], bands: [] };
 
-  const measurements = history.filter((measurement) => haveSameUnit(measurement, latest));
-  const range = latest.verdict === 'unit_differs' ? null : latest.range;
-  const bounds = range === null ? [] : [range.low, range.high].filter((bound) => bound !== null);
-  const values = [...measurements.map(({ result }) => result.value), ...bounds];
-  const days = measurements.map(({ draw }) => getEpochDay(draw.date));
+  const { measurements, isInDefinitionUnit } = createSeries(history, latest);
+  const rangeChanges = measurements.filter(
+    ({ range }, index) =>
+      isInDefinitionUnit && !haveSameBounds(range, measurements[index - 1]?.range ?? null),
+  );
+  const bounds = rangeChanges
+    .flatMap(({ range }) => [range?.low, range?.high])
+    .filter((bound) => typeof bound === 'number');
+  const scaleValue = createScale(
+    [...measurements.map(({ result }) => result.value), ...bounds],
+    0.5,
+  );
+  const scaleDay = createScale(
+    measurements.map(({ draw }) => getEpochDay(draw.date)),
+    1,
+  );
+
+  function getX({ draw }: Measurement): number {
+    return INSET + scaleDay(getEpochDay(draw.date)) * (width - 2 * INSET);
+  }
 
   function getY(value: number): number {
-    return INSET + (1 - getFraction(value, values, 0.5)) * (SPARKLINE_HEIGHT - 2 * INSET);
+    return INSET + (1 - scaleValue(value)) * (SPARKLINE_HEIGHT - 2 * INSET);
+  }
+
+  function getBandLeft(measurement: Measurement | undefined): number {
+    if (measurement === undefined) return width;
+    return measurement === measurements[0] ? 0 : getX(measurement) - INSET;
   }
 
   return {
     points: measurements.map((measurement) => ({
-      x: INSET + getFraction(getEpochDay(measurement.draw.date), days, 1) * (width - 2 * INSET),
+      x: getX(measurement),
       y: getY(measurement.result.value),
       measurement,
     })),
-    band: range && {
-      top: range.high === null ? 0 : getY(range.high),
-      bottom: range.low === null ? SPARKLINE_HEIGHT : getY(range.low),
-    },
+    bands: rangeChanges.flatMap((measurement, index) => {
+      const { range } = measurement;
+      if (range === null) return [];
+      return {
+        left: getBandLeft(measurement),
+        right: getBandLeft(rangeChanges[index + 1]),
+        top: range.high === null ? 0 : getY(range.high),
+        bottom: range.low === null ? SPARKLINE_HEIGHT : getY(range.low),
+      };
+    }),
   };
 }

@@ -1,4 +1,4 @@
-import { buildDraw, buildResult } from '@venula/domain/testing';
+import { buildDraw, buildLabValueDefinition, buildResult } from '@venula/domain/testing';
 import { getSparklineGeometry } from '../sparklineGeometry';
 
 const WIDTH = 116;
@@ -7,6 +7,7 @@ function buildMeasurement({ date = '2026-01-01', unit = 'ng/mL', ...fields } = {
   return {
     draw: buildDraw({ date }),
     result: buildResult({ value: 50, unit }),
+    definition: buildLabValueDefinition(),
     verdict: 'in_range',
     range: { low: 15, high: 150 },
     ...fields,
@@ -30,11 +31,23 @@ it('leaves out a point in another unit than the latest', () => {
 });
 
 it('has no band when the latest unit differs from the range', () => {
-  expect(getSparklineGeometry([otherUnitMeasurement], WIDTH).band).toBeNull();
+  expect(getSparklineGeometry([otherUnitMeasurement], WIDTH).bands).toEqual([]);
 });
 
 it('extends an open bound to the edge', () => {
   const history = [buildMeasurement({ range: { low: 30, high: null } })];
 
-  expect(getSparklineGeometry(history, WIDTH).band.top).toBe(0);
+  expect(getSparklineGeometry(history, WIDTH).bands[0].top).toBe(0);
+});
+
+it('keeps an earlier point over the range of its own date', () => {
+  const history = [
+    buildMeasurement({ date: '2020-01-01', range: { low: 7, high: 140 } }),
+    buildMeasurement({ date: '2026-01-01', range: { low: 15, high: 150 } }),
+  ];
+
+  expect(getSparklineGeometry(history, WIDTH).bands).toMatchObject([
+    { left: 0, right: 100 },
+    { left: 100, right: WIDTH },
+  ]);
 });

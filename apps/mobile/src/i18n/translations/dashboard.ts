@@ -20,6 +20,7 @@ export const dashboardTranslations = defineTranslations({
     summarise: 'Summarise',
     earlier: 'Out of range when last measured',
     showFewer: 'Show fewer',
+    record: 'Your record',
     pinned: 'Pinned values',
     pinHint: 'Open a value and tap the bookmark to keep its trend here.',
     allValues: {
@@ -51,6 +52,7 @@ export const dashboardTranslations = defineTranslations({
     summarise: 'Zusammenfassen',
     earlier: 'Zuletzt außerhalb des Bereichs',
     showFewer: 'Weniger zeigen',
+    record: 'Ihre Werte',
     pinned: 'Angeheftete Werte',
     pinHint:
       'Öffnen Sie einen Wert und tippen Sie auf das Lesezeichen, um seinen Verlauf hier zu sehen.',
@@ -82,6 +84,7 @@ export const dashboardTranslations = defineTranslations({
     summarise: 'Resumir',
     earlier: 'Fuera de rango en su última medición',
     showFewer: 'Ver menos',
+    record: 'Su historial',
     pinned: 'Valores fijados',
     pinHint: 'Abra un valor y toque el marcador para ver aquí su evolución.',
     allValues: {

@@ -2,7 +2,15 @@ import type { EvaluatedDraw } from '@venula/domain';
 import type { ReactNode } from 'react';
 import { useAddResults } from '../../components/useAddResults';
 import { useEvaluatedRecord, useSyncStatus } from '../../data';
-import { Columns, IconButton, ListGroup, ListRow, Logo, TabScreen } from '../../design-system';
+import {
+  Columns,
+  IconButton,
+  ListGroup,
+  ListRow,
+  Logo,
+  SectionLabel,
+  TabScreen,
+} from '../../design-system';
 import { useI18n } from '../../i18n';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { EarlierOutOfRange } from './EarlierOutOfRange';
@@ -58,6 +66,7 @@ function RecordOverview({ latestDraw }: { latestDraw: EvaluatedDraw }): ReactNod
       end={
         <>
           <PinnedValues />
+          <SectionLabel label={t('dashboard.record')} />
           <ListGroup>
             <ListRow
               icon="search"

@@ -1,17 +1,24 @@
 import type { Draw } from '@venula/domain';
 import type { ReactNode } from 'react';
-import { Text, YStack } from '../../design-system';
+import { useWindowDimensions } from 'react-native';
+import { SCREEN_MARGIN, Text, YStack } from '../../design-system';
 import { useI18n } from '../../i18n';
+
+/** The average width of a character in the display text style. */
+const CHARACTER_WIDTH = 18;
 
 export function LatestDrawHeading({ draw }: { draw: Draw }): ReactNode {
   const { t, formatDate } = useI18n();
   const fastingText = draw.fasting === 'unknown' ? '' : t(`dashboard.fasting.${draw.fasting}`);
   const subtitle = [draw.reason, fastingText].filter((text) => text !== '').join(' · ');
+  const { width } = useWindowDimensions();
+  const longDate = formatDate(draw.date, 'long');
+  const fitsOneLine = longDate.length * CHARACTER_WIDTH <= width - 2 * SCREEN_MARGIN;
   return (
     <YStack px="1" pt="1">
       <Text variant="bodyStrong">{t('dashboard.latestDraw')}</Text>
       <Text variant="display" headingLevel={2}>
-        {formatDate(draw.date, 'long')}
+        {fitsOneLine ? longDate : formatDate(draw.date, 'medium')}
       </Text>
       {subtitle !== '' && <Text numberOfLines={2}>{subtitle}</Text>}
     </YStack>

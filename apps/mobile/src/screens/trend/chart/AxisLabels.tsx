@@ -1,44 +1,32 @@
 import type { ReactNode } from 'react';
 import { Text, View } from '../../../design-system';
-import { useI18n } from '../../../i18n';
-import { LABEL_GAP, TODAY_LABEL_WIDTH, type ChartGeometry } from './chartGeometry';
+import { LABEL_GAP, type ChartGeometry } from './chartGeometry';
 
 const HALF_LINE_HEIGHT = 7;
 const LABEL_PROPS = { variant: 'caption', color: 'textTertiary', position: 'absolute' } as const;
+/** A label that is wider than estimated extends into the card's padding and does not wrap. */
+const CARD_PADDING = 16;
 
 /** Native text over the canvas, so that the labels follow the system's text size. */
 export function AxisLabels({ geometry }: { geometry: ChartGeometry }): ReactNode {
-  const { t } = useI18n();
-  const { plot, valueTicks, timeTicks, todayX, labelScale } = geometry;
-  const timeLabelTop = plot.bottom + LABEL_GAP;
-  const todayWidth = TODAY_LABEL_WIDTH * labelScale;
+  const { plot, valueTicks, timeTicks, labelScale } = geometry;
   return (
-    <View position="absolute" inset={0} pointerEvents="none" aria-hidden>
+    <View position="absolute" t={0} b={0} l={0} r={-CARD_PADDING} pointerEvents="none" aria-hidden>
       {valueTicks.map(({ y, label }) => (
         <Text
           key={label}
           {...LABEL_PROPS}
           l={plot.right + LABEL_GAP}
           t={y - HALF_LINE_HEIGHT * labelScale}
-          numberOfLines={1}
         >
           {label}
         </Text>
       ))}
       {timeTicks.map(({ x, label }) => (
-        <Text key={label} {...LABEL_PROPS} l={x + LABEL_GAP / 2} t={timeLabelTop}>
+        <Text key={label} {...LABEL_PROPS} l={x + LABEL_GAP / 2} t={plot.bottom + LABEL_GAP}>
           {label}
         </Text>
       ))}
-      <Text
-        {...LABEL_PROPS}
-        l={todayX - todayWidth / 2}
-        t={timeLabelTop}
-        width={todayWidth}
-        text="center"
-      >
-        {t('trend.today')}
-      </Text>
     </View>
   );
 }

@@ -1,9 +1,9 @@
 import { Canvas, Circle, DashPathEffect, Line, Path, Rect } from '@shopify/react-native-skia';
 import { Fragment, useMemo, type ReactNode } from 'react';
-import { getLinePath } from '../../../components/chartPaths';
+import { getLinePath, type ChartPoint } from '../../../components/chartPaths';
 import { getVerdictColor } from '../../../components/verdictStyles';
 import { useColors, type Palette } from '../../../design-system';
-import { PLOT_INSET, type ChartGeometry, type ChartPoint } from './chartGeometry';
+import { PLOT_INSET, type ChartGeometry } from './chartGeometry';
 import { getMarkerLayers, getMarkerRadius, MAX_MARKER_RADIUS } from './markerLayers';
 
 const TICK_LENGTH = 16;

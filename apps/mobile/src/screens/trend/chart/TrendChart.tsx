@@ -29,14 +29,15 @@ interface TrendChartProps {
 }
 
 export function TrendChart({ data, selected, onSelect }: TrendChartProps): ReactNode {
-  const { t, language, formatDate } = useI18n();
+  const localization = useI18n();
+  const { t, formatDate } = localization;
   const height = useLayout().hasSideRail ? TABLET_HEIGHT : PHONE_HEIGHT;
   const labelScale = Math.min(useWindowDimensions().fontScale, MAX_LABEL_SCALE);
   const [width, setWidth] = useState(0);
   const geometry = useMemo(() => {
     if (width === 0) return null;
-    return getChartGeometry(data, { width, height, labelScale }, { language, formatDate });
-  }, [data, width, height, labelScale, language, formatDate]);
+    return getChartGeometry(data, { width, height, labelScale }, localization);
+  }, [data, width, height, labelScale, localization]);
 
   function selectNearestPoint(touch: { x: number; y: number }): void {
     if (geometry !== null) onSelect(findNearestPoint(geometry.points, touch).measurement);
@@ -61,7 +62,7 @@ export function TrendChart({ data, selected, onSelect }: TrendChartProps): React
       count: data.measurements.length,
       start: formatDate(data.span.start, 'long'),
     }),
-    ...data.bandSteps.map(({ range }) => describeRange(range, { t, language })),
+    ...data.bandSteps.map(({ range }) => describeRange(range, localization)),
   ].join('. ');
 
   return (

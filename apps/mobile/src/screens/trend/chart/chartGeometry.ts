@@ -7,6 +7,7 @@ import {
   type IsoDate,
   type Measurement,
 } from '@venula/domain';
+import type { ChartPoint } from '../../../components/chartPaths';
 import type { Localization } from '../../../i18n';
 import { getTimeFraction, getTimeTicks, TIME_LABEL_WIDTHS } from './timeAxis';
 import { createValueAxis, type ValueAxis } from './valueAxis';
@@ -14,8 +15,9 @@ import { createValueAxis, type ValueAxis } from './valueAxis';
 /** Keeps the halo of a point at either end of an axis inside the canvas. */
 export const PLOT_INSET = 12;
 export const LABEL_GAP = 6;
-export const TODAY_LABEL_WIDTH = 40;
 const DIGIT_WIDTH = 7;
+/** Leaves room beneath the value labels for the label of today. */
+const MIN_LABEL_LENGTH = 3;
 const TIME_LABEL_HEIGHT = 22;
 
 export interface ChartData {
@@ -39,19 +41,12 @@ interface Box {
   bottom: number;
 }
 
-export interface ChartPoint {
-  x: number;
-  y: number;
-  measurement: Measurement;
-}
-
 export interface ChartGeometry extends ChartSize {
   plot: Box;
   points: ChartPoint[];
   bands: Box[];
   valueTicks: { y: number; label: string }[];
   timeTicks: { x: number; label: string }[];
-  todayX: number;
 }
 
 export function getValueAxis({ measurements, bandSteps }: ChartData): ValueAxis {
@@ -65,7 +60,7 @@ export function getValueAxis({ measurements, bandSteps }: ChartData): ValueAxis 
 export function getChartGeometry(
   data: ChartData,
   size: ChartSize,
-  { language, formatDate }: Pick<Localization, 'language' | 'formatDate'>,
+  { t, language, formatDate }: Localization,
 ): ChartGeometry {
   const { measurements, bandSteps, span } = data;
   const { width, height, labelScale } = size;
@@ -75,10 +70,10 @@ export function getChartGeometry(
     value,
     label: formatNumber(value, language, tickDecimals),
   }));
-  const labelWidth = Math.max(...ticks.map(({ label }) => label.length)) * DIGIT_WIDTH * labelScale;
+  const labelLength = Math.max(MIN_LABEL_LENGTH, ...ticks.map(({ label }) => label.length));
   const plot = {
     left: 0,
-    right: width - labelWidth - LABEL_GAP,
+    right: width - labelLength * DIGIT_WIDTH * labelScale - LABEL_GAP,
     top: PLOT_INSET / 2,
     bottom: height - TIME_LABEL_HEIGHT * labelScale,
   };
@@ -94,12 +89,17 @@ export function getChartGeometry(
 
   const todayX = getX(span.end);
   const { precision, dates } = getTimeTicks(span, axisWidth / labelScale);
-  const maxTickX = todayX - (TIME_LABEL_WIDTHS[precision] + TODAY_LABEL_WIDTH / 2) * labelScale;
+  const maxTickX = todayX - TIME_LABEL_WIDTHS[precision] * labelScale;
+  const dateTicks = dates
+    .map((date) => ({
+      x: getX(date),
+      label: precision === 'year' ? String(getYear(date)) : formatDate(date, 'monthYear'),
+    }))
+    .filter(({ x }) => x <= maxTickX);
 
   return {
     ...size,
     plot,
-    todayX,
     points: measurements.map((measurement) => ({
       x: getX(measurement.draw.date),
       y: getY(measurement.result.value),
@@ -112,12 +112,7 @@ export function getChartGeometry(
       bottom: range.low === null ? plot.bottom : getY(range.low),
     })),
     valueTicks: ticks.map(({ value, label }) => ({ y: getY(value), label })),
-    timeTicks: dates
-      .map((date) => ({
-        x: getX(date),
-        label: precision === 'year' ? String(getYear(date)) : formatDate(date, 'monthYear'),
-      }))
-      .filter(({ x }) => x <= maxTickX),
+    timeTicks: [...dateTicks, { x: todayX, label: t('trend.today') }],
   };
 }
 

@@ -1,6 +1,5 @@
 import type { Verdict } from '@venula/domain';
-import { getMarkerPath } from '../../../components/chartPaths';
-import type { ChartPoint } from './chartGeometry';
+import { getMarkerPath, type ChartPoint } from '../../../components/chartPaths';
 
 export const MAX_MARKER_RADIUS = 4.5;
 const MIN_MARKER_RADIUS = 1.75;
