@@ -14,5 +14,7 @@ interface IconProps {
 /** An icon is decorative: the control or the text beside it carries the label. */
 export function Icon({ name, size = 20, color = 'textSecondary' }: IconProps): ReactNode {
   const colors = useColors();
-  return <Ionicons name={name} size={size} color={colors[color]} aria-hidden />;
+  return (
+    <Ionicons testID={`icon-${name}`} name={name} size={size} color={colors[color]} aria-hidden />
+  );
 }

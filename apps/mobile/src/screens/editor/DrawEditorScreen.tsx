@@ -30,6 +30,7 @@ function DrawEditor({ original }: { original: Draw | null }): ReactNode {
   const { submitForm, confirmAndDelete, isBusy, isDeletedElsewhere, errorMessage } = useDrawSave(
     form,
     original,
+    entryList.requestFocus,
   );
   const { activeIndex } = entryList;
 

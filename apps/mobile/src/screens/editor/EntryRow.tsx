@@ -1,7 +1,7 @@
 import { evaluateResult } from '@venula/domain';
 import { memo, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
-import { Platform, useWindowDimensions } from 'react-native';
+import { Platform } from 'react-native';
 import { useLabValueName } from '../../components/useLabValueName';
 import { VerdictChip } from '../../components/VerdictChip';
 import {
@@ -11,7 +11,6 @@ import {
   NumberKeys,
   Text,
   useFormField,
-  useLayout,
   View,
   XStack,
   YStack,
@@ -20,13 +19,12 @@ import { useI18n } from '../../i18n';
 import type { DrawFormControl, DrawFormValues } from './drawForm';
 import { EntryNotes } from './EntryNotes';
 import { UnitButton } from './UnitButton';
+import { useIsStacked } from './useIsStacked';
 import type { FindRangeInputs } from './useRangeInputs';
 import { getEntryLabValueId, readEntry, type ValueEntry } from './valueEntry';
 
-/** In a narrower window the name has no room beside the controls. */
-const MIN_SINGLE_LINE_WIDTH = 375;
-const FIELD_WIDTH = 96;
-const WIDE_FIELD_WIDTH = 120;
+const FIELD_WIDTH = 88;
+const WIDE_FIELD_WIDTH = 112;
 const UNIT_WIDTH = 66;
 /** The number of characters that `FIELD_WIDTH` shows in full. */
 const FIELD_CAPACITY = 5;
@@ -59,8 +57,6 @@ export const EntryRow = memo(function EntryRow({
   onRemove,
 }: EntryRowProps): ReactNode {
   const { t } = useI18n();
-  const { isTextLarge } = useLayout();
-  const isStacked = useWindowDimensions().width < MIN_SINGLE_LINE_WIDTH || isTextLarge;
   const entry = useWatch({ control, name: `entries.${index}`, defaultValue: initialEntry });
   const { ref, value, onChange, onBlur, error } = useFormField<
     string,
@@ -72,6 +68,7 @@ export const EntryRow = memo(function EntryRow({
   });
 
   const name = useLabValueName()(getEntryLabValueId(entry));
+  const isStacked = useIsStacked(name);
   const rangeInputs = findRangeInputs(entry);
   const result = readEntry(entry);
   const verdict = result && rangeInputs && evaluateResult(result, rangeInputs).verdict;

@@ -3,16 +3,14 @@ import { useState } from 'react';
 import { v4 as createUuid } from 'uuid';
 import { useDiscardPrompt } from '../../components/useDiscardPrompt';
 import { useErrorMessage } from '../../components/useErrorMessage';
-import { useLabValueName } from '../../components/useLabValueName';
 import { useDrawActions, useSnapshot } from '../../data';
 import { useConfirm, useToast } from '../../design-system';
 import { useI18n } from '../../i18n';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { useServices } from '../../ports/ServicesProvider';
-import { appendUnit } from '../draws/describeResult';
 import type { DrawForm, DrawFormValues } from './drawForm';
-import { describeDoubt, findEntryDoubt } from './entryDoubt';
-import { getEntryLabValueId, readEntry, type ValueEntry } from './valueEntry';
+import { useDoubtPrompt } from './useDoubtPrompt';
+import { readEntry } from './valueEntry';
 
 interface DrawSave {
   submitForm: () => Promise<void>;
@@ -24,32 +22,12 @@ interface DrawSave {
   errorMessage: string | null;
 }
 
-/** Returns a function that asks about the doubtful numbers among `entries`, if there are any. */
-function useDoubtPrompt(): (entries: ValueEntry[]) => Promise<boolean> {
-  const localization = useI18n();
-  const { t } = localization;
-  const getName = useLabValueName();
-  const requestConfirmation = useConfirm();
-
-  return async (entries) => {
-    const paragraphs = entries.flatMap((entry) => {
-      const doubt = findEntryDoubt(entry);
-      if (doubt === null) return [];
-      const heading = `${getName(getEntryLabValueId(entry))}: ${appendUnit(entry.text, entry.unit)}`;
-      return [`${heading}\n${describeDoubt(doubt, localization)}`];
-    });
-    if (paragraphs.length === 0) return true;
-    return requestConfirmation({
-      title: t('editor.doubt.title', { count: paragraphs.length }),
-      message: paragraphs.join('\n\n'),
-      confirmLabel: t('editor.doubt.confirm'),
-      cancelLabel: t('editor.doubt.cancel'),
-    });
-  };
-}
-
 /** `original` is the draw that the editor started from, or null for a new one. */
-export function useDrawSave(form: DrawForm, original: Draw | null): DrawSave {
+export function useDrawSave(
+  form: DrawForm,
+  original: Draw | null,
+  focusEntry: (index: number) => void,
+): DrawSave {
   const { t, formatDate } = useI18n();
   const navigation = useAppNavigation();
   const { device } = useServices();
@@ -57,7 +35,7 @@ export function useDrawSave(form: DrawForm, original: Draw | null): DrawSave {
   const storedDraw = useSnapshot().draws.find(({ id }) => id === original?.id);
   const getErrorMessage = useErrorMessage();
   const requestConfirmation = useConfirm();
-  const confirmDoubts = useDoubtPrompt();
+  const confirmDoubts = useDoubtPrompt(focusEntry);
   const showToast = useToast();
   const { isDirty, isSubmitting } = form.formState;
   const { skipPrompt } = useDiscardPrompt(isDirty);

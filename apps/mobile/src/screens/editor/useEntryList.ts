@@ -21,6 +21,8 @@ export interface EntryList {
   repeatResults: (results: Result[]) => void;
   replaceEntry: (index: number, entry: ValueEntry) => void;
   removeEntry: (index: number) => void;
+  /** Focuses the row at `index` once a closing sheet has gone. */
+  requestFocus: (index: number) => void;
   /** Focuses the row after `index`, or opens the picker after the last row. */
   focusNextEntry: (index: number) => void;
 }
@@ -37,18 +39,22 @@ export function useEntryList({ control, getValues, setValue, setFocus }: DrawFor
     return () => clearTimeout(timer);
   }, [focusRequest, setFocus]);
 
+  function requestFocus(index: number): void {
+    setFocusRequest({ index });
+  }
+
   function addEntry(entry: ValueEntry): void {
     const listedIds = getValues('entries').map(getEntryLabValueId);
     const listedIndex = listedIds.indexOf(getEntryLabValueId(entry));
     if (listedIndex === -1) append(entry, { shouldFocus: false });
     setIsPickerOpen(false);
-    setFocusRequest({ index: listedIndex === -1 ? listedIds.length : listedIndex });
+    requestFocus(listedIndex === -1 ? listedIds.length : listedIndex);
   }
 
   function repeatResults(results: Result[]): void {
     const entries = getValues('entries');
     append(createRepeatedEntries(results, entries), { shouldFocus: false });
-    setFocusRequest({ index: entries.length });
+    requestFocus(entries.length);
   }
 
   // The rows are memoised, so the functions that they receive keep their identity.
@@ -85,6 +91,7 @@ export function useEntryList({ control, getValues, setValue, setFocus }: DrawFor
     repeatResults,
     replaceEntry,
     removeEntry,
+    requestFocus,
     focusNextEntry,
   };
 }
