@@ -33,6 +33,8 @@ const SEARCH_TERMS: SearchTerm[] = INGREDIENTS.flatMap((ingredient) => {
   ];
 });
 
+const TERMS_BY_FIRST_WORD = Map.groupBy(SEARCH_TERMS, ({ text }) => text.split(' ')[0]);
+
 function findMatchRank(termText: string, query: string): number | null {
   if (termText === query) return MATCH_RANKS.exact;
   if (termText.startsWith(query)) return MATCH_RANKS.prefix;
@@ -69,7 +71,10 @@ export function searchDrugs(queryText: string, language: Language): Drug[] {
 
 /** Returns the codes of the ingredients that `text` names in full: "Marcumar nach Plan". */
 export function findAtcCodesInText(text: string): string[] {
-  const paddedText = ` ${normalizeText(text)} `;
-  const terms = SEARCH_TERMS.filter((term) => paddedText.includes(` ${term.text} `));
+  const words = normalizeText(text).split(' ');
+  const paddedText = ` ${words.join(' ')} `;
+  const terms = words
+    .flatMap((word) => TERMS_BY_FIRST_WORD.get(word) ?? [])
+    .filter((term) => paddedText.includes(` ${term.text} `));
   return [...new Set(terms.map(({ ingredient }) => ingredient.atcCode))];
 }

@@ -3,7 +3,7 @@ import { getValueLabel } from '../summaryText.ts';
 import { selectGroupTexts, type DrawAnalysis, type ValueGroup } from './analyzeDraw.ts';
 import { describeFasting, describeInfluences, selectInfluences } from './circumstances.ts';
 import { hasReturnedToRange, hasShiftedWithinRange } from './deviation.ts';
-import { explainFinding, listFinding } from './explainFinding.ts';
+import { explainFindings, listFinding } from './explainFinding.ts';
 import { listMeasures, listQuestions } from './nextSteps.ts';
 import { describeOverview } from './overview.ts';
 import { RELATIONS } from './ruleData.ts';
@@ -35,16 +35,14 @@ function explainGroup(group: ValueGroup, analysis: DrawAnalysis, language: Langu
   const explainedCount = getExplainedCount(analysis);
   const listedFindings = findings.slice(explainedCount);
   const relations = selectGroupTexts(RELATIONS, group, analysis.values);
-  const isCustomGroup = findings.some(({ labValueId }) => labValueId === null);
+  const hasCustomFindings = findings.some(({ labValueId }) => labValueId === null);
 
   return formatSection(group.title[language], [
-    ...findings
-      .slice(0, explainedCount)
-      .map((finding, index) => explainFinding(finding, index, language)),
+    ...explainFindings(findings.slice(0, explainedCount), analysis.isChild, language),
     listedFindings.length > 0 ? PHRASES[language].alsoOutOfRange : '',
     formatItems(listedFindings.map((finding) => listFinding(finding, language))),
     joinSentences(relations.slice(0, MAX_RELATIONS_PER_GROUP).map((text) => text[language])),
-    isCustomGroup ? group.purpose[language] : '',
+    hasCustomFindings ? group.purpose[language] : '',
     joinSentences([
       describeFasting(findings, analysis.fasting, language),
       describeInfluences(selectInfluences(analysis.influences, values), language),
@@ -74,13 +72,17 @@ function describeNotAssessed(value: SummaryValue, language: Language): string[] 
 export function composeExplanatory(analysis: DrawAnalysis, language: Language): string {
   const phrases = PHRASES[language];
   const { values, groups, drawDate } = analysis;
+  const hasCatalogueFindings = analysis.findings.some(({ labValueId }) => labValueId !== null);
   const changedValues = [
     ...values.filter(hasReturnedToRange),
     ...values.filter(hasShiftedWithinRange),
   ];
 
   return joinBlocks([
-    formatSection(phrases.overviewHeading, describeOverview(analysis, language)),
+    formatSection(phrases.overviewHeading, [
+      ...describeOverview(analysis, language),
+      hasCatalogueFindings ? phrases.generalNote : '',
+    ]),
     ...groups.map((group) => explainGroup(group, analysis, language)),
     formatSection(phrases.changesHeading, [
       formatItems(changedValues.flatMap((value) => describeChange(value, drawDate, language))),

@@ -10,7 +10,7 @@ const MAX_SLIGHT_DISTANCE = 0.15;
 const MIN_FAR_DISTANCE = { low: 0.5, high: 1 };
 const MAX_STEADY_CHANGE = 0.05;
 /** A fraction of the range's width. */
-const MIN_NOTABLE_CHANGE = 0.4;
+const MIN_NOTABLE_CHANGE = 0.5;
 
 function getWidth({ low, high }: Range): number {
   return low === null || high === null ? Infinity : high - low;

@@ -1,5 +1,6 @@
 import { findLabValue } from '@venula/catalogue';
 import { formatRange, type Language, type SummaryValue } from '@venula/domain';
+import { getValueLabel } from '../summaryText.ts';
 import { getTrend } from './deviation.ts';
 import {
   describePosition,
@@ -9,12 +10,12 @@ import {
 } from './valueWording.ts';
 import { fillPhrase, fillSentence, joinSentences, PHRASES, type Phrase } from './wording.ts';
 
-/** Ends at a full stop before a capital, unless it follows a single letter as in "z. B.". */
-const SENTENCE_BOUNDARY = /(?<=\.)(?<!\s\p{Ll}\.|\bz\. B\.)\s+(?=\p{Lu})/u;
+const SENTENCE_BOUNDARY = /(?<=\.) (?=\p{Lu})/u;
 
 function describeResult(finding: SummaryValue, phrase: Phrase, language: Language): string {
   return fillSentence(phrase, {
     ...describeSubject([finding], language),
+    label: getValueLabel(finding, language),
     result: formatResult(finding, language),
     position: describePosition(finding, language),
     bounds: finding.range === null ? '' : formatRange(finding.range, language),
@@ -31,27 +32,43 @@ function selectHistoryPhrase(finding: SummaryValue, language: Language): string 
   return trend === 'approached' ? phrases.wasFarther : phrases.wasCloser;
 }
 
-function describeHistory(finding: SummaryValue, language: Language): string {
+/** The date is told once for consecutive findings that share it. */
+function describeHistory(
+  finding: SummaryValue,
+  precedingFinding: SummaryValue | undefined,
+  language: Language,
+): string {
   if (finding.change === null) return '';
-  const previous = describePrevious(finding.change, finding.unit, language);
-  return fillPhrase(selectHistoryPhrase(finding, language), previous);
+  const hasSameDate = precedingFinding?.change?.previousDate === finding.change.previousDate;
+  const phrase = hasSameDate
+    ? PHRASES[language].wasOnSameDate
+    : selectHistoryPhrase(finding, language);
+  return fillPhrase(phrase, describePrevious(finding.change, finding.unit, language));
 }
 
-function describeMeaning({ labValueId, verdict }: SummaryValue, language: Language): string {
-  const labValue = findLabValue(labValueId ?? '');
+function describeMeaning(finding: SummaryValue, isChild: boolean, language: Language): string {
+  const labValue = findLabValue(finding.labValueId ?? '');
   if (labValue === null) return '';
   const [definition = ''] = labValue.descriptions[language].split(SENTENCE_BOUNDARY);
-  const meaning = verdict === 'low' ? labValue.lowMeaning : labValue.highMeaning;
+  // The catalogue's meanings name the causes found in adults, such as alcohol.
+  if (isChild) return definition;
+  const meaning = finding.verdict === 'low' ? labValue.lowMeaning : labValue.highMeaning;
   return joinSentences([definition, meaning[language]]);
 }
 
-/** Returns a paragraph on one result. Its `index` in the group varies the opening. */
-export function explainFinding(finding: SummaryValue, index: number, language: Language): string {
+/** Returns two paragraphs for each of `findings`: its numbers, and what they generally mean. */
+export function explainFindings(
+  findings: SummaryValue[],
+  isChild: boolean,
+  language: Language,
+): string[] {
   const { firstResult, nextResult } = PHRASES[language];
-  return joinSentences([
-    describeResult(finding, index % 2 === 0 ? firstResult : nextResult, language),
-    describeHistory(finding, language),
-    describeMeaning(finding, language),
+  return findings.flatMap((finding, index) => [
+    joinSentences([
+      describeResult(finding, index % 2 === 0 ? firstResult : nextResult, language),
+      describeHistory(finding, findings[index - 1], language),
+    ]),
+    describeMeaning(finding, isChild, language),
   ]);
 }
 

@@ -14,26 +14,28 @@ export interface ContextInfluence {
 const NEGATION =
   /\b(no|not|never|stopped|paused|kein\w*|nicht|nie|abgesetzt|pausiert|sin|nunca|suspendid[oa])\b/;
 
-function isEntryMatch(entry: SummaryContextEntry, influence: Influence): boolean {
+function selectInfluencesOfEntry(entry: SummaryContextEntry): Influence[] {
   const text = foldText(entry.text);
-  if (entry.kind !== influence.kind || NEGATION.test(text)) return false;
-  if (entry.kind !== 'medication') {
-    return influence.keywords.some((keyword) => new RegExp(`\\b${keyword}`).test(text));
-  }
+  if (NEGATION.test(text)) return [];
   const atcCodes = entry.drugCode === null ? findAtcCodesInText(text) : [entry.drugCode];
-  return atcCodes.some((code) => influence.atcPrefixes.some((prefix) => code.startsWith(prefix)));
+  const wordText = ` ${text.replace(/[^a-z]+/g, ' ')}`;
+  return INFLUENCES.filter(({ kind }) => kind === entry.kind).filter(
+    ({ atcPrefixes, keywords }) =>
+      atcPrefixes.some((prefix) => atcCodes.some((code) => code.startsWith(prefix))) ||
+      keywords.some((keyword) => wordText.includes(` ${keyword}`)),
+  );
 }
 
 export function findInfluences(
   context: SummaryContextEntry[],
   values: SummaryValue[],
 ): ContextInfluence[] {
-  return INFLUENCES.flatMap((influence) => {
-    const affectedValues = values.filter((value) =>
-      influence.findings.includes(getFindingKey(value)),
-    );
-    if (affectedValues.length === 0) return [];
-    const entries = context.filter((entry) => isEntryMatch(entry, influence));
-    return entries.length === 0 ? [] : [{ entries, values: affectedValues, text: influence.text }];
-  });
+  const matches = context.map((entry) => ({ entry, influences: selectInfluencesOfEntry(entry) }));
+  return INFLUENCES.map((influence) => ({
+    entries: matches
+      .filter(({ influences }) => influences.includes(influence))
+      .map(({ entry }) => entry),
+    values: values.filter((value) => influence.findings.includes(getFindingKey(value))),
+    text: influence.text,
+  })).filter((influence) => influence.entries.length > 0 && influence.values.length > 0);
 }

@@ -4,7 +4,7 @@ export const de: typeof en = {
   standsOutHeading: 'Was auffällt',
   measuresHeading: 'Was sich allgemein tun lässt',
   overviewHeading: 'Überblick',
-  changesHeading: 'Weitere Veränderungen',
+  changesHeading: 'Was sich verändert hat',
   notAssessedHeading: 'Nicht bewertet',
   questionsHeading: 'Fragen für das Arztgespräch',
   contextHeading: 'Kontext an diesem Tag',
@@ -72,8 +72,8 @@ export const de: typeof en = {
     other: '{subject} liegen in Ihren selbst festgelegten Bereichen.',
   },
   furtherFindings: {
-    one: 'Ein weiterer Wert ist auffällig; Sie finden ihn in der erklärenden Fassung.',
-    other: '{count} weitere Werte sind auffällig; Sie finden sie in der erklärenden Fassung.',
+    one: 'Auffällig ist noch ein weiterer Wert; Sie finden ihn in der erklärenden Fassung.',
+    other: 'Auffällig sind noch {count} weitere Werte; Sie finden sie in der erklärenden Fassung.',
   },
 
   firstResult: {
@@ -84,13 +84,16 @@ export const de: typeof en = {
     one: 'Mit {result} liegt {subject} {position} ({bounds}).',
     other: 'Mit {result} liegen {subject} {position} ({bounds}).',
   },
-  resultItem: '{subject}: {result}, {position} ({bounds})',
+  resultItem: '{label}: {result}, {position} ({bounds})',
   previousSuffix: '{clause}; zuvor {previous}',
   wasInRange: 'Am {date} lag der Wert mit {previous} noch im Bereich.',
   wasCloser: 'Seit dem {date} ist der Abstand größer geworden, damals waren es {previous}.',
   wasFarther: 'Das ist näher am Bereich als am {date}, damals waren es {previous}.',
   wasSimilar: 'Seit dem {date} ({previous}) hat sich wenig verändert.',
   wasOther: 'Bei der vorigen Messung am {date} waren es {previous}.',
+  wasOnSameDate: 'Zuvor waren es {previous}.',
+  generalNote:
+    'Die folgenden Erklärungen sagen, was solche Werte im Allgemeinen bedeuten können. Was davon auf Sie zutrifft, lässt sich nur ärztlich klären.',
   alsoOutOfRange: 'Ebenfalls auffällig in dieser Gruppe:',
   returnedItem: {
     one: '{subject} liegt mit {result} wieder im Bereich, nach {previous} am {date}.',
@@ -125,7 +128,7 @@ export const de: typeof en = {
   medicationMeasure:
     'Besprechen Sie jede Änderung an Medikamenten oder Präparaten vorher ärztlich, wie auch immer die Werte ausfallen.',
   symptomMeasure:
-    'Notieren Sie Beschwerden und ihren Beginn, und nehmen Sie diese Werte zum nächsten Termin mit.',
+    'Notieren Sie Beschwerden und ihren Beginn, und zeigen Sie diese Werte in Ihrer Praxis.',
   routineMeasure:
     'Abwechslungsreiches Essen, regelmäßige Bewegung und genug Schlaf lohnen sich immer. Beschwerden sollten Sie unabhängig von den Werten ärztlich ansprechen.',
   questionPrompt: 'In der Praxis könnten Sie fragen: {question}',

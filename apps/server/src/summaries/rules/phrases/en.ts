@@ -2,7 +2,7 @@ export const en = {
   standsOutHeading: 'What stands out',
   measuresHeading: 'What can generally be done',
   overviewHeading: 'Overview',
-  changesHeading: 'Other changes',
+  changesHeading: 'What has changed',
   notAssessedHeading: 'Not assessed',
   questionsHeading: 'Questions for your doctor',
   contextHeading: 'Context on that date',
@@ -79,13 +79,16 @@ export const en = {
     one: '{subject} is {position} ({bounds}), at {result}.',
     other: '{subject} are {position} ({bounds}), at {result}.',
   },
-  resultItem: '{subject}: {result}, {position} ({bounds})',
+  resultItem: '{label}: {result}, {position} ({bounds})',
   previousSuffix: '{clause}; previously {previous}',
   wasInRange: 'On {date} the result was still in range, at {previous}.',
   wasCloser: 'The gap has widened since {date}, when the result was {previous}.',
   wasFarther: 'That is closer to the range than on {date}, when it was {previous}.',
   wasSimilar: 'Little has changed since {date} ({previous}).',
   wasOther: 'The previous result, on {date}, was {previous}.',
+  wasOnSameDate: 'The previous result was {previous}.',
+  generalNote:
+    'The explanations below say what such results can mean in general. Only your doctor can tell what applies to you.',
   alsoOutOfRange: 'Also out of range in this group:',
   returnedItem: {
     one: '{subject} is back in range at {result}, after {previous} on {date}.',
@@ -116,8 +119,7 @@ export const en = {
   nextContext: 'You also recorded {entries}.',
   medicationMeasure:
     'Discuss any change to medicines or supplements with your doctor first, whatever the results.',
-  symptomMeasure:
-    'Note down any symptoms and when they began, and take this draw to your appointment.',
+  symptomMeasure: 'Note down any symptoms and when they began, and show this draw to your doctor.',
   routineMeasure:
     'A varied diet, regular exercise and enough sleep are always worthwhile. If something feels wrong, see a doctor whatever the results say.',
   questionPrompt: 'You could ask your doctor: {question}',
@@ -143,7 +145,7 @@ export const en = {
   referenceBounds: 'ref. {bounds}',
   ownBounds: 'patient’s own range {bounds}',
   clinicalChange: '{difference} from {previous} on {date}',
-  previousVerdict: '{clause}, then {verdict}',
+  previousVerdict: '{clause}, which was {verdict}',
   contextKinds: {
     medication: 'Medication',
     condition: 'Conditions',

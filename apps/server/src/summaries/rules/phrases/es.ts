@@ -4,7 +4,7 @@ export const es: typeof en = {
   standsOutHeading: 'Qué destaca',
   measuresHeading: 'Qué se puede hacer en general',
   overviewHeading: 'Visión general',
-  changesHeading: 'Otros cambios',
+  changesHeading: 'Qué ha cambiado',
   notAssessedHeading: 'Sin evaluar',
   questionsHeading: 'Preguntas para la consulta',
   contextHeading: 'Contexto en esa fecha',
@@ -88,13 +88,16 @@ export const es: typeof en = {
     one: 'Con {result}, {subject} queda {position} ({bounds}).',
     other: 'Con {result}, {subject} quedan {position} ({bounds}).',
   },
-  resultItem: '{subject}: {result}, {position} ({bounds})',
+  resultItem: '{label}: {result}, {position} ({bounds})',
   previousSuffix: '{clause}; antes {previous}',
   wasInRange: 'El {date} el resultado aún estaba dentro del rango, con {previous}.',
   wasCloser: 'La distancia ha aumentado desde el {date}, cuando el resultado fue de {previous}.',
   wasFarther: 'La cifra está más cerca del rango que el {date}, cuando fue de {previous}.',
   wasSimilar: 'Apenas hay cambios desde el {date} ({previous}).',
   wasOther: 'El resultado anterior, del {date}, fue de {previous}.',
+  wasOnSameDate: 'La vez anterior fue de {previous}.',
+  generalNote:
+    'Las explicaciones que siguen dicen qué pueden significar estos resultados en general. Solo su médico puede decir qué se aplica en su caso.',
   alsoOutOfRange: 'También fuera de rango en este grupo:',
   returnedItem: {
     one: '{subject} vuelve al rango con {result}, frente a {previous} el {date}.',
@@ -125,8 +128,7 @@ export const es: typeof en = {
   nextContext: 'También anotó {entries}.',
   medicationMeasure:
     'Consulte antes con su médico cualquier cambio de medicamentos o suplementos, sean cuales sean los resultados.',
-  symptomMeasure:
-    'Anote cualquier síntoma y cuándo empezó, y lleve este análisis a su próxima cita.',
+  symptomMeasure: 'Anote cualquier síntoma y cuándo empezó, y enseñe este análisis a su médico.',
   routineMeasure:
     'Comer variado, moverse con regularidad y dormir lo suficiente siempre merece la pena. Si nota molestias, consulte, digan lo que digan los resultados.',
   questionPrompt: 'En la consulta podría preguntar: {question}',
