@@ -14,7 +14,6 @@ export type LineStatus =
   | 'already_saved'
   /** The record has another result for the same lab value and date. */
   | 'conflict'
-  /** An earlier line of the file has the same result. */
   | 'repeated';
 
 export interface LineContext {
@@ -23,8 +22,8 @@ export interface LineContext {
   range: Range | null;
   /** The results that the record has for the same lab value and date. */
   storedResults: ReviewedResult[];
-  /** The results of earlier lines for the same lab value and date. */
-  earlierResults: ReviewedResult[];
+  /** An earlier line has the same lab value, date and result. */
+  isRepeated: boolean;
 }
 
 export interface EvaluatedLine extends Pick<LineContext, 'definition' | 'storedResults'> {
@@ -45,12 +44,12 @@ export function canStoreResult({ value, unit }: ReviewedResult): boolean {
 }
 
 function getStatus(result: ReviewedResult, context: LineContext): LineStatus {
-  const { definition, range, storedResults, earlierResults } = context;
+  const { definition, range, storedResults, isRepeated } = context;
   if (!canStoreResult(result)) return 'invalid';
   if (definition === null) return 'unmatched';
-  const isSame = (other: ReviewedResult): boolean => isSameResult(result, other, definition, range);
-  if (storedResults.some(isSame)) return 'already_saved';
-  if (earlierResults.some(isSame)) return 'repeated';
+  if (storedResults.some((stored) => isSameResult(result, stored, definition, range)))
+    return 'already_saved';
+  if (isRepeated) return 'repeated';
   return storedResults.length > 0 ? 'conflict' : 'new';
 }
 

@@ -57,7 +57,7 @@ function createLineEvaluator(
   );
   const overrides = [...review.overrides, ...account.overrides];
   const overridesById = new Map(overrides.map((override) => [override.labValueId, override]));
-  const earlierResultsByKey = new Map<string, ReviewedResult[]>();
+  const seenResultKeys = new Set<string>();
 
   return ({ date, key, lines, restoredDraw }, storedDraws) => {
     const patient = date === null ? null : getPatient(account.profile, date);
@@ -69,17 +69,17 @@ function createLineEvaluator(
       const id = line.measuredId ?? '';
       const definition = findCatalogueValue(id) ?? customDefinitions.get(id) ?? null;
       const override = overridesById.get(id) ?? null;
-      const seriesKey = `${id} ${date ?? key}`;
-      const evaluatedLine = evaluateLine(line, {
+      const { comparator, value, unit } = line.result;
+      const resultKey = `${id} ${date ?? key} ${comparator} ${value} ${unit}`;
+      // The user has kept both copies of a result that a backup repeats.
+      const isRepeated = restoredDraw === null && seenResultKeys.has(resultKey);
+      seenResultKeys.add(resultKey);
+      return evaluateLine(line, {
         definition,
         range: definition && findEffectiveRange({ definition, override, patient }),
         storedResults: storedResultsById.get(id) ?? [],
-        // No draw holds more, and the bound keeps a file with one endless series from freezing the app.
-        earlierResults: earlierResultsByKey.get(seriesKey)?.slice(-MAX_RESULTS_PER_DRAW) ?? [],
+        isRepeated,
       });
-      // The user has kept both copies of a result that a backup repeats.
-      if (restoredDraw === null) appendToList(earlierResultsByKey, seriesKey, line.result);
-      return evaluatedLine;
     });
   };
 }
