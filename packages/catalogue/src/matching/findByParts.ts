@@ -8,7 +8,7 @@ import {
 import { isDistinguishingStem, isOptionalStem, isTimeStem, listStems } from './nameWords.ts';
 
 const MAX_STEM_COUNT = 12;
-const REMARK = /\(([^)]*)\)?|\[([^\]]*)\]?|;(.*)$/g;
+const REMARK = /\(([^)]*)\)?|\[([^\]]*)\]?|(?:;| \/ )(.*)$/g;
 
 function intersect(first: LabValue[], second: LabValue[]): LabValue[] {
   return first.filter((labValue) => second.includes(labValue));

@@ -103,8 +103,10 @@ export function listStems(name: string): string[] {
   const plainName = name
     // "n." is short for "nach", while the N of "Harnstoff-N" is nitrogen.
     .replace(/\bn\. ?(?=\p{L})|\bi\. ?(?=\p{L}{4})/u, '')
-    .replace(/\b(?:25|30|37) ?[°º] ?C?|\b[2-5](?:\.|rd|th|a|ª) ?(?=gen)/gi, '')
-    .replace(/\/? ?1[,.]73 ?(?:m\S{0,2}|qm)?|\bn[º°]/gi, '')
+    .replace(/\b(?:25|30|37) ?[°º] ?C?|\b[2-5](?:rd|th|[rtd]?a|ª)?\.? ?(?=gen)/gi, '')
+    .replace(/\/? ?1[,.]73 ?(?:m[*^]?[2²]?|qm)? ?(?:kof?\b|sc\b)?|\bn[º°]/gi, '')
+    .replace(/(?<=\b(?:v?l|h)dl)-?c\b/gi, ' cholesterol')
+    .replace(/(?<=\bapo\p{L}* ?a)-?i\b/giu, '1')
     .replace(/\b1[,.]25\b/, 'dihydroxy 25')
     .replace(/(?<=\d)(?=(?:h|hrs?|min|std)\b)|(?<=1)\.?ª/gi, ' ');
   return splitName(plainName)

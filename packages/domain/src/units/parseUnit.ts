@@ -19,16 +19,21 @@ const WHOLE_UNITS = new Map<string, UnitReading>([
     '%bywt',
     '%dernorm',
     '%dnorm',
+    '/100wbc',
+    '/100leuko',
     'prozent',
     'percent',
   ].map((spelling): [string, UnitReading] => [spelling, PERCENT]),
   ['‰', { dimension: 'fraction', exponent: -3 }],
+  ['promille', { dimension: 'fraction', exponent: -3 }],
   ['l/l', { dimension: 'fraction', exponent: 0 }],
-  ...['mmnw', 'mmin1hr', 'mmat1hr'].map((spelling): [string, UnitReading] => [
+  ...['mmnw', 'mmin1hr', 'mmat1hr', 'mm1ahora'].map((spelling): [string, UnitReading] => [
     spelling,
     { dimension: 'mm/h', exponent: 0 },
   ]),
   ['g%', { dimension: 'g/l', exponent: 1 }],
+  ['gr%', { dimension: 'g/l', exponent: 1 }],
+  ['ng%', { dimension: 'g/l', exponent: -8 }],
   ['mg%', { dimension: 'g/l', exponent: -2 }],
   ['ug%', { dimension: 'g/l', exponent: -5 }],
 ]);
@@ -37,14 +42,15 @@ const WHOLE_UNITS = new Map<string, UnitReading>([
 function normalizeUnit(unit: string): string {
   return foldText(unit)
     .replace('/{1.73_m2}', '')
+    .replace(/\(?37 ?° ?c\)?$/, '')
     .replace(/\{[^}]*\}|[\s[\]()]|\*+$/g, '')
-    .replace(/μ|micro|mc(?=g|l|mol|iu)/g, 'u')
+    .replace(/μ|micro|mc(?=g|l|mol|iu|u)/g, 'u')
     .replace(/^[x×*·](?=10)/, '')
-    .replace(/^(?:x|por)(?=campo|mm3)/, '/')
+    .replace(/^(?:x|por|p[./])(?=campo|mm3|ul)/, '/')
     .replace(/mol\/(?:l[*·x/]?s|s[*·x/]?l)$/, 'kat/l')
-    .replace(/(?<=min)(?:\/|per|pro|x)?1[.,]?73(?:m\^?2|qm|sqm|m)?(?:kof|sc)?/, '')
+    .replace(/(?<=min)(?:\/|per|pro|x)?1[.,]?73(?:m\^?2|qm|sq\.?m|m)?(?:kof?|sc)?/, '')
     .replace(/(?<=mol)hb$|(?<=g)alb(?=\/)/, '')
-    .replace(/(?:creatinine?|creatinina|kreatinin|[ck]reat?|h2o|stuhl)\.?$/, '')
+    .replace(/(?:creatinine?|creatinina|kreatinin|[ck]reat?|(?<=\/m?g|mol)cr|h2o|stuhl)\.?$/, '')
     .replace(/\.|\^(?=3$)/g, '');
 }
 

@@ -11,9 +11,9 @@ const PREFIX_EXPONENTS = { '': 0, k: 3, d: -1, m: -3, u: -6, n: -9, p: -12, f: -
 
 /** Lower-case spellings of the base units that take an SI prefix. */
 const BASE_SPELLINGS = {
-  g: ['g', 'gm', 'gr', 'gms', 'grs'],
+  g: ['g', 'gm', 'gr', 'gms', 'grs', 'gs', 'gramos'],
   l: ['l', 'lt'],
-  mol: ['mol'],
+  mol: ['mol', 'moles'],
   eq: ['eq', 'val'],
   u: ['u', 'iu', 'ui', 'ie', 'e', 'unit', 'units'],
   kat: ['kat'],
@@ -23,9 +23,10 @@ const BASE_SPELLINGS = {
 
 const OTHER_SYMBOLS: [spellings: string[], dimension: string, exponent: number][] = [
   [['mm3', 'cumm', 'cmm', 'mmc'], 'l', -6],
-  [['um3', 'u3'], 'l', -15],
+  [['um3', 'u3', 'mc3', 'micras3'], 'l', -15],
+  [['uug'], 'g', -12],
   [['cc'], 'l', -3],
-  [['100ml'], 'l', -1],
+  [['100ml', '100cc'], 'l', -1],
   [
     [
       '',
@@ -36,6 +37,7 @@ const OTHER_SYMBOLS: [spellings: string[], dimension: string, exponent: number][
       'celulas',
       'zellen',
       'ery',
+      'eri',
       'leu',
       'leuko',
       'leuc',
@@ -51,7 +53,7 @@ const OTHER_SYMBOLS: [spellings: string[], dimension: string, exponent: number][
   // "mil" is a thousand in Spanish and a million in English.
   [['m', 'mio', 'mil', 'mill', 'million', 'millions', 'millon', 'millones'], COUNT, 6],
   // Reports do not keep G (giga) and g (gram) apart.
-  [['g', 'gpt', 'giga'], COUNT, 9],
+  [['g', 'gpt', 'giga', 'mrd', 'mia'], COUNT, 9],
   [['t', 'tpt', 'tera'], COUNT, 12],
   [['s', 'sec', 'secs', 'sek', 'seg', 'segs', 'second', 'seconds', 'sekunden', 'segundos'], 's', 0],
   [['min'], 'min', 0],
@@ -70,6 +72,8 @@ const OTHER_SYMBOLS: [spellings: string[], dimension: string, exponent: number][
       '1hora',
       '1std',
       '1ah',
+      '1°h',
+      '1rahora',
       'stunde',
     ],
     'h',
@@ -118,7 +122,7 @@ function buildSymbolTable(): Map<string, UnitReading[]> {
 }
 
 const SYMBOL_TABLE = buildSymbolTable();
-const POWER_OF_TEN = /^10(?:\^|\*\*?|e)?\+?(3|6|9|12)(?:cells|cel)?$/;
+const POWER_OF_TEN = /^10(?:\^|\*\*?|e|exp|s)?\+?(3|6|9|12)(?:cells|cel)?$/;
 
 /** Returns the readings of one normalised numerator or denominator, such as "mg" or "10^9". */
 export function readUnitSymbol(symbol: string): UnitReading[] {

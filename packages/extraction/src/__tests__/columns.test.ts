@@ -39,6 +39,35 @@ describe('column order', () => {
     ]);
   });
 
+  it('reads a table that puts the result before the name', () => {
+    expect(
+      listResults(`
+        Elektrolyte
+          131  -  mmol/L   Natrium    (136-145)
+         1.19     mmol/L   Lithium    (0.6-1.2)`),
+    ).toEqual(['sodium 131 mmol/L', '"Lithium" 1.19 mmol/L']);
+  });
+
+  it('reads results from columns that are headed by risk tiers', () => {
+    expect(
+      listResults(`
+        Test            Optimal   Borderline   Units   Optimal Range   Previous
+                                                                       10/02/2025
+        Triglycerides             168          mg/dL   <150            203
+        HDL-C           61                     mg/dL   >50`),
+    ).toEqual(['triglycerides 168 mg/dL', 'triglycerides 203 mg/dL', 'hdl-cholesterol 61 mg/dL']);
+  });
+
+  it('warns on a single number in a table with several unexplained columns', () => {
+    expect(
+      listWarnings(`
+        Entnahme: 04.03.2025
+        Ferritin   88    91    ng/ml
+        Eisen      70    95    µg/dl
+        TSH              1,9   mU/l`),
+    ).toEqual(['uncertain_value', 'uncertain_value', 'uncertain_value']);
+  });
+
   it('takes an upper limit before the result for the range', () => {
     expect(listResults('CRP   < 5,0   mg/l   2,4')).toEqual(['crp 2.4 mg/l']);
   });
@@ -205,6 +234,47 @@ describe('page layout', () => {
         30 µg/l       Hormon (TSH)
                       2,95 mIU/l`),
     ).toEqual(['ferritin 30 µg/l', 'tsh 2.95 mIU/l']);
+  });
+
+  it('does not take the headings of a table for cards', () => {
+    expect(
+      listResults(`
+        Wert        Ist   Soll
+        Ferritin    287   30-400 ng/ml
+        Kalzium     2,4   2,15-2,58 mmol/l`),
+    ).toEqual(['ferritin 287 ng/ml', 'calcium 2.4 mmol/l']);
+  });
+
+  it('reads tiles that print the number above the name', () => {
+    expect(listResults('30 µg/l\nFerritin\n\n74 µg/dl\nEisen')).toEqual([
+      'ferritin 30 µg/l',
+      'iron 74 µg/dl',
+    ]);
+  });
+
+  it('reads two columns of paragraphs whose lines are staggered', () => {
+    expect(
+      listResults(`
+        GLUCEMIA
+          Resultado: 94 mg/dl           SODIO
+                                          Resultado: 142 mEq/l
+        URICEMIA
+          Resultado: 4,9 mg/dl          POTASIO
+                                          Resultado: 4,4 mEq/l`),
+    ).toEqual([
+      'glucose 94 mg/dl',
+      'uric-acid 4.9 mg/dl',
+      'sodium 142 mEq/l',
+      'potassium 4.4 mEq/l',
+    ]);
+  });
+
+  it.each([
+    'Na 140 mmol/l K 4,2 mmol/l',
+    'Natrium 140 mmol/l · Kalium 4,2 mmol/l',
+    'En la analítica destaca un sodio de 140 mmol/l y potasio de 4,2 mmol/l.',
+  ])('reads both results of "%s"', (line) => {
+    expect(listResults(line)).toEqual(['sodium 140 mmol/l', 'potassium 4.2 mmol/l']);
   });
 
   it('reads a result on a gauge beneath its name and range', () => {

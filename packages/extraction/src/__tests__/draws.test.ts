@@ -88,6 +88,36 @@ describe('dates as rows', () => {
     ]);
   });
 
+  it('carries the date of a list over the rows that omit it', () => {
+    expect(
+      listDatedResults(`
+        Datum        Test       Wert   Einheit
+        05.10.2023   Ferritin   41     ng/ml
+                     TSH        1,9    mU/l
+        19.01.2024   Ferritin   63     ng/ml`),
+    ).toEqual(['2023-10-05 ferritin 41', '2023-10-05 tsh 1.9', '2024-01-19 ferritin 63']);
+  });
+
+  it('reads consecutive draws whose titles contain a date', () => {
+    expect(
+      listDatedResults(`
+        Control 05/10/2023
+        Ferritina   41   ng/ml
+        Control 19/01/2024
+        Ferritina   63   ng/ml`),
+    ).toEqual(['2023-10-05 ferritin 41', '2024-01-19 ferritin 63']);
+  });
+
+  it('starts another draw at a distant date of receipt', () => {
+    expect(
+      listDatedResults(`
+        Entnahme: 05.10.2023
+        Ferritin   41    ng/ml
+        Eingang: 19.01.2024
+        TSH        1,9   mU/l`),
+    ).toEqual(['2023-10-05 ferritin 41', '2024-01-19 tsh 1.9']);
+  });
+
   it('reads the history beneath a name', () => {
     expect(
       listDatedResults(`
@@ -147,6 +177,7 @@ describe('previous results', () => {
   it.each([
     'Ferritin   63   ng/ml   30 - 400   41 (05.10.23)',
     'Ferritin   63   ng/ml   30 - 400   05.10.23   41',
+    'Ferritin   63   ng/ml   30 - 400   41\n                                   05.10.23',
     'Ferritin   63   ng/ml   30 - 400   Vorwert: 41 vom 05.10.23',
     'Ferritin   63   ng/ml   30 - 400\n  Vorwert vom 05.10.2023: 41 ng/ml',
   ])('gives the previous result of %j its own date', (row) => {

@@ -31,6 +31,18 @@ describe('the text layer', () => {
     expect(results).toEqual(['ferritin 63 ng/ml']);
   });
 
+  it('keeps the turned dates that head narrow columns', async () => {
+    const file = await buildPdf((page) => {
+      page.drawText('05.10.2023', { x: 180, y: 715, rotate: degrees(90) });
+      page.drawText('19.01.2024', { x: 300, y: 715, rotate: degrees(90) });
+      drawRow(page, 700, ['Ferritin', '41', '63', 'ng/ml']);
+    });
+
+    const { candidates } = await extractFiles(file);
+
+    expect(candidates.map(({ drawDate }) => drawDate)).toEqual(['2023-10-05', '2024-01-19']);
+  });
+
   it('ignores invisible text', async () => {
     const results = await listPdfResults((page) => {
       drawFerritin(page);

@@ -123,6 +123,16 @@ describe('specimens', () => {
     expect(listResults('pH   6,0   5,0 - 8,0')).toEqual(['urine-ph 6']);
   });
 
+  it('takes bicarbonate in a blood gas analysis for the arterial value', () => {
+    expect(listResults('Gasometría arterial\n\nBicarbonato   22   mmol/L')).toEqual([
+      'blood-gas-bicarbonate 22 mmol/L',
+    ]);
+  });
+
+  it('reads a letter-spaced title', () => {
+    expect(listResults('U R I N\n\nGlucose   30   mg/dl')).toEqual(['urine-glucose 30 mg/dl']);
+  });
+
   it('proposes nothing for a venous blood gas', () => {
     expect(listResults('Gasometría venosa\n\npO2   38   mmHg   30 - 50')).toEqual([
       '"pO2" 38 mmHg',

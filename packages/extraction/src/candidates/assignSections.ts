@@ -37,7 +37,8 @@ function readTitle(record: ReportRecord, current: Section): Section | null {
     (cell) => isMeasurementCell(cell) && (cell.startsSegment || cell.kind === 'textResult'),
   );
   const isSentence =
-    text.split(' ').length > MAX_TITLE_WORD_COUNT || /\p{Ll} \S+ \S+\p{Ll}\.$/u.test(text);
+    (text.match(/\S{2,}/g)?.length ?? 0) > MAX_TITLE_WORD_COUNT ||
+    /\p{Ll} \S+ \S+\p{Ll}\.$/u.test(text);
   const isSubstanceRow = record.row.cells.some(
     (cell) => cell.kind === 'unit' && cell.startsSegment,
   );

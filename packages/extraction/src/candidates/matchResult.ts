@@ -1,4 +1,9 @@
-import { getSpecimenGroup, matchLabValue, type LabValueMatch } from '@venula/catalogue';
+import {
+  findLabValue,
+  getSpecimenGroup,
+  matchLabValue,
+  type LabValueMatch,
+} from '@venula/catalogue';
 import type { Section } from '../rows/sections.ts';
 
 const ARTERIAL_IDS = new Set([
@@ -30,6 +35,11 @@ export function isBloodOnlyName(name: string, unit: string): boolean {
 
 export function matchResult(name: string, unit: string, section: Section): LabValueMatch | null {
   const match = matchLabValue({ name, unit, specimen: section.specimen });
-  const isVenous = section.isVenousBloodGas && ARTERIAL_IDS.has(match?.labValue.id ?? '');
-  return isVenous ? null : match;
+  if (match === null || section.bloodGas === null) return match;
+  const labValue =
+    match.labValue.id === 'bicarbonate' ? findLabValue('blood-gas-bicarbonate') : match.labValue;
+  // The catalogue's blood gases are arterial, so venous ones must not match them.
+  if (labValue === null || (section.bloodGas === 'venous' && ARTERIAL_IDS.has(labValue.id)))
+    return null;
+  return { ...match, labValue };
 }

@@ -11,7 +11,8 @@ const MAX_SHARED_RANGE_FACTOR = 3;
 /** The printed range reveals the specimen where a section's title or its end was missed. */
 function reviseSpecimen(reading: Reading): Reading {
   const { match, printedRange, record, unit } = reading;
-  if (printedRange === null || printedRange.low === null) return reading;
+  if (printedRange === null || printedRange.low === null || reading.section.bloodGas !== null)
+    return reading;
   if (match?.isCertain && resemblesCatalogueRange(match.labValue, printedRange)) return reading;
   const isBlood = match !== null && getSpecimenGroup(match.labValue) === 'blood';
   const otherMatch = matchLabValue({

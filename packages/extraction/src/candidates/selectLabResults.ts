@@ -30,7 +30,9 @@ function hasKnownNameEvidence({ record, result, match, unit }: Reading): boolean
   if (result.isInResultPosition || result.range !== null) return true;
   if (unit !== '') return true;
   return (
-    match?.isCertain === true && (isDimensionless(match.labValue.unit) || record.name.length > 3)
+    match?.isCertain === true &&
+    (isDimensionless(match.labValue.unit) ||
+      (record.row.name.length > 3 && result.valueCell.startsSegment))
   );
 }
 

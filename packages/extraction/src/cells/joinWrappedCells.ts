@@ -1,6 +1,7 @@
 import { parseDate, type IsoDate } from '@venula/domain';
 import { getGap } from '../layout/geometry.ts';
 import { isMeasurementCell, splitSegments, type Cell, type Line } from './cell.ts';
+import { isResultLine } from './lineContent.ts';
 import { isUnitText } from './unitText.ts';
 
 /** In font sizes: the space between two lines of one cell. */
@@ -22,6 +23,26 @@ function joinCells(upper: Cell, lowerSegment: Cell[], line: Line, today: IsoDate
   return dateText === undefined ? null : { ...upper, kind: 'date', text: dateText };
 }
 
+/** A column of previous results can print the date of each beneath it. */
+function isDateOfResult(
+  segment: Cell[],
+  line: Line,
+  segmentBelow: Cell[],
+  lineBelow: Line,
+): boolean {
+  const dataCells = lineBelow.cells.filter(
+    (cell) => cell.kind !== 'text' || cell.text.endsWith(':'),
+  );
+  const isOnlyDate =
+    dataCells.length === 1 && segmentBelow.length === 1 && segmentBelow[0]?.kind === 'date';
+  return (
+    isOnlyDate &&
+    isResultLine(line) &&
+    segment.find(({ kind }) => kind !== 'flag')?.kind === 'number' &&
+    segment[0] !== line.cells[0]
+  );
+}
+
 /** Joins a unit or a date that a narrow column wraps: "Thousand" above "/uL", "12.03." above "2024". */
 export function joinWrappedCells(lines: Line[], today: IsoDate): Line[] {
   const absorbedCells = new Set<Cell>();
@@ -35,6 +56,10 @@ export function joinWrappedCells(lines: Line[], today: IsoDate): Line[] {
       const segmentBelow = segmentsBelow.find((below) =>
         below.some((cell) => segment.some((other) => getGap(cell, other) < 0)),
       );
+      if (segmentBelow && lineBelow && isDateOfResult(segment, line, segmentBelow, lineBelow)) {
+        for (const cell of segmentBelow) absorbedCells.add(cell);
+        return [...segment, ...segmentBelow.map((cell) => ({ ...cell, startsSegment: false }))];
+      }
       const joinedCell = lastCell && segmentBelow && joinCells(lastCell, segmentBelow, line, today);
       // A line with a number of its own is the next row, and "/nl" is its unit.
       const isNextRow = lineBelow?.cells.some(

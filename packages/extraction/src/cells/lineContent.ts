@@ -5,8 +5,14 @@ import { isRangeLabel } from './vocabulary.ts';
 /** Longer text that names no lab value is a sentence. */
 const MAX_LABEL_LENGTH = 40;
 
+/** Most stages ask about the same cells, and a lookup tries many spellings. */
+const nameFlags = new WeakMap<Cell, boolean>();
+
 export function isNameCell(cell: Cell): boolean {
-  return cell.kind === 'text' && isLabValueName(cell.text);
+  if (cell.kind !== 'text') return false;
+  const isName = nameFlags.get(cell) ?? isLabValueName(cell.text);
+  nameFlags.set(cell, isName);
+  return isName;
 }
 
 /** Whether `line` looks like a row of results, before its columns are known. */

@@ -4,8 +4,9 @@ import type { Cell, CellKind } from './cell.ts';
 
 /** In font sizes. The space of a monospaced font is 0.6 wide. */
 const MIN_SEGMENT_GAP = 0.8;
-/** Dot leaders, rules and column bars. Three points between digits are a range. */
-const SEPARATOR = /(?<!\d)(?:[.·…_] ?){3,}|\.{4,}|…+(?!\d)|[|│¦•]|[-=_─]{4,}/g;
+/** List numbers, dot leaders, rules and column bars. Three points between digits are a range. */
+const SEPARATOR =
+  /^\d{1,2}[.)](?= \p{L}{3})|(?<!\d)(?:[.·…_] ?){3,}|\.{4,}|…+(?!\d)|[|│¦•]|[-=_─]{4,}/gu;
 /** A scale drawn in characters, such as "..[--*--]..", whose signs would read as flags. */
 const DRAWN_SCALE =
   /(?<!\S)(?=\S*[-.=_·]\S*[-.=_·]\S*[-.=_·])[-.=_·*|()[\]<>+xXoOI#:●•■▪]{5,}(?!\S)/g;

@@ -1,10 +1,17 @@
 import { foldText, isKnownUnit } from '@venula/domain';
 
 /** The units without a slash that reports print. Others, such as "de" or "min", are also words. */
-const STANDALONE_UNIT =
-  /^(?:fl|pg|s|se[ckg]s?\.?|seconds|sekunden|segundos|mm|mm ?hg|kpa|torr|[μu]m?\^?3|ratio|index|indice|quotient|cumm|[gm]pl(?:-?u)?|(?:x ?)?10[\^*e]?(?:3|6|9|12)(?<![\d]{3}))$/;
+const STANDALONE_UNIT = new RegExp(
+  `^(?:${[
+    's|se[ckg]s?|seconds|sekunden|segundos',
+    String.raw`fl|pg|fmol|uug|(?:[μu]m?|mc|micras)\^?3`,
+    String.raw`mm(?: ?n\. ?w| 1a hora)?|mm ?hg|kpa|torr|[gm]pl(?:-?u)?|promille|ratio|index|indice|quotient`,
+    String.raw`cumm|(?:x|por|p\.) ?(?:mm3|[μu]l|campo)|(?:x ?)?10[\^*e](?:3|6|9|12)`,
+  ].join('|')})\\.?$`,
+);
 /** A quotient with a known denominator, such as "BAU/ml", is a unit even if it cannot be converted. */
-const UNKNOWN_QUOTIENT = /^[\p{L}.-]{1,8}\/(?:[mdμun]?l|k?g|mg|m?mol|24 ?h|min|mm3)$/u;
+const UNKNOWN_QUOTIENT =
+  /^[\p{L}.-]{1,8}(?:\/min|\/h)?\/(?:[mdμun]?l|k?g|mg|m?mol|24 ?h|min|mm3)$|^mpa[.·* ]?s$/u;
 const MAX_UNIT_WORD_COUNT = 5;
 
 export function removeBrackets(text: string): string {

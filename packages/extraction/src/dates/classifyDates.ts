@@ -1,4 +1,5 @@
 import { joinCellTexts, splitSegments, type Cell, type Line } from '../cells/cell.ts';
+import { isResultLine } from '../cells/lineContent.ts';
 import { getGap, uniteBoxes, type Span } from '../layout/geometry.ts';
 import { classifyDateLabel, type DateKind } from './dateLabels.ts';
 
@@ -62,7 +63,13 @@ function classifyLineDates(line: Line, linesAbove: Line[]): ClassifiedDate[] {
         (isInSentence ? null : classifyLabelAbove(uniteBoxes(segment), line, linesAbove)) ??
         (label === '' ? dates.at(-1)?.kind : null) ??
         (cell === line.cells[0] ? 'heading' : 'unlabelled');
-      dates.push({ cell, kind, isInSentence: isInSentence && kind !== 'heading' });
+      // The first date of a list stands beneath the heading "Date", and the others beneath it.
+      const startsLine =
+        cell === line.cells[0] &&
+        (kind === 'heading' || (kind === 'generic' && isResultLine(line)));
+      dates.push(
+        startsLine ? { cell, kind: 'heading', isInSentence: false } : { cell, kind, isInSentence },
+      );
     }
   }
   return dates;

@@ -1,3 +1,4 @@
+import { getEpochDay } from '@venula/domain';
 import type { Line } from '../cells/cell.ts';
 import { hasResultPart, isResultLine } from '../cells/lineContent.ts';
 import { hasDateColumns, type DateKind } from './dateLabels.ts';
@@ -14,7 +15,9 @@ export interface Anchor {
 
 /** Later kinds lie further from the draw. */
 const SUBSTITUTES_BY_PREFERENCE: DateKind[] = ['receipt', 'generic', 'order', 'report', 'print'];
-const REPORT_START_KINDS: DateKind[] = ['heading', 'receipt', 'generic', 'order'];
+const REPORT_START_KINDS: DateKind[] = ['heading', 'receipt', 'generic', 'order', 'report'];
+/** The dates of one report, from order to validation, mostly lie within this many days. */
+const MAX_PROCESSING_DAY_COUNT = 7;
 
 /** A date in a row of results belongs to that row, and dates in a row to their columns. */
 function listAnchors(lines: Line[], mentions: DateMentions): Anchor[] {
@@ -40,13 +43,12 @@ function filterByKind(anchors: Anchor[], kind: DateKind): Anchor[] {
   return fields.length > 0 ? fields : matches;
 }
 
-/** Bare dates head draws if at least two different ones are followed by results. */
-function selectDrawHeadings(anchors: Anchor[], lines: Line[]): Anchor[] {
-  const headings = filterByKind(anchors, 'heading');
-  const drawHeadings = headings.filter((anchor, index) =>
-    lines.slice(anchor.lineIndex, headings[index + 1]?.lineIndex).some(hasResultPart),
+/** Returns `dates` if they head draws: at least two different ones are followed by results. */
+function selectDrawHeadings(dates: Anchor[], lines: Line[]): Anchor[] {
+  const headings = dates.filter((anchor, index) =>
+    lines.slice(anchor.lineIndex, dates[index + 1]?.lineIndex).some(hasResultPart),
   );
-  return new Set(drawHeadings.map(({ mention }) => mention.date)).size > 1 ? drawHeadings : [];
+  return new Set(headings.map(({ mention }) => mention.date)).size > 1 ? headings : [];
 }
 
 /** Of the dates without a label the latest is that of the letter. The earliest may be of birth. */
@@ -58,33 +60,68 @@ function selectUnlabelledAnchors(anchors: Anchor[]): Anchor[] {
     .slice(-1);
 }
 
+function selectSubstitutes(anchors: Anchor[], lines: Line[]): Anchor[] {
+  const groups = SUBSTITUTES_BY_PREFERENCE.map((kind) => filterByKind(anchors, kind));
+  const titleDates = anchors.filter(
+    ({ mention }) => mention.kind === 'unlabelled' && !mention.isInSentence,
+  );
+  const series = [...groups, titleDates].map((group) => selectDrawHeadings(group, lines));
+  return (
+    [...series, ...groups].find((group) => group.length > 0) ?? selectUnlabelledAnchors(anchors)
+  );
+}
+
 function selectBestAnchors(anchors: Anchor[], lines: Line[]): Anchor[] {
-  const drawAnchors = [
+  const headings = filterByKind(anchors, 'heading');
+  const rowDates = headings.filter(({ lineIndex }) =>
+    lines.slice(lineIndex, lineIndex + 1).some(isResultLine),
+  );
+  const drawAnchors = new Set([
     ...filterByKind(anchors, 'collection'),
-    ...selectDrawHeadings(anchors, lines),
-  ];
-  if (drawAnchors.length > 0) return drawAnchors.map((anchor) => ({ ...anchor, isDrawDate: true }));
-  const substitutes = SUBSTITUTES_BY_PREFERENCE.map((kind) => filterByKind(anchors, kind));
-  return substitutes.find((group) => group.length > 0) ?? selectUnlabelledAnchors(anchors);
+    ...selectDrawHeadings(headings, lines),
+    ...rowDates,
+  ]);
+  if (drawAnchors.size === 0) return selectSubstitutes(anchors, lines);
+  return [...drawAnchors].map((anchor) => ({ ...anchor, isDrawDate: true }));
+}
+
+/** Groups anchors by the header that they stand in: no result and no page break lies between them. */
+function groupByHeader(anchors: Anchor[], lines: Line[]): Anchor[][] {
+  const groups = Map.groupBy(
+    anchors,
+    ({ lineIndex, pageNumber }) =>
+      `${pageNumber} ${lines.slice(0, lineIndex).findLastIndex(hasResultPart)}`,
+  );
+  return [...groups.values()];
 }
 
 /**
- * Selects the dates that say when results were drawn. A page without one continues its
- * predecessor, unless all of its dates are new: then it starts another report.
+ * Selects the dates that say when results were drawn. A header without a draw date continues the
+ * report before it, unless its dates lie far from those of that report: then it starts another.
  */
 export function selectAnchors(lines: Line[], mentions: DateMentions): Anchor[] {
   const anchors = listAnchors(lines, mentions);
   const bestAnchors = selectBestAnchors(anchors, lines);
-  const datedPageNumbers = new Set(bestAnchors.map((anchor) => anchor.pageNumber));
-  const knownDates = anchors
-    .filter((anchor) => datedPageNumbers.has(anchor.pageNumber) && anchor.mention.kind !== 'print')
-    .map(({ mention }) => mention.date);
+  const headers = Map.groupBy(groupByHeader(anchors, lines), (group) =>
+    group.some(({ mention }) => bestAnchors.some((best) => best.mention === mention)),
+  );
+  const knownDays = (headers.get(true) ?? [])
+    .flat()
+    .filter(({ mention }) => mention.kind !== 'print')
+    .map(({ mention }) => getEpochDay(mention.date));
+  const isNew = ({ mention }: Anchor) =>
+    knownDays.every((day) => Math.abs(getEpochDay(mention.date) - day) > MAX_PROCESSING_DAY_COUNT);
 
-  const otherReportAnchors = [...Map.groupBy(anchors, (anchor) => anchor.pageNumber)]
-    .filter(([pageNumber]) => !datedPageNumbers.has(pageNumber))
-    .filter(([, group]) => !group.some(({ mention }) => knownDates.includes(mention.date)))
-    .flatMap(([, group]) => selectBestAnchors(group, lines))
-    .filter(({ mention }) => REPORT_START_KINDS.includes(mention.kind) && !mention.isInSentence);
+  const otherReportAnchors = (headers.get(false) ?? [])
+    .flatMap((group) => selectBestAnchors(group, lines))
+    .filter(({ mention }) => REPORT_START_KINDS.includes(mention.kind) && !mention.isInSentence)
+    .filter(
+      (anchor) =>
+        isNew(anchor) &&
+        lines
+          .slice(anchor.lineIndex)
+          .some((line) => line.pageNumber === anchor.pageNumber && hasResultPart(line)),
+    );
   return [...bestAnchors, ...otherReportAnchors].sort(
     (first, second) => first.lineIndex - second.lineIndex,
   );

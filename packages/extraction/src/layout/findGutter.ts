@@ -1,6 +1,8 @@
 import { findLabValuesByPrintedName } from '@venula/catalogue';
+import { foldText } from '@venula/domain';
 import { isMeasurementCell, type Cell, type Line } from '../cells/cell.ts';
 import { isNameCell } from '../cells/lineContent.ts';
+import { matchHeadingPhrase } from '../tables/headingVocabulary.ts';
 import { getGap, type Span } from './geometry.ts';
 
 /** In font sizes. */
@@ -62,7 +64,11 @@ function findStaggeredGutter(lines: Line[], index: number): Span | null {
 /** Finds the gap between two titles that each have a number beneath them, if one is a known name. */
 function findGutterBetweenCards(lines: Line[], index: number): Span | null {
   const cells = lines[index]?.cells ?? [];
-  if (cells.some(isMeasurementCell) || !cells.some(isNameCell)) return null;
+  const hasName = cells.some(
+    (cell) =>
+      isNameCell(cell) && matchHeadingPhrase(foldText(cell.text), 0)?.end !== cell.text.length,
+  );
+  if (cells.some(isMeasurementCell) || !hasName) return null;
   const numbersBelow = lines
     .slice(index + 1, index + MAX_CARD_LINE_COUNT)
     .flatMap((line) => line.cells.filter((cell) => cell.kind === 'number' && cell.startsSegment));

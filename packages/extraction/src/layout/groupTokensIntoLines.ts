@@ -4,6 +4,9 @@ import { getCenterY, getGap, getHeight } from './geometry.ts';
 
 /** In font sizes. A cell centred beside a name of two lines is offset by more. */
 const MAX_CENTER_OFFSET = 0.45;
+/** In font sizes: the offset of a superscript or subscript from the word that it touches. */
+const MAX_SCRIPT_OFFSET = 0.7;
+const FULL_SIZE_SCALE = 0.85;
 /** In font sizes. Words that overlap by more are stacked, not adjacent. */
 const MAX_WORD_OVERLAP = 0.8;
 /** Comparing with the last few words lets a line follow the curve of a photographed page. */
@@ -20,14 +23,20 @@ function appendToken(line: OpenLine, token: TextToken): void {
   const lastTokens = line.tokens.slice(-REFERENCE_WORD_COUNT);
   line.height = Math.max(...lastTokens.map(getHeight));
   // Superscripts and punctuation do not sit on the centre of the line.
-  const fullSizeTokens = lastTokens.filter((other) => getHeight(other) >= 0.8 * line.height);
+  const fullSizeTokens = lastTokens.filter(
+    (other) => getHeight(other) >= FULL_SIZE_SCALE * line.height,
+  );
   line.centerY = computeMedian(fullSizeTokens.map(getCenterY));
 }
 
 function canAppendToken(line: OpenLine, token: TextToken): boolean {
   const height = Math.max(line.height, getHeight(token));
-  if (Math.abs(line.centerY - getCenterY(token)) > MAX_CENTER_OFFSET * height) return false;
   const lastToken = line.tokens.at(-1) ?? token;
+  const isScript =
+    getHeight(token) < FULL_SIZE_SCALE * height &&
+    Math.abs(token.left - lastToken.right) < height / 2;
+  const maxOffset = isScript ? MAX_SCRIPT_OFFSET : MAX_CENTER_OFFSET;
+  if (Math.abs(line.centerY - getCenterY(token)) > maxOffset * height) return false;
   const isOnSameBaseline = Math.abs(lastToken.bottom - token.bottom) < 0.2 * height;
   return isOnSameBaseline || getGap(lastToken, token) > -MAX_WORD_OVERLAP * height;
 }

@@ -1,4 +1,5 @@
 import { isLabValueName } from '@venula/catalogue';
+import { isUnitText } from '../cells/unitText.ts';
 import { computeMedian } from '../statistics.ts';
 import type { TextToken } from '../textToken.ts';
 import { getHeight } from './geometry.ts';
@@ -7,7 +8,9 @@ import { getHeight } from './geometry.ts';
 const MAX_WORD_GAP = 1.2;
 const MAX_LINE_GAP = 0.9;
 const SPACE_WIDTH = 0.3;
-const MIN_RESULT_COUNT = 3;
+const MIN_RESULT_COUNT = 2;
+const MAX_ITEM_START_WORD_COUNT = 6;
+const CONNECTIVE = /^(?:[·/–-]|und|sowie|ein(?:e[mnr]?)?|and|y|una?)$/;
 const RESULT_ITEM = /^(.+?):? [<>]? ?\d[\d.,]*(?![\d.,]* ?[-–] ?\d)(?:\s|$|[%;/])/;
 
 function joinTexts(tokens: TextToken[]): string {
@@ -42,9 +45,32 @@ function endsItem(item: TextToken[]): boolean {
   return endsSentence || (/[,;]$/.test(text) && / \S*\d|\p{Ll}{4} \p{Ll}/u.test(text));
 }
 
+/** Whether `tokens` start with a known name and its number, as "Leukozyten 6,2" does. */
+function startsResult(tokens: TextToken[]): boolean {
+  const name = RESULT_ITEM.exec(joinTexts(tokens.slice(0, MAX_ITEM_START_WORD_COUNT)))?.[1];
+  return (
+    name !== undefined &&
+    /^\p{L}/u.test(name) &&
+    !/^(?:[HL]|ab|bis|a)$/.test(name) &&
+    isLabValueName(name)
+  );
+}
+
+/** Splits at punctuation, at conjunctions, and where a known name follows a complete result. */
 function splitItems(tokens: TextToken[]): TextToken[][] {
   const items: TextToken[][] = [[]];
-  for (const token of tokens) {
+  for (const [index, token] of tokens.entries()) {
+    const hasResult =
+      startsResult(items.at(-1) ?? []) && !/\([^)]*$/.test(joinTexts(items.at(-1) ?? []));
+    if (
+      CONNECTIVE.test(token.text) &&
+      startsResult(tokens.slice(index + 1)) &&
+      (hasResult || /\p{L}{2}|y/u.test(token.text))
+    ) {
+      items.push([]);
+      continue;
+    }
+    if (hasResult && !isUnitText(token.text) && startsResult(tokens.slice(index))) items.push([]);
     const item = items.at(-1) ?? [];
     item.push(token);
     if (endsItem(item)) items.push([]);

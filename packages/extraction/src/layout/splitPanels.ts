@@ -46,6 +46,21 @@ function selectCells<PageLine extends Line>(lines: PageLine[], test: (cell: Cell
   });
 }
 
+/** A gutter is false if it cuts more results off their names than there are names beyond it. */
+function separatesPanels(block: Line[], splitX: number): boolean {
+  const leftLines = selectCells(block, (cell) => cell.left < splitX);
+  const rightNames = block.flatMap(({ cells }) =>
+    cells.filter((cell) => cell.left >= splitX && isNameCell(cell)),
+  );
+  const cutLines = block.filter(({ cells }) => {
+    const leftCells = cells.filter((cell) => cell.left < splitX);
+    const hasOpenName =
+      leftCells.some(isNameCell) && !leftCells.some(({ kind }) => kind === 'number');
+    return hasOpenName && cells[leftCells.length]?.kind === 'number';
+  });
+  return leftLines.length > 0 && cutLines.length <= rightNames.length;
+}
+
 /** Splits the lines of a page into panels, so that tables or cards side by side are read in turn. */
 export function splitPanels<PageLine extends Line>(lines: PageLine[]): PageLine[][] {
   for (const index of lines.keys()) {
@@ -57,7 +72,7 @@ export function splitPanels<PageLine extends Line>(lines: PageLine[]): PageLine[
     const end = index + 1 + below.lineCount;
     const block = lines.slice(start, end);
     const splitX = above.gutter.right;
-    if (block.every(({ left }) => left >= splitX)) continue;
+    if (!separatesPanels(block, splitX)) continue;
     return [
       lines.slice(0, start),
       ...splitPanels(selectCells(block, (cell) => cell.left < splitX)),

@@ -1,4 +1,5 @@
 import type { TextToken } from '../textToken.ts';
+import { repairDateTokens } from './repairDateTokens.ts';
 import { repairNameTokens } from './repairNameTokens.ts';
 import { repairUnitTokens } from './repairUnitTokens.ts';
 
@@ -9,8 +10,9 @@ function isFalseFlag({ text, secondReading = text, confidence = 1 }: TextToken):
   return /^[HL]$/.test(text) && secondReading !== text && confidence < MIN_FLAG_CONFIDENCE;
 }
 
-/** Repairs the names and units of one line of OCR tokens. The tokens of a text layer stay as they are. */
+/** Repairs the dates, names and units of one line of OCR tokens. The tokens of a text layer stay as they are. */
 export function repairTokens(lineTokens: TextToken[]): TextToken[] {
   if (lineTokens.every((token) => token.confidence === undefined)) return lineTokens;
-  return repairUnitTokens(repairNameTokens(lineTokens.filter((token) => !isFalseFlag(token))));
+  const tokens = lineTokens.filter((token) => !isFalseFlag(token));
+  return repairUnitTokens(repairNameTokens(repairDateTokens(tokens)));
 }

@@ -1,4 +1,4 @@
-import { computeMedian, computeSum } from '../statistics.ts';
+import { computeMedian, computeSum, findMinimum } from '../statistics.ts';
 import type { TextToken } from '../textToken.ts';
 
 /** A piece of text that a PDF draws in one font. `x` and `y` are the start of its baseline. */
@@ -13,21 +13,42 @@ export interface TextRun {
 }
 
 const ASCENT = 0.8;
+const UPWARD_ANGLE_DEGREES = 270;
+const NUMERIC_DATE = /^\d{1,4}([./-])\d\d?\1\d{2,4}(?: [\d:]+)?$/;
 /** Relative to the median font size. Portals print results up to 2.5 times as large as labels. */
 const MAX_FONT_SCALE = 3.5;
 const MIN_FONT_SCALE = 0.25;
 /** In font sizes. Overprinting for a bold face shifts the copy by less. */
 const MAX_DUPLICATE_OFFSET = 0.15;
 
-/** Keeps the runs in the page's main direction, which drops watermarks, and turns them upright. */
-function selectUprightRuns(runs: TextRun[]): TextRun[] {
-  const groups = [...Map.groupBy(runs, (run) => run.angleDegrees).values()];
-  const [mainRuns = []] = groups.sort((first, second) => second.length - first.length);
-  return mainRuns.map((run) => {
-    const angle = (run.angleDegrees * Math.PI) / 180;
-    const x = run.x * Math.cos(angle) + run.y * Math.sin(angle);
-    const y = run.y * Math.cos(angle) - run.x * Math.sin(angle);
-    return { ...run, x, y };
+/** Turns the page so that most of its text runs from left to right. */
+function turnUpright(runs: TextRun[]): TextRun[] {
+  const groups = [...Map.groupBy(runs, (run) => run.angleDegrees)];
+  const [mainAngle = 0] = findMinimum(groups, ([, group]) => -group.length) ?? [];
+  const [cosine, sine] = [Math.cos, Math.sin].map((project) =>
+    project((mainAngle * Math.PI) / 180),
+  ) as [number, number];
+  return runs.map((run) => ({
+    ...run,
+    x: run.x * cosine + run.y * sine,
+    y: run.y * cosine - run.x * sine,
+    angleDegrees: (run.angleDegrees - mainAngle + 360) % 360,
+  }));
+}
+
+/** Drops turned text, such as a watermark, except the dates that head narrow columns. */
+function selectHorizontalRuns(runs: TextRun[]): TextRun[] {
+  return runs.flatMap((run) => {
+    if (run.angleDegrees === 0) return [run];
+    if (run.angleDegrees !== UPWARD_ANGLE_DEGREES || !NUMERIC_DATE.test(run.text)) return [];
+    return [
+      {
+        ...run,
+        text: run.text.split(' ')[0] ?? '',
+        x: run.x - ASCENT * run.fontSize,
+        width: run.fontSize,
+      },
+    ];
   });
 }
 
@@ -67,7 +88,7 @@ function removeDuplicates(tokens: TextToken[]): TextToken[] {
 
 /** Splits runs into words, without watermarks and without text that is drawn twice. */
 export function convertRunsToTokens(runs: TextRun[]): TextToken[] {
-  const uprightRuns = selectUprightRuns(runs);
+  const uprightRuns = selectHorizontalRuns(turnUpright(runs));
   const medianFontSize = computeMedian(uprightRuns.map((run) => run.fontSize));
   const bodyRuns = uprightRuns.filter(
     ({ fontSize }) =>

@@ -61,7 +61,9 @@ function findNearestColumnDate(
   { headings, columns }: TableContext,
 ): DrawDate | undefined {
   const column = columns.get(cell);
-  const datedHeadings = headings.filter((heading) => heading.drawDate !== undefined);
+  const datedHeadings = headings.filter(
+    ({ drawDate, role }) => drawDate !== undefined && role === 'result',
+  );
   if (datedHeadings.length < 2 || (column?.role === 'result' && !column.isInferred))
     return undefined;
   const drawDate = findMinimum(datedHeadings, (heading) => getGap(heading, cell))?.drawDate;

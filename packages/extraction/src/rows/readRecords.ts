@@ -83,6 +83,17 @@ function completeFromRecord(
   };
 }
 
+/** If several rows have rival numbers, a row with a single number may have it in either column. */
+function markRivalColumns(records: ReportRecord[], columns: Columns): void {
+  const results = records
+    .filter(({ name }) => isLabValueName(name))
+    .flatMap((record) => record.results);
+  const rivalCount = results.filter((result) => result.hasRivalNumber).length;
+  if (rivalCount < Math.max(2, results.length / 3)) return;
+  for (const result of results)
+    result.hasRivalNumber ||= columns.get(result.valueCell)?.drawDate === undefined;
+}
+
 /** Reads the rows of a table, and joins the lines that belong to one result. */
 export function readRecords({ headings, lines }: Table, mentions: DateMentions): ReportRecord[] {
   const rows = mergeRangeCells(splitRows(lines), headings);
@@ -96,6 +107,7 @@ export function readRecords({ headings, lines }: Table, mentions: DateMentions):
     rawText: joinCellTexts(row.line.cells),
     results: readRowResults(row, { headings, columns, mentions }),
   }));
+  markRivalColumns(records, columns);
   const resultRecords = records.filter(
     ({ row, results }) => results.length > 0 || hasTextResult(row, columns),
   );

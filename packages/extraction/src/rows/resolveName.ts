@@ -19,6 +19,8 @@ export interface NameContext {
 const MAX_WRAP_GAP = 0.75;
 /** In font sizes: how far above its result the name of a card or a paragraph can be. */
 const MAX_STACK_GAP = 3;
+/** In font sizes: by how much a name below must be nearer to a number than the line above. */
+const MIN_GAP_DIFFERENCE = 0.5;
 const MAX_NAME_LINE_COUNT = 3;
 const MAX_STACK_LINE_COUNT = 5;
 /** The start of a line that can only continue a name, and the end of one that needs continuing. */
@@ -118,9 +120,28 @@ function findStackedName(context: NameContext, index: number): ResolvedName {
   return nearestName ?? { name: '', pieces: [] };
 }
 
+/** A tile can print its number above the name. The name then clings to the number. */
+function findNameBelow(context: NameContext, row: Row, index: number): ResolvedName | undefined {
+  const [rowAbove, rowBelow] = [context.rows[index - 1], context.rows[index + 1]];
+  if (
+    !rowBelow?.name ||
+    !context.freeRows.has(rowBelow) ||
+    !row.cells.some(({ kind }) => kind === 'unit')
+  )
+    return undefined;
+  const gapBelow = measureLineGap(row, rowBelow);
+  const gapAbove = rowAbove === undefined ? Infinity : measureLineGap(rowAbove, row);
+  if (gapBelow > MAX_WRAP_GAP || gapAbove < gapBelow + MIN_GAP_DIFFERENCE) return undefined;
+  const knownName = findKnownName(context, rowBelow, index + 1);
+  return {
+    name: knownName?.name ?? rowBelow.name,
+    pieces: [rowBelow, ...(knownName?.pieces ?? [])],
+  };
+}
+
 /** Returns the whole name of the result in `row`, which may wrap or stand above it. */
 export function resolveName(context: NameContext, row: Row): ResolvedName {
   const index = context.rows.indexOf(row);
-  if (row.name === '') return findStackedName(context, index);
+  if (row.name === '') return findNameBelow(context, row, index) ?? findStackedName(context, index);
   return findKnownName(context, row, index) ?? completeUnknownName(context, row, index);
 }

@@ -5,13 +5,12 @@ import { removeBrackets } from '../cells/unitText.ts';
 /** What the headings above a row say about its sample. */
 export interface Section {
   specimen: SpecimenGroup | null;
-  /** The catalogue's blood gases are arterial, so venous ones must not match them. */
-  isVenousBloodGas: boolean;
+  bloodGas: 'arterial' | 'venous' | null;
   /** Whether the title names one test, as "Albumin, urine" does, so that the next test ends it. */
   isSingleTest: boolean;
 }
 
-export const NO_SECTION: Section = { specimen: null, isVenousBloodGas: false, isSingleTest: false };
+export const NO_SECTION: Section = { specimen: null, bloodGas: null, isSingleTest: false };
 
 const SPECIMEN_PATTERNS: [SpecimenGroup, RegExp][] = [
   [
@@ -31,7 +30,13 @@ const SPECIMEN_PATTERNS: [SpecimenGroup, RegExp][] = [
 /** Titles of panels that are measured in blood unless they say otherwise. */
 const BLOOD_PANEL =
   /klinische chemie|bioquimica|quimica clinica|(?:clinical |bio)chemistry|metabolic|lipid|hormon|endo[ck]rin|schilddruse|thyroid|tiroid|leber|liver|hepat|niere|renal|kidney|ele[ck]trol[yi]t|ionograma|vitamin|serolog|i[mn]munolog|tumor|stoffwechsel|diabet|enzym|eisen|\biron\b|entzundung|ele[ck]tro(?:ph|f)ores/;
-const VENOUS_BLOOD_GAS = /(?=.*(?:\bgas|blutgas|\bbga\b|\bvbg\b))(?=.*(?:\bveno|\bvbg\b))/;
+const LETTER_SPACED_WORD = /(?<!\S)(?:\p{L} ){3,}\p{L}(?!\S)/gu;
+const BLOOD_GAS = /\bgas(?:es|ometria)?\b|blutgas|\b(?:bga|abg|vbg)\b|saure-? ?basen|acido-? ?base/;
+
+function readBloodGas(foldedTitle: string): Section['bloodGas'] {
+  if (!BLOOD_GAS.test(foldedTitle)) return null;
+  return /\bveno|\bvbg\b/.test(foldedTitle) ? 'venous' : 'arterial';
+}
 
 /** Returns the specimens that `text` names. */
 export function findSpecimens(text: string): SpecimenGroup[] {
@@ -45,16 +50,18 @@ export function findSpecimens(text: string): SpecimenGroup[] {
 }
 
 /** Returns the section that `title` opens, or null if the current one continues. */
-export function readSectionTitle(title: string): Section | null {
+export function readSectionTitle(printedTitle: string): Section | null {
+  const title = printedTitle.replace(LETTER_SPACED_WORD, (word) => word.replaceAll(' ', ''));
   const foldedTitle = foldText(title);
   const specimens = findSpecimens(title);
   // A letterhead that lists all samples of the order says nothing about the next row.
   if (specimens.length > 1) return NO_SECTION;
-  const specimen = specimens[0] ?? (BLOOD_PANEL.test(foldedTitle) ? 'blood' : null);
+  const specimen =
+    specimens[0] ?? (BLOOD_PANEL.test(foldedTitle) || BLOOD_GAS.test(foldedTitle) ? 'blood' : null);
   if (specimen === null) return null;
   return {
     specimen,
-    isVenousBloodGas: VENOUS_BLOOD_GAS.test(foldedTitle),
+    bloodGas: readBloodGas(foldedTitle),
     isSingleTest: isLabValueName(title),
   };
 }

@@ -53,7 +53,9 @@ function isUnheadedLimit(row: Row, cell: Cell, numbers: Cell[]): boolean {
 function isDisplacedResult(row: Row, cell: Cell, numbers: Cell[]): boolean {
   const plainNumbers = numbers.filter((other) => !hasComparator(other));
   const hasRange = row.cells.some((other) => other.kind === 'range' || hasComparator(other));
-  const hasTextResult = row.cells.some(({ kind }) => kind === 'textResult' || kind === 'date');
+  const hasTextResult = row.cells.some(
+    ({ kind, text }) => kind === 'textResult' && !/^norm/i.test(text),
+  );
   const isOnlyNumber = plainNumbers.length === 1 && plainNumbers[0] === cell;
   return isOnlyNumber && hasRange && !hasTextResult && row.name !== '';
 }
@@ -67,6 +69,7 @@ export function selectResultCells(row: Row, columns: Columns): Cell[] {
     const column = columns.get(cell);
     return column?.role === 'result' && column.isInferred !== true;
   });
+  const currentNumbers = numbers.filter((cell) => columns.get(cell)?.role !== 'previous');
   const hasDate = row.cells.some(({ kind }) => kind === 'date');
 
   return numbers.filter((cell) => {
@@ -78,8 +81,8 @@ export function selectResultCells(row: Row, columns: Columns): Cell[] {
       const isSecondResult = headedNumbers.every((other) => hasOwnUnit(row.cells, cell, other));
       return !isLimit && role !== 'other' && (isSecondResult || (hasDate && !hasComparator(cell)));
     }
-    if (isLimit) return isDisplacedResult(row, cell, numbers);
+    if (isLimit) return isDisplacedResult(row, cell, currentNumbers);
     if (role === 'other') return hasUnit;
-    return role === 'result' || !isUnheadedLimit(row, cell, numbers);
+    return role === 'result' || !isUnheadedLimit(row, cell, currentNumbers);
   });
 }

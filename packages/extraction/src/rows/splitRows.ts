@@ -1,5 +1,5 @@
 import { isLabValueName } from '@venula/catalogue';
-import { isMeasurementCell, joinCellTexts, type Cell } from '../cells/cell.ts';
+import { isMeasurementCell, isPlainNumber, joinCellTexts, type Cell } from '../cells/cell.ts';
 import { isNameCell } from '../cells/lineContent.ts';
 import { isAnnotation, isPreviousLabel, isRangeLabel, isResultLabel } from '../cells/vocabulary.ts';
 import type { DatedLine } from '../dates/assignDrawDates.ts';
@@ -18,6 +18,7 @@ export interface Row {
 /** In font sizes. */
 const MAX_NAME_INDENT = 1.5;
 const MAX_LABEL_WORD_COUNT = 3;
+const MAX_CODE_LENGTH = 2;
 /** The colon of a label, or the code of the performing site. */
 const NAME_SUFFIX = /(?: 0\d)?[\s:=]*$/;
 
@@ -31,11 +32,15 @@ function canBeName(cell: Cell): boolean {
 /** A row number or a numeric code can precede the name. */
 function isLeadingCode(cells: Cell[], index: number): boolean {
   const [cell, nextCell] = cells.slice(index);
-  if (!cell || !/^\d[\d.-]*$/.test(cell.text) || nextCell?.kind !== 'text') return false;
+  if (!cell || !/^\d+(?:-\d)?$/.test(cell.text) || nextCell?.kind !== 'text') return false;
   const precedesName = index === 0 || isNameCell(nextCell);
   return (
     precedesName &&
-    cells.slice(index + 1).some(isMeasurementCell) &&
+    cells
+      .slice(index + 1)
+      .some(
+        (other) => isPlainNumber(other) || other.kind === 'textResult' || other.kind === 'unit',
+      ) &&
     !cells.slice(0, index).some(isNameCell)
   );
 }
@@ -51,14 +56,18 @@ function listLeadingTexts({ cells }: DatedLine): Cell[] {
 /** Returns the left edge of the column that has the most text of known names. */
 function findNameColumn(lines: DatedLine[]): number | undefined {
   const names = lines.flatMap((line) =>
-    listLeadingTexts(line)
-      .filter(isNameCell)
-      .map(({ left, text }) => ({ left, text, line })),
+    line.cells.filter(isNameCell).map(({ left, text }) => ({ left, text, line })),
   );
   return findMinimum(names, ({ left, line }) => {
     const alignedNames = names.filter((name) => Math.abs(name.left - left) <= line.fontSize);
     return -computeSum(alignedNames.map((name) => name.text.length));
   })?.left;
+}
+
+function isInColumn(cell: Cell, columnLeft: number | undefined, line: DatedLine): boolean {
+  return (
+    columnLeft !== undefined && Math.abs(cell.left - columnLeft) <= MAX_NAME_INDENT * line.fontSize
+  );
 }
 
 function selectName(
@@ -68,11 +77,7 @@ function selectName(
   const textCells = listLeadingTexts(line);
   if (textCells.length <= 1) return { name: joinCellTexts(textCells), cells: textCells };
 
-  const columnCell = textCells.findLast(
-    (cell) =>
-      nameColumn !== undefined &&
-      Math.abs(cell.left - nameColumn) <= MAX_NAME_INDENT * line.fontSize,
-  );
+  const columnCell = textCells.findLast((cell) => isInColumn(cell, nameColumn, line));
   const otherCells = textCells.filter((cell) => parseSpecimenCode(cell.text) === null);
   const cell = columnCell ?? otherCells.find(isNameCell) ?? otherCells[0] ?? textCells[0];
   if (cell === undefined) return { name: '', cells: [] };
@@ -84,10 +89,25 @@ function selectName(
   return { name: `${cell.text} (${code.text})`, cells: [cell, code] };
 }
 
+/** Some tables put the result first and the name after it. */
+function findTrailingName(line: DatedLine, nameColumn: number | undefined): Cell | undefined {
+  if (listLeadingTexts(line).length > 0) return undefined;
+  const textCells = line.cells.filter(canBeName);
+  return (
+    textCells.find((cell) => cell.startsSegment && isInColumn(cell, nameColumn, line)) ??
+    textCells.find((cell) => isNameCell(cell) && cell.text.length > MAX_CODE_LENGTH)
+  );
+}
+
 /** Divides each line of a table into its name and its other cells. */
 export function splitRows(lines: DatedLine[]): Row[] {
   const nameColumn = findNameColumn(lines);
   return lines.map((line) => {
+    const trailingName = findTrailingName(line, nameColumn);
+    if (trailingName !== undefined) {
+      const cells = line.cells.filter((cell) => cell !== trailingName);
+      return { line, name: trailingName.text, nameCell: trailingName, cells };
+    }
     const { name, cells: nameCells } = selectName(line, nameColumn);
     const nameCell = nameCells[0] ?? null;
     const cells = line.cells.filter((cell) => {

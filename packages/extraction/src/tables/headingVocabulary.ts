@@ -35,7 +35,7 @@ const HEADING_PHRASES: [ColumnRole, string][] = [
   ],
   [
     'range',
-    String.raw`(?:(?:valor(?:es)?|val\.|v\.|rangos?|intervalos?|int\.|limites?|cifras|bio\S*|standard|expected|normal|optimal) ?(?:biologicos? )?(?:de )?)?(?:ref(?:erenc\w+|erenz\w*)?\b\S*|norm(?:al(?:es|idad)?|(?:al)?(?:bereich|wert)\w*)?|ranges?|rangos?|intervalos?|interval|limites|limits)(?: (?:range|interval|value|bereich|wert)\w*)*|(?:ziel|soll|richt|grenz|erwartungs)(?:bereich|wert)\w*|v\.? ?[rn]\.?|target|goal|objetivo`,
+    String.raw`(?:(?:valor(?:es)?|val\.|v\.|rangos?|intervalos?|int\.|limites?|cifras|bio\S*|standard|expected|normal|optimal) ?(?:biologicos? )?(?:de )?)?(?:ref(?:erenc\w+|erenz\w*)?\b\S*|norm(?:al(?:es|idad)?|(?:al)?(?:bereich|wert)\w*)?|ranges?|rangos?|intervalos?|interval|limites|limits)(?: (?:range|interval|value|bereich|wert)\w*)*|(?:ziel|soll|richt|grenz|erwartungs)(?:bereich|wert)\w*|v\.? ?[rn]\.?|soll|target|goal|objetivo`,
   ],
   [
     'unit',
@@ -43,7 +43,7 @@ const HEADING_PHRASES: [ColumnRole, string][] = [
   ],
   [
     'result',
-    String.raw`(?:(?:aktuell\w*|ihre?|current|your|observed|test|patient) )?(?:(?:mess)?ergebnis(?:se)?|erg\.|resultate?|(?:mess|ist)?werte?|befund|results?|values?|resultados?|valor(?:es)?)(?: (?:actual|hallados?|obtenidos?|aktuell|vom))?|aktuell|current|actual|absolut[oe]?s?|relativ[oe]?s?`,
+    String.raw`(?:(?:aktuell\w*|ihre?|current|your|observed|test|patient) )?(?:(?:mess)?ergebnis(?:se)?|erg\.|resultate?|(?:mess|ist)?werte?|befund|results?|values?|resultados?|valor(?:es)?)(?: (?:actual|hallados?|obtenidos?|aktuell|vom))?|aktuell|ist|current|actual|absolut[oe]?s?|relativ[oe]?s?`,
   ],
   [
     'name',

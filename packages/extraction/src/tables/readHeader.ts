@@ -47,6 +47,12 @@ function getRank(heading: Heading): number {
   return index === -1 ? ROLES_BY_PRECEDENCE.length : index;
 }
 
+function absorbHeading(heading: Heading, stackedHeading: Heading): void {
+  heading.unit ??= stackedHeading.unit;
+  if (heading.drawDate !== undefined && stackedHeading.role === 'previous')
+    heading.role = 'previous';
+}
+
 /** Keeps one heading of each stack. `lineHeadings` has the headings of each line. */
 export function mergeStackedHeadings(lineHeadings: Heading[][]): Heading[] {
   const entries = lineHeadings.flatMap((headings, lineIndex) =>
@@ -60,7 +66,7 @@ export function mergeStackedHeadings(lineHeadings: Heading[][]): Heading[] {
       (other) => other.lineIndex !== entry.lineIndex && getGap(other.heading, entry.heading) < 0,
     );
     if (stackedEntry === undefined) keptEntries.push(entry);
-    else stackedEntry.heading.unit ??= entry.heading.unit;
+    else absorbHeading(stackedEntry.heading, entry.heading);
   }
   return keptEntries
     .map(({ heading }) => heading)
