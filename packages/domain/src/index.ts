@@ -20,6 +20,7 @@ export * from './review/buildDrawSet.ts';
 export * from './review/changeMatch.ts';
 export * from './review/createBackupReview.ts';
 export { createReview } from './review/createReview.ts';
+export { hasSameNameAndUnit } from './review/customValueNames.ts';
 export * from './review/editReview.ts';
 export type { EvaluatedLine } from './review/evaluateLine.ts';
 export * from './review/evaluateReview.ts';

@@ -8,18 +8,17 @@ interface DiscardPrompt {
   skipPrompt: () => void;
 }
 
-/** Asks before the screen closes while `hasChanges`, whether by button, swipe or Android back. */
-export function useDiscardPrompt(
-  hasChanges: boolean,
-  texts?: { title: string; message: string },
-): DiscardPrompt {
-  const { t } = useI18n();
-  const navigation = useNavigation();
-  const requestConfirmation = useConfirm();
-  const isSkippedRef = useRef(false);
+interface DiscardTexts {
+  title: string;
+  message: string;
+}
 
-  async function confirmDiscard(): Promise<boolean> {
-    return requestConfirmation({
+/** Returns a function that asks whether to discard the input, for a form in a sheet. */
+export function useDiscardConfirmation(texts?: DiscardTexts): () => Promise<boolean> {
+  const { t } = useI18n();
+  const requestConfirmation = useConfirm();
+  return () =>
+    requestConfirmation({
       title: t('common.discard.title'),
       message: t('common.discard.message'),
       confirmLabel: t('common.discard.confirm'),
@@ -27,7 +26,13 @@ export function useDiscardPrompt(
       isDestructive: true,
       ...texts,
     });
-  }
+}
+
+/** Asks before the screen closes while `hasChanges`, whether by button, swipe or Android back. */
+export function useDiscardPrompt(hasChanges: boolean, texts?: DiscardTexts): DiscardPrompt {
+  const navigation = useNavigation();
+  const confirmDiscard = useDiscardConfirmation(texts);
+  const isSkippedRef = useRef(false);
 
   usePreventRemove(hasChanges, ({ data }) => {
     const answer = isSkippedRef.current ? Promise.resolve(true) : confirmDiscard();

@@ -1,5 +1,6 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { StackScreenProps } from '@react-navigation/stack';
+import type { ContextKind } from '@venula/domain';
 
 export type TabParamList = {
   Dashboard: undefined;
@@ -24,10 +25,11 @@ export type RootParamList = {
   Trend: { labValueId: string };
   AllValues: undefined;
   Summary: { drawId: string };
-  Category: { categoryId: string };
+  /** A null `categoryId` lists the user's custom values. */
+  Category: { categoryId: string | null };
   LabValue: { labValueId: string };
   CustomValueEditor: { customValueId?: string; initialName?: string } | undefined;
-  ContextEditor: { entryId?: string } | undefined;
+  ContextEditor: { entryId?: string; initialKind?: ContextKind } | undefined;
   ImportReport: { source: 'photo' | 'pdf' };
   ImportPreviousApp: undefined;
   Profile: undefined;

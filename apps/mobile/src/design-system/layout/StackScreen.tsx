@@ -8,8 +8,12 @@ import { IconButton } from '../controls/IconButton';
 import { Text } from '../primitives/Text';
 import { SCREEN_GAP, SCREEN_MARGIN } from '../theme/metrics';
 import { HEADER_HEIGHT, HeaderBar } from './HeaderBar';
+import { HeaderGradient } from './HeaderGradient';
 import { ScreenBody, type ScreenContentProps } from './ScreenBody';
 import { useSidePadding } from './useLayout';
+
+/** At display size, a word such as "Transferrinsättigung" is wider than a 320 pt screen. */
+const LONG_WORD_PATTERN = /[^\s-]{16}/;
 
 interface StackScreenProps<Item> extends ScreenContentProps<Item> {
   title: string;
@@ -21,6 +25,7 @@ interface StackScreenProps<Item> extends ScreenContentProps<Item> {
   actions?: ReactNode;
   /** Stays at the bottom, above the keyboard. */
   footer?: ReactNode;
+  hasGradient?: boolean;
   /** Widens the content on a tablet, for `Columns`. */
   isWide?: boolean;
 }
@@ -32,6 +37,7 @@ export function StackScreen<Item>({
   subtitle,
   actions,
   footer,
+  hasGradient = false,
   isWide,
   children,
   ...contentProps
@@ -53,6 +59,7 @@ export function StackScreen<Item>({
 
   return (
     <View role="main" flex={1} bg="background">
+      {hasGradient && <HeaderGradient isVisible={!isScrolled} />}
       <HeaderBar isScrolled={isScrolled} sidePadding={side}>
         {!isFirstScreen && (
           <IconButton
@@ -84,10 +91,12 @@ export function StackScreen<Item>({
       >
         {isTitleLarge && (
           <YStack px="1" gap={2}>
-            <Text variant="display" headingLevel={1}>
+            <Text variant={LONG_WORD_PATTERN.test(title) ? 'title' : 'display'} headingLevel={1}>
               {title}
             </Text>
-            {subtitle !== undefined && <Text color="textSecondary">{subtitle}</Text>}
+            {subtitle !== undefined && (
+              <Text color={hasGradient ? 'textPrimary' : 'textSecondary'}>{subtitle}</Text>
+            )}
           </YStack>
         )}
         {children}

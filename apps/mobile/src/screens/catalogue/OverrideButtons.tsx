@@ -1,0 +1,66 @@
+import type { LabValue } from '@venula/catalogue';
+import { formatRange, type Range, type RangeOverride } from '@venula/domain';
+import { useState, type ReactNode } from 'react';
+import { useErrorToast } from '../../components/useErrorToast';
+import { useSuccessToast } from '../../components/useSuccessToast';
+import { useOverrideActions } from '../../data';
+import { Button, useConfirm, YStack } from '../../design-system';
+import { useI18n } from '../../i18n';
+import { OverrideSheet } from './OverrideSheet';
+
+interface OverrideButtonsProps {
+  labValue: LabValue;
+  override: RangeOverride | null;
+  defaultRange: Range | null;
+}
+
+export function OverrideButtons(props: OverrideButtonsProps): ReactNode {
+  const { labValue, override } = props;
+  const { t, language } = useI18n();
+  const { deleteOverride } = useOverrideActions();
+  const requestConfirmation = useConfirm();
+  const showSuccess = useSuccessToast();
+  const showError = useErrorToast();
+  const [sheet, setSheet] = useState({ isOpen: false, openingCount: 0 });
+
+  async function confirmAndRestore(removedOverride: RangeOverride): Promise<void> {
+    const isConfirmed = await requestConfirmation({
+      title: t('catalogue.override.restoreTitle'),
+      message: t('catalogue.override.restoreMessage', {
+        range: formatRange(removedOverride, language),
+        name: labValue.shortNames[language],
+      }),
+      confirmLabel: t('catalogue.override.restore'),
+    });
+    if (!isConfirmed) return;
+    await deleteOverride(removedOverride);
+    showSuccess(t('catalogue.override.restored'));
+  }
+
+  return (
+    <YStack>
+      <Button
+        label={t(override ? 'catalogue.override.edit' : 'catalogue.override.action')}
+        variant="secondary"
+        isCompact
+        onPress={() => setSheet({ isOpen: true, openingCount: sheet.openingCount + 1 })}
+      />
+      {override && (
+        <YStack mt="1" mb={-8}>
+          <Button
+            label={t('catalogue.override.restore')}
+            variant="plain"
+            isCompact
+            onPress={() => void confirmAndRestore(override).catch(showError)}
+          />
+        </YStack>
+      )}
+      <OverrideSheet
+        key={sheet.openingCount}
+        {...props}
+        isOpen={sheet.isOpen}
+        onClose={() => setSheet({ ...sheet, isOpen: false })}
+      />
+    </YStack>
+  );
+}

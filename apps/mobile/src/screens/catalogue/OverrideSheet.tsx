@@ -1,0 +1,72 @@
+import type { LabValue } from '@venula/catalogue';
+import { formatUnit, type Range, type RangeOverride } from '@venula/domain';
+import { useState, type ReactNode } from 'react';
+import { SubmitButton } from '../../components/SubmitButton';
+import { useDiscardConfirmation } from '../../components/useDiscardPrompt';
+import { useFormSubmit } from '../../components/useFormSubmit';
+import { useSuccessToast } from '../../components/useSuccessToast';
+import { useOverrideActions } from '../../data';
+import { Sheet, Text, useZodForm } from '../../design-system';
+import { useI18n } from '../../i18n';
+import { BoundFields } from './BoundFields';
+import { formatBoundTexts, overrideFormSchema } from './rangeForms';
+
+interface OverrideSheetProps {
+  isOpen: boolean;
+  labValue: LabValue;
+  override: RangeOverride | null;
+  defaultRange: Range | null;
+  onClose: () => void;
+}
+
+/** Reads `override` and `defaultRange` once, so each opening needs a new `key`. */
+export function OverrideSheet({
+  isOpen,
+  labValue,
+  override,
+  defaultRange,
+  onClose,
+}: OverrideSheetProps): ReactNode {
+  const { t, language } = useI18n();
+  const { saveOverride } = useOverrideActions();
+  const confirmDiscard = useDiscardConfirmation();
+  const showSuccess = useSuccessToast();
+  const [original] = useState(override);
+  const form = useZodForm(overrideFormSchema, formatBoundTexts(original ?? defaultRange, language));
+  const { isDirty } = form.formState;
+  const unitText = formatUnit(labValue.unit);
+
+  const submission = useFormSubmit(form, async (range) => {
+    await saveOverride({ ...range, labValueId: labValue.id }, original);
+    showSuccess(t('catalogue.override.saved'));
+    onClose();
+  });
+
+  async function requestClose(): Promise<void> {
+    if (!isDirty || (await confirmDiscard())) onClose();
+  }
+
+  return (
+    <Sheet
+      isOpen={isOpen}
+      onClose={() => void requestClose()}
+      isDragDisabled={isDirty}
+      title={t('catalogue.range.ownTitle')}
+      footer={<SubmitButton label={t('common.save')} submission={submission} />}
+    >
+      <Text color="textSecondary">
+        {t('catalogue.override.explanation', { name: labValue.shortNames[language] })}
+      </Text>
+      {unitText !== '' && (
+        <Text variant="bodyStrong">{t('catalogue.override.unit', { unit: unitText })}</Text>
+      )}
+      <BoundFields
+        form={form}
+        lowName="low"
+        highName="high"
+        hasMinusKey={labValue.plausibleRange.low < 0}
+        onSubmit={submission.submitForm}
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,62 @@
+import {
+  boundOrderIssue,
+  boundRequiredIssue,
+  customLabValueSchema,
+  formatTypedNumber,
+  hasBound,
+  hasOrderedBounds,
+  hasSameNameAndUnit,
+  rangeFields,
+  type CustomLabValue,
+  type Language,
+  type Range,
+  type Specimen,
+} from '@venula/domain';
+import type { UseFormReturn } from 'react-hook-form';
+import { z } from 'zod';
+import { numberTextSchema } from '../../design-system';
+
+interface BoundTexts {
+  low: string;
+  high: string;
+}
+
+interface CustomValueTexts extends BoundTexts {
+  name: string;
+  unit: string;
+  specimen: Specimen;
+}
+
+type CustomValueContent = Omit<CustomLabValue, 'id' | 'revisionId'>;
+export type CustomValueForm = UseFormReturn<CustomValueTexts, unknown, CustomValueContent>;
+
+const boundSchema = numberTextSchema.pipe(rangeFields.low);
+const boundFields = { low: boundSchema, high: boundSchema };
+
+/** An open bound is an empty field. */
+export function formatBoundTexts(range: Range | null, language: Language): BoundTexts {
+  function formatBound(bound: number | null = null): string {
+    return bound === null ? '' : formatTypedNumber(bound, language);
+  }
+  return { low: formatBound(range?.low), high: formatBound(range?.high) };
+}
+
+export const overrideFormSchema = z
+  .object(boundFields)
+  .refine(hasBound, boundRequiredIssue)
+  .refine(hasOrderedBounds, boundOrderIssue);
+
+/** An import matches a custom value by name and unit, so no two may share both. */
+export function createCustomValueFormSchema(
+  otherValues: CustomLabValue[],
+  duplicateMessage: string,
+): z.ZodType<CustomValueContent, CustomValueTexts> {
+  const { name, unit, specimen } = customLabValueSchema.shape;
+  return z
+    .object({ name, unit: unit.trim(), specimen, ...boundFields })
+    .refine(hasOrderedBounds, boundOrderIssue)
+    .refine((content) => !otherValues.some((other) => hasSameNameAndUnit(other, content)), {
+      message: duplicateMessage,
+      path: ['name'],
+    });
+}
