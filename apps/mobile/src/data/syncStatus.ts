@@ -21,6 +21,12 @@ export function useIsOnline(): boolean {
   return isConnected && isServerReachable !== false;
 }
 
+/** Returns `refresh` alone, so that a screen does not render again on each step of a sync. */
+export function useRefresh(): SyncStatus['refresh'] {
+  const sync = useAppField('account')?.sync;
+  return async () => sync?.refresh();
+}
+
 export function useSyncStatus(): SyncStatus {
   const { queue, sync } = useAppField('account') ?? {};
   return {
@@ -31,6 +37,6 @@ export function useSyncStatus(): SyncStatus {
     dismissRejectedEdit: async (id) => queue?.removeMutation(id),
     unreadableEditCount: useObservedField(queue, 'unreadableEditCount') ?? 0,
     discardUnreadableEdits: async () => queue?.discardUnreadableEdits(),
-    refresh: async () => sync?.refresh(),
+    refresh: useRefresh(),
   };
 }

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { useSyncStatus } from '../../data';
+import { useRefresh } from '../../data';
 import { EmptyState, GroupedRow, SearchField, StackScreen, View } from '../../design-system';
 import { useI18n } from '../../i18n';
 import { useMeasuredValueSearch } from './useMeasuredValueSearch';
@@ -7,7 +7,7 @@ import { ValueTrendRow } from './ValueTrendRow';
 
 export function AllValuesScreen(): ReactNode {
   const { t } = useI18n();
-  const { refresh } = useSyncStatus();
+  const refresh = useRefresh();
   const { query, setQuery, appliedQuery, measurements } = useMeasuredValueSearch();
   return (
     <StackScreen

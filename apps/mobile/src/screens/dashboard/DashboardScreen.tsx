@@ -1,7 +1,7 @@
 import type { EvaluatedDraw } from '@venula/domain';
 import type { ReactNode } from 'react';
 import { useAddResults } from '../../components/useAddResults';
-import { useEvaluatedRecord, useSyncStatus } from '../../data';
+import { useEvaluatedRecord, useRefresh } from '../../data';
 import {
   Columns,
   IconButton,
@@ -22,7 +22,7 @@ import { PinnedValues } from './PinnedValues';
 export function DashboardScreen(): ReactNode {
   const { t } = useI18n();
   const [latestDraw] = useEvaluatedRecord().draws;
-  const { refresh } = useSyncStatus();
+  const refresh = useRefresh();
   const { openAddSheet, openReportSheet, sheets } = useAddResults();
   return (
     <TabScreen
