@@ -4,21 +4,43 @@ import { normalizeIllumination, removeBackground } from './image/background.ts';
 import { darkenFaintText, stretchContrast } from './image/contrast.ts';
 import { invertDarkBands } from './image/darkBands.ts';
 import type { DecodedImage } from './image/decodeImage.ts';
+import type { GrayImage } from './image/grayImage.ts';
 import { eraseOutsidePaper } from './image/paperMask.ts';
 import { sharpenImage } from './image/sharpen.ts';
+import { assertBlank, assertTextHeight } from './imageQuality.ts';
 
-/** Returns black text in straight rows on white, possibly upside down. Null if there is no text. */
-export async function preparePage({ image }: DecodedImage): Promise<Page | null> {
+export interface PreparedPage extends Page {
+  /** The height of digits in pixels of the uploaded file. */
+  fileTextHeight: number;
+}
+
+/** Returns the ink on the paper, from which the geometry is measured. */
+function findInk(image: GrayImage): GrayImage {
   const evenImage = normalizeIllumination(image);
   eraseOutsidePaper(evenImage, image);
-  const inkImage = stretchContrast(evenImage);
-  const direction = findTextDirection(inkImage);
-  if (direction === null) return null;
+  return stretchContrast(evenImage);
+}
 
-  const { image: straightImage, textHeight } = straightenPage(image, inkImage, direction);
-  invertDarkBands(straightImage, textHeight);
-  const textImage = await sharpenImage(removeBackground(straightImage, textHeight), textHeight);
-  const pageImage = stretchContrast(textImage);
-  darkenFaintText(pageImage);
-  return { image: pageImage, textHeight };
+async function isolateText({ image, textHeight }: Page): Promise<GrayImage> {
+  invertDarkBands(image, textHeight);
+  const textImage = stretchContrast(
+    await sharpenImage(removeBackground(image, textHeight), textHeight),
+  );
+  darkenFaintText(textImage);
+  return textImage;
+}
+
+/** Returns black text in straight rows on white, possibly upside down. Null for a blank page. */
+export async function preparePage({ image, scale }: DecodedImage): Promise<PreparedPage | null> {
+  const inkImage = findInk(image);
+  const direction = findTextDirection(inkImage);
+  if (direction === null) {
+    assertBlank(inkImage);
+    return null;
+  }
+  const fileTextHeight = direction.textHeight / scale;
+  assertTextHeight(fileTextHeight);
+
+  const page = straightenPage(image, inkImage, direction);
+  return { image: await isolateText(page), textHeight: page.textHeight, fileTextHeight };
 }

@@ -1,7 +1,7 @@
 /** Printed text, what OCR returns for it, and the cost of that error. Any other edit costs 1. */
 const CONFUSIONS: [printed: string, misreadings: string[], cost: number][] = [
   ['l', ['i', '1', '|', '!', ']'], 0.1],
-  ['l', ['t', 'j', ')', 'e', 'ü', 'x'], 0.4],
+  ['l', ['t', 'j', ')', 'e', 'ü', 'x', 'v'], 0.4],
   ['l', ['ll', 'il', 'li', '1l', 'l1', 'lt'], 0.15],
   ['l', [''], 0.5],
   ['i', ['l', '1', '|'], 0.1],
@@ -33,6 +33,7 @@ const CONFUSIONS: [printed: string, misreadings: string[], cost: number][] = [
   ['%', ['x', '&', '$', 'k'], 0.45],
   ['^', ['', '*', 'e', 'a', '°', '"', '”', '’', "'", '~'], 0.05],
   ['^', ['4', '7', '7”', '4*'], 0.2],
+  ['9/l', ['%', '%l', '%1'], 0.4],
   ['x', ['×', '*', 'xx'], 0.05],
   ['1', ['l', 'i'], 0.2],
   ['0', ['o'], 0.2],
@@ -66,7 +67,7 @@ const CONFUSIONS: [printed: string, misreadings: string[], cost: number][] = [
     ],
     0.4,
   ]),
-  ['', ['.', ',', ':', ';', "'", '-', '|', '*', '°', '?', ' '], 0.15],
+  ['', ['.', ',', ':', ';', "'", '-', '|', '*', '°', '?', ' ', '{', '}', '[', ']'], 0.15],
 ];
 
 const CONFUSIONS_BY_LAST_CHARACTER = Map.groupBy(CONFUSIONS, ([printed]) => printed.slice(-1));

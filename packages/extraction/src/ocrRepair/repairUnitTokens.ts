@@ -35,18 +35,24 @@ function isUnitPosition(tokens: TextToken[], index: number): boolean {
   return (followsNumber || fillsCell) && tokens.some(isNumberToken) && !isName;
 }
 
+function arePiecesOfUnit(first: TextToken, second: TextToken): boolean {
+  if (isCellBoundary(first, second)) return false;
+  if (/\/\|?$/.test(first.text)) return /^(?:\p{L}{1,4}|1)$/u.test(second.text);
+  if (/^\/\S{1,2}$/.test(second.text))
+    return /^\p{L}{1,4}$/u.test(first.text) && !FLAG_OR_CONNECTOR.test(first.text);
+  return (
+    /^(?:\p{L}{1,4}\/[dmnµup]|[µunpm]mo)$/u.test(first.text) &&
+    /^[lLI1|](?:\/.)?$/.test(second.text)
+  );
+}
+
 /** Joins "mg/d" and "l", which the wide glyphs of a monospaced font make two words. */
 function joinUnitPieces(tokens: TextToken[]): TextToken[] {
   const joinedTokens: TextToken[] = [];
   for (const token of tokens) {
     const previous = joinedTokens.at(-1);
-    const isPiece =
-      previous !== undefined &&
-      ((/\/\|?$/.test(previous.text) && /^\p{L}{1,4}$/u.test(token.text)) ||
-        (/^(?:\p{L}{1,4}\/[dmnµup]?|mmo|[µunpm]mol?)$/u.test(previous.text) &&
-          /^[lLI1|](?:\/.)?$|^\/.$/.test(token.text))) &&
-      !isCellBoundary(previous, token);
-    if (isPiece) joinedTokens.splice(-1, 1, joinTokens(previous, token));
+    if (previous !== undefined && arePiecesOfUnit(previous, token))
+      joinedTokens.splice(-1, 1, joinTokens(previous, token));
     else joinedTokens.push(token);
   }
   return joinedTokens;

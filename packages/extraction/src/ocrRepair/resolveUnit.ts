@@ -41,10 +41,14 @@ function getTypicalRange({ rangeRules, plausibleRange }: LabValue): Range {
 }
 
 /** Grows with the distance of the printed range, or else of the value, from the catalogue's limits. */
-function getMagnitudeCost({ value, unit, printedRange }: Reading, labValue: LabValue): number {
+function getMagnitudeCost(
+  { value, comparator, unit, printedRange }: Reading,
+  labValue: LabValue,
+): number {
   const bound = printedRange?.high ?? printedRange?.low ?? null;
   const convertedNumber = convertValue(bound ?? value, unit, labValue);
-  if (convertedNumber === null) return 0;
+  // A limit of detection says little about the usual values.
+  if (convertedNumber === null || (bound === null && comparator !== null)) return 0;
   const excessFactor = getExcessFactor(convertedNumber, getTypicalRange(labValue));
   const decades = Math.log10(excessFactor / (bound === null ? MAX_VALUE_FACTOR : MAX_RANGE_FACTOR));
   return Math.min(MAX_MAGNITUDE_COST, COST_PER_DECADE * Math.max(0, decades));

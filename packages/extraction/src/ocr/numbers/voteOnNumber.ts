@@ -11,6 +11,8 @@ export interface Vote extends Reading {
 const NUMBER_PATTERN =
   /^[([*+<>=-]*(?!0\d\d)\d+(?:[.,:/-]\d+)*(?:[-)\]*+%HL]|[a-z]*\/[a-z/\d]+|[fp][lLg])*[.,:;]?$/;
 
+const DATE_PATTERN = /^\(?(?:[0-3]?\d([./-])[0-3]?\d\1(?:19|20)?\d\d|20\d\d-[01]\d-[0-3]\d)[),.]*$/;
+
 function getDigits(text: string): string {
   return text.replace(/\D/g, '');
 }
@@ -68,7 +70,7 @@ function scoreReading(
   ink: InkEvidence,
 ): number {
   const supporters = readings.filter((other) => isSupportedBy(text, other.text));
-  const formScore = NUMBER_PATTERN.test(text) ? 0.6 : 0;
+  const formScore = (NUMBER_PATTERN.test(text) ? 0.6 : 0) + (DATE_PATTERN.test(text) ? 1.5 : 0);
   const inkScore = fitsGlyphCount(text, ink) ? 1.2 : 0;
   return (
     getSum(supporters.map((supporter) => 1 + supporter.confidence / 2)) +
@@ -85,6 +87,12 @@ function findRival(text: string, readings: Reading[], ink: InkEvidence): string 
   const rivals = readings
     .map((reading) => reading.text)
     .filter((other) => getNumberKey(other) !== key);
+  // A date checks its own form, so only another date or other digits contradict it.
+  if (DATE_PATTERN.test(text)) {
+    const isRival = (rival: string): boolean =>
+      DATE_PATTERN.test(rival) || (agreeingCount < 2 && getDigits(rival) !== getDigits(text));
+    return rivals.find(isRival);
+  }
   if (agreeingCount < 2) return rivals[0];
   return rivals.find(
     (rival) =>

@@ -1,7 +1,8 @@
 import type { Page } from '../geometry/straightenPage.ts';
 import { getWidth, rotateHalfTurn } from '../image/grayImage.ts';
+import { getMeanConfidence } from '../imageQuality.ts';
 import { findSegments, type Segment } from '../segmentation/segments.ts';
-import { getSum } from '../statistics.ts';
+
 import { mapConcurrently } from './mapConcurrently.ts';
 import { FIRST_READER } from './readers.ts';
 import { readWords, sliceSegment } from './readSegment.ts';
@@ -32,9 +33,7 @@ async function segmentAndSample(page: Page): Promise<SegmentedPage> {
     await mapConcurrently(samples, (sample) => readWords(page.image, sample, FIRST_READER))
   ).flat();
 
-  const characterCount = getSum(words.map(({ text }) => text.length));
-  const confidenceSum = getSum(words.map(({ text, confidence }) => text.length * confidence));
-  return { ...page, segments, sampleConfidence: confidenceSum / Math.max(1, characterCount) };
+  return { ...page, segments, sampleConfidence: getMeanConfidence(words) };
 }
 
 /** Segments `page`, turned by 180 degrees if a sample of its text reads better that way. */
