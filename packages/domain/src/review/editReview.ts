@@ -32,6 +32,11 @@ export function convertLines(review: Review, keys: Set<number>): Review {
   return mapLines(review, (line) => (keys.has(line.key) ? { ...line, isConverted: true } : line));
 }
 
+export function dismissValueWarnings(review: Review, line: ReviewLine): Review {
+  const warningCodes = line.warningCodes.filter((code) => code === 'uncertain_match');
+  return updateLine(review, line.key, { warningCodes });
+}
+
 /** Replaces what was read. The user has now checked the number, so its warnings go. */
 export function editLineResult(
   review: Review,
@@ -45,10 +50,9 @@ export function editLineResult(
   if (edit.value === value && printedRange?.unit === unit) {
     result.printedRange = { ...printedRange, unit: edit.unit };
   }
-  return updateLine(review, line.key, {
+  return updateLine(dismissValueWarnings(review, line), line.key, {
     result,
     isConverted: line.isConverted && edit.unit === unit,
     decision: line.decision === 'skip' ? 'default' : line.decision,
-    warningCodes: line.warningCodes.filter((code) => code === 'uncertain_match'),
   });
 }

@@ -8,8 +8,8 @@ export const reviewTranslations = defineTranslations({
       values: { one: '{{count}} value needs a look.', other: '{{count}} values need a look.' },
       dates: { one: '{{count}} date needs a look.', other: '{{count}} dates need a look.' },
       omitted: {
-        one: '{{count}} line was not imported; see the end of the list.',
-        other: '{{count}} lines were not imported; see the end of the list.',
+        one: '{{count}} line was not imported.',
+        other: '{{count}} lines were not imported.',
       },
       unsaved: 'Nothing is saved until you confirm.',
       nothingNew: 'There is nothing new to save.',
@@ -21,8 +21,8 @@ export const reviewTranslations = defineTranslations({
       other: 'Pages {{pages}} could not be read. Their values are not imported.',
     },
     convertible: {
-      one: '{{count}} value is in another unit and gets no verdict as it is.',
-      other: '{{count}} values are in another unit and get no verdict as they are.',
+      one: '{{count}} value needs another unit to get a verdict.',
+      other: '{{count}} values need another unit to get a verdict.',
     },
     convertAll: 'Convert all',
     restored: {
@@ -63,7 +63,9 @@ export const reviewTranslations = defineTranslations({
       skip: 'Skip',
       include: 'Include',
       keepBoth: 'Keep both',
-      edit: 'Edit value or unit',
+      edit: 'Edit value',
+      confirmValue: 'Looks right',
+      showPhoto: 'Photo',
       convert: 'Convert to {{result}}',
       undoConversion: 'Undo conversion',
       converted: 'Converted from {{result}}',
@@ -109,7 +111,7 @@ export const reviewTranslations = defineTranslations({
     },
     confirm: { one: 'Confirm {{count}} value', other: 'Confirm {{count}} values' },
     confirmWithoutValues: 'Confirm',
-    blocked: 'A draw cannot be saved yet. See the note under its date.',
+    blocked: 'To continue, see the note under the date.',
     unconfirmed:
       'We could not tell whether your values were saved. Try again: nothing is saved twice.',
     locked: 'Finish saving first. You can edit the draw afterwards.',
@@ -133,8 +135,8 @@ export const reviewTranslations = defineTranslations({
         other: '{{count}} Datumsangaben sind zu prüfen.',
       },
       omitted: {
-        one: '{{count}} Zeile wurde nicht importiert, siehe Listenende.',
-        other: '{{count}} Zeilen wurden nicht importiert, siehe Listenende.',
+        one: '{{count}} Zeile wurde nicht importiert.',
+        other: '{{count}} Zeilen wurden nicht importiert.',
       },
       unsaved: 'Gespeichert wird erst, wenn Sie bestätigen.',
       nothingNew: 'Es gibt nichts Neues zu speichern.',
@@ -189,7 +191,9 @@ export const reviewTranslations = defineTranslations({
       skip: 'Auslassen',
       include: 'Übernehmen',
       keepBoth: 'Beide behalten',
-      edit: 'Wert oder Einheit ändern',
+      edit: 'Wert ändern',
+      confirmValue: 'Stimmt so',
+      showPhoto: 'Foto',
       convert: 'In {{result}} umrechnen',
       undoConversion: 'Umrechnung zurücknehmen',
       converted: 'Umgerechnet aus {{result}}',
@@ -201,7 +205,7 @@ export const reviewTranslations = defineTranslations({
       matchedLines: 'An allen {{total}} Terminen geändert',
       value: 'Wert',
       unit: 'Einheit',
-      apply: 'Übernehmen',
+      apply: 'Anwenden',
     },
     warning: {
       uncertain_match:
@@ -236,8 +240,7 @@ export const reviewTranslations = defineTranslations({
     },
     confirm: { one: '{{count}} Wert bestätigen', other: '{{count}} Werte bestätigen' },
     confirmWithoutValues: 'Bestätigen',
-    blocked:
-      'Eine Blutabnahme lässt sich noch nicht speichern. Siehe den Hinweis unter ihrem Datum.',
+    blocked: 'Beachten Sie zuerst den Hinweis unter dem Datum.',
     unconfirmed:
       'Es ist unklar, ob Ihre Werte gespeichert wurden. Versuchen Sie es erneut: Nichts wird doppelt gespeichert.',
     locked: 'Schließen Sie zuerst das Speichern ab. Danach können Sie die Werte ändern.',
@@ -264,8 +267,8 @@ export const reviewTranslations = defineTranslations({
         other: 'Hay {{count}} fechas por revisar.',
       },
       omitted: {
-        one: '{{count}} línea no se ha importado; vea el final de la lista.',
-        other: '{{count}} líneas no se han importado; vea el final de la lista.',
+        one: '{{count}} línea no se ha importado.',
+        other: '{{count}} líneas no se han importado.',
       },
       unsaved: 'No se guarda nada hasta que confirme.',
       nothingNew: 'No hay nada nuevo que guardar.',
@@ -322,7 +325,9 @@ export const reviewTranslations = defineTranslations({
       skip: 'Omitir',
       include: 'Incluir',
       keepBoth: 'Conservar ambos',
-      edit: 'Editar valor o unidad',
+      edit: 'Editar valor',
+      confirmValue: 'Está bien',
+      showPhoto: 'Foto',
       convert: 'Convertir a {{result}}',
       undoConversion: 'Deshacer la conversión',
       converted: 'Convertido de {{result}}',
@@ -369,7 +374,7 @@ export const reviewTranslations = defineTranslations({
     },
     confirm: { one: 'Confirmar {{count}} valor', other: 'Confirmar {{count}} valores' },
     confirmWithoutValues: 'Confirmar',
-    blocked: 'Un análisis aún no se puede guardar. Vea la nota bajo su fecha.',
+    blocked: 'Para continuar, vea la nota bajo la fecha.',
     unconfirmed:
       'No sabemos si sus valores se han guardado. Inténtelo de nuevo: nada se guarda dos veces.',
     locked: 'Termine primero de guardar. Después podrá editar el análisis.',

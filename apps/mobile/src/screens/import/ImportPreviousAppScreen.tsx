@@ -1,6 +1,8 @@
 import { formatNumber } from '@venula/domain';
 import { IMPORT_FILE_LIMITS } from '@venula/import-export';
 import type { ReactNode } from 'react';
+import { NeedsConnection } from '../../components/NeedsConnection';
+import { useIsOnline } from '../../data';
 import {
   Banner,
   Button,
@@ -42,6 +44,7 @@ export function ImportPreviousAppScreen(): ReactNode {
   const localization = useI18n();
   const { t } = localization;
   const { session, pickFile } = usePreviousAppImport();
+  const isOnline = useIsOnline();
   const title = t('import.previousApp.title');
 
   if (session.state === 'review') return <ImportReview session={session.review} />;
@@ -62,7 +65,9 @@ export function ImportPreviousAppScreen(): ReactNode {
           message={describeFileError(session.errorCode, localization)}
         />
       )}
+      {!isOnline && <NeedsConnection />}
       <Button
+        isDisabled={!isOnline}
         label={t('import.previousApp.pick')}
         icon="folder-open-outline"
         isBusy={session.state === 'reading'}

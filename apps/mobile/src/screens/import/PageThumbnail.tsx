@@ -28,7 +28,7 @@ export function PageThumbnail({ uri, page, onRetake, onRemove }: PageThumbnailPr
       </View>
       <XStack items="center">
         <IconButton
-          icon="camera-reverse-outline"
+          icon="refresh-outline"
           variant="plain"
           label={t('import.capture.retake', { page })}
           onPress={onRetake}

@@ -29,6 +29,7 @@ export function PdfCaptureView({ hasPickerFailed, onPickPdf }: PdfCaptureViewPro
     <StackScreen title={t('import.title')} footer={footer}>
       {hasPickerFailed && <Banner variant="error" message={t('import.capture.pickerError')} />}
       <CaptureIntroduction
+        icon="document-text"
         title={t('import.capture.pdfTitle')}
         message={t('import.capture.pdfMessage', { limit: IMPORT_LIMITS.maxPdfPageCount })}
       />

@@ -83,6 +83,7 @@ export function PhotoCaptureView({ files, onPickPdf, onRead }: PhotoCaptureViewP
       {hasPhotos && <PageList files={files} />}
       {!hasPhotos && !isCameraDenied && (
         <CaptureIntroduction
+          icon="camera"
           title={t('import.capture.photoTitle')}
           message={t('import.capture.photoMessage')}
         />

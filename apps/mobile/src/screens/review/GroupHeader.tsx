@@ -7,6 +7,7 @@ import {
   MIN_TOUCH_SIZE,
   Text,
   Touchable,
+  useLayout,
   View,
   XStack,
   YStack,
@@ -16,6 +17,7 @@ import { GroupNotes, type GroupProps } from './GroupNotes';
 
 export function GroupHeader({ evaluatedGroup, editReview }: GroupProps): ReactNode {
   const { t, formatDate } = useI18n();
+  const { isTextLarge } = useLayout();
   const today = useToday();
   const { birthDate } = useProfile();
   const { group, includedCount } = evaluatedGroup;
@@ -47,8 +49,8 @@ export function GroupHeader({ evaluatedGroup, editReview }: GroupProps): ReactNo
             />
           </View>
         </Touchable>
-        <XStack flex={1} columnGap="3" items="center" justify="space-between" flexWrap="wrap">
-          <YStack maxW="100%">
+        <XStack flex={1} columnGap="3" items="center" flexWrap="wrap">
+          <YStack grow={1} flexBasis={isTextLarge ? '100%' : 0}>
             <Text variant="subtitle" headingLevel={2}>
               {title}
             </Text>

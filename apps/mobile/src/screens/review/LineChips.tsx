@@ -26,10 +26,10 @@ export function LineChips({ evaluatedLine, name, actions }: LineChipsProps): Rea
     isUnitDifferent && isIncluded && <VerdictChip key="unit" verdict="unit_differs" />,
     ...Object.entries(actions)
       .filter(([, action]) => action.isAvailable && action.isSuggested)
-      .map(([actionName, { label, run }]) => (
+      .map(([actionName, { label, shortLabel = label, run }]) => (
         <Chip
           key={actionName}
-          label={label}
+          label={shortLabel}
           tone={actionName === 'skip' ? 'neutral' : 'accent'}
           accessibilityLabel={t('review.line.actionLabel', { action: label, name })}
           onPress={run}

@@ -1,6 +1,7 @@
 import {
   canAddAsCustom,
   convertLines,
+  dismissValueWarnings,
   includeLine,
   updateLine,
   type EvaluatedLine,
@@ -14,6 +15,8 @@ export type LineSheetName = 'menu' | 'editor' | 'match' | 'photo';
 
 export interface LineAction {
   label: string;
+  /** Replaces `label` in the row. */
+  shortLabel?: string;
   icon: IconName;
   run: () => void;
   isAvailable: boolean;
@@ -31,6 +34,7 @@ type LineActionName =
   | 'confirmMatch'
   | 'changeMatch'
   | 'addAsCustom'
+  | 'confirmValue'
   | 'edit'
   | 'convert'
   | 'undoConversion'
@@ -70,8 +74,15 @@ export function createLineActions(
       label: t('review.line.addAsCustom'),
       icon: 'add-circle-outline',
       run: () => editor.addLineAsCustom(line),
-      isAvailable: canAddAsCustom(line),
+      isAvailable: canAddAsCustom(line) && (!definition?.customRange || isMatchUncertain),
       isSuggested: isMatchOpen && !isMatchUncertain,
+    },
+    confirmValue: {
+      label: t('review.line.confirmValue'),
+      icon: 'checkmark-outline',
+      run: () => editor.editReview((review) => dismissValueWarnings(review, line)),
+      isAvailable: isNumberDoubtful,
+      isSuggested: true,
     },
     edit: {
       label: t('review.line.edit'),
@@ -97,6 +108,7 @@ export function createLineActions(
     },
     showPhoto: {
       label: t('review.photo.open'),
+      shortLabel: t('review.line.showPhoto'),
       icon: 'image-outline',
       run: () => openSheet('photo', evaluatedLine),
       isAvailable: hasPhotos,
