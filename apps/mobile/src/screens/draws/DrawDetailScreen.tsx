@@ -1,6 +1,6 @@
 import { isOutOfRange, type EvaluatedDraw } from '@venula/domain';
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { useEvaluatedDraw, useSyncStatus } from '../../data';
+import { useEvaluatedDraw, useRefresh } from '../../data';
 import {
   Banner,
   GroupedRow,
@@ -31,7 +31,7 @@ function DrawDetail({ evaluatedDraw }: { evaluatedDraw: EvaluatedDraw }): ReactN
   const localization = useI18n();
   const { t, formatDate } = localization;
   const navigation = useAppNavigation();
-  const { refresh } = useSyncStatus();
+  const refresh = useRefresh();
   const actions = useResultActions(draw);
   const [filter, setFilter] = useState<ResultFilter>('all');
 

@@ -1,6 +1,6 @@
 import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { useAddResults } from '../../components/useAddResults';
-import { useEvaluatedRecord, useSyncStatus } from '../../data';
+import { useEvaluatedRecord, useRefresh } from '../../data';
 import {
   Button,
   EmptyState,
@@ -27,7 +27,7 @@ export function DrawsScreen(): ReactNode {
   const { t } = useI18n();
   const navigation = useAppNavigation();
   const { draws } = useEvaluatedRecord();
-  const { refresh } = useSyncStatus();
+  const refresh = useRefresh();
   const { openAddSheet, openReportSheet, sheets } = useAddResults();
   const items = useMemo(() => createDrawListItems(draws), [draws]);
 

@@ -11,9 +11,14 @@ import type { Localization } from '../../i18n';
 
 type TextLocalization = Pick<Localization, 't' | 'language'>;
 
+/** Formats a unit that follows a number, so that "1 ×10⁹/L" does not read as two numbers. */
+export function formatUnitSuffix(unit: string): string {
+  return formatUnit(unit).replace(/^10/, '×10');
+}
+
 /** A dimensionless unit adds nothing. */
 export function appendUnit(text: string, unit: string): string {
-  return `${text} ${formatUnit(unit)}`.trimEnd();
+  return `${text} ${formatUnitSuffix(unit)}`.trimEnd();
 }
 
 /** Words the number and unit that a converted result had before, or returns null. */

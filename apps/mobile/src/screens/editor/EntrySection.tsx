@@ -1,5 +1,5 @@
 import { getMeasuredId, type Result } from '@venula/domain';
-import type { ReactNode } from 'react';
+import { useDeferredValue, type ReactNode } from 'react';
 import { ActionRow, Button, Footnote, ListGroup, SectionLabel } from '../../design-system';
 import { useI18n } from '../../i18n';
 import { ConvertAllOffer } from './ConvertAllOffer';
@@ -9,6 +9,9 @@ import { EntryRow } from './EntryRow';
 import type { EntryList } from './useEntryList';
 import { useRangeInputs } from './useRangeInputs';
 import { getEntryLabValueId } from './valueEntry';
+
+/** More than one screen of a phone. The other rows follow in a background render. */
+const INITIAL_ROW_COUNT = 12;
 
 interface EntrySectionProps {
   form: DrawForm;
@@ -21,6 +24,7 @@ export function EntrySection({ form, entryList, lastResults }: EntrySectionProps
   const { t } = useI18n();
   const findRangeInputs = useRangeInputs(form.control);
   const { fields } = entryList;
+  const rowLimit = useDeferredValue(Infinity, INITIAL_ROW_COUNT);
   const listedIds = new Set(fields.map(getEntryLabValueId));
   const canRepeat = lastResults.some((result) => !listedIds.has(getMeasuredId(result)));
 
@@ -28,7 +32,7 @@ export function EntrySection({ form, entryList, lastResults }: EntrySectionProps
     <>
       <SectionLabel label={t('editor.values')} />
       <ListGroup>
-        {fields.map((field, index) => (
+        {fields.slice(0, rowLimit).map((field, index) => (
           <EntryRow
             key={field.id}
             control={form.control}

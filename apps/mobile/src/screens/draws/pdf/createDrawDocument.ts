@@ -82,8 +82,7 @@ export function createDrawDocument(evaluatedDraw: EvaluatedDraw, inputs: Documen
           <h1>${title} <span>${dateText}</span></h1>
           <div class="brand">${t('common.appName')}</div>
         </header>
-        ${renderFacts(evaluatedDraw, inputs)}
-        ${renderResultsTable(evaluatedDraw.measurements, inputs)}
+        ${renderFacts(evaluatedDraw, inputs)} ${renderResultsTable(evaluatedDraw, inputs)}
         <footer>
           <p><b>${t('common.disclaimer')}</b></p>
           <p>${t('draws.pdf.source', { date: formatDate(inputs.today, 'long') })}</p>

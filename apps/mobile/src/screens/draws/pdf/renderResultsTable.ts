@@ -1,13 +1,18 @@
 import {
   formatRange,
   formatResultValue,
-  formatUnit,
+  type EvaluatedDraw,
   type EvaluatedRecord,
   type Measurement,
   type Verdict,
 } from '@venula/domain';
 import type { Localization } from '../../../i18n';
-import { appendUnit, describeOriginal, describePrintedRange } from '../describeResult';
+import {
+  appendUnit,
+  describeOriginal,
+  describePrintedRange,
+  formatUnitSuffix,
+} from '../describeResult';
 import { groupByCategory, type MeasurementGroup } from '../groupByCategory';
 import { html, type Markup } from './html';
 
@@ -18,7 +23,7 @@ const VERDICT_SYMBOLS: Record<Verdict, string> = {
   low: '▼',
   in_range: '✓',
   high: '▲',
-  no_range: '–',
+  no_range: '○',
   indeterminate: '?',
   unit_differs: '≠',
 };
@@ -37,7 +42,7 @@ function renderNote(text: string | null): Markup | null {
   return text === null ? null : html`<div class="note">${text}</div>`;
 }
 
-/** Each number names its unit, since an earlier laboratory may have used another. */
+/** An earlier number names its unit unless that is the unit of `measurement`. */
 function renderPreviousResults(measurement: Measurement, inputs: TableInputs): Markup[] {
   const { language, formatDate } = inputs.localization;
   const history = inputs.record.histories.get(measurement.definition.id) ?? [];
@@ -47,7 +52,8 @@ function renderPreviousResults(measurement: Measurement, inputs: TableInputs): M
     .slice(-MAX_PREVIOUS_RESULT_COUNT)
     .reverse()
     .map(({ result, definition, draw }) => {
-      const quantity = appendUnit(formatResultValue(result, definition, language), result.unit);
+      const unit = result.unit === measurement.result.unit ? '' : result.unit;
+      const quantity = appendUnit(formatResultValue(result, definition, language), unit);
       return html`<div class="previous">
         <span>${quantity}</span><span class="note">${formatDate(draw.date, 'medium')}</span>
       </div>`;
@@ -64,7 +70,7 @@ function renderResult(measurement: Measurement, inputs: TableInputs): Markup {
     <tr class="result ${verdict}">
       <th scope="row">${getName(definition.id)}</th>
       <td>
-        <b>${formatResultValue(result, definition, language)}</b> ${formatUnit(result.unit)}
+        <b>${formatResultValue(result, definition, language)}</b> ${formatUnitSuffix(result.unit)}
         ${renderNote(describeOriginal(result, localization))}
       </td>
       <td>${renderVerdict(verdict, t(`common.verdict.${verdict}`))}</td>
@@ -98,18 +104,22 @@ function renderGroup({ title, measurements }: MeasurementGroup, inputs: TableInp
   );
 }
 
-export function renderResultsTable(measurements: Measurement[], inputs: TableInputs): Markup {
-  const { t } = inputs.localization;
+/** The header repeats on every page, so it carries the date. */
+export function renderResultsTable(
+  { draw, measurements }: EvaluatedDraw,
+  inputs: TableInputs,
+): Markup {
+  const { t, formatDate } = inputs.localization;
   const groups = groupByCategory(measurements, inputs.localization);
   return html`
     <table class="results">
       <thead>
         <tr>
           <th style="width: 21%">${t('draws.pdf.labValue')}</th>
-          <th style="width: 17%">${t('draws.pdf.result')}</th>
-          <th style="width: 15%">${t('draws.pdf.verdict')}</th>
-          <th style="width: 21%">${t('draws.pdf.range')}</th>
-          <th style="width: 26%">${t('draws.pdf.previous')}</th>
+          <th style="width: 20%">${t('draws.pdf.result')} ${formatDate(draw.date, 'medium')}</th>
+          <th style="width: 16%">${t('draws.pdf.verdict')}</th>
+          <th style="width: 23%">${t('draws.pdf.range')}</th>
+          <th style="width: 20%">${t('draws.pdf.previous')}</th>
         </tr>
       </thead>
       ${groups.map((group) => renderGroup(group, inputs))}

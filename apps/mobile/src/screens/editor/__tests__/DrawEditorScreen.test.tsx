@@ -1,0 +1,132 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { buildAccountSnapshot, buildDraw, buildResult } from '@venula/domain/testing';
+import { openTab } from '../../../../test/openTab';
+import { renderApp } from '../../../../test/renderApp';
+import { createTranslate } from '../../../i18n/translate';
+import { EntryNotes } from '../EntryNotes';
+
+// Every render of a row renders its notes, so the spy counts the renders of the rows.
+jest.mock('../EntryNotes', () => ({
+  EntryNotes: jest.fn(jest.requireActual('../EntryNotes').EntryNotes),
+}));
+
+const HAEMOGLOBIN = buildResult({ labValueId: 'haemoglobin', value: 13, unit: 'g/dL' });
+
+async function pressButton(name) {
+  await fireEvent.press(await screen.findByRole('button', { name }));
+}
+
+async function typeValue(label, text) {
+  await fireEvent.changeText(screen.getByLabelText(label), text);
+}
+
+async function openEditor(results) {
+  const services = await renderApp(buildAccountSnapshot({ draws: [buildDraw({ results })] }));
+  await openTab('Draws');
+  await fireEvent.press(screen.getByTestId('draw-row'));
+  await pressButton('Edit draw');
+  await screen.findByRole('button', { name: 'Add a value' });
+  return services;
+}
+
+function getStoredResults(services) {
+  return services.apiClient.accounts[0].snapshot.draws[0].results;
+}
+
+it('renders only the typed row on a keystroke', async () => {
+  await openEditor([HAEMOGLOBIN, buildResult()]);
+  await typeValue('Haemoglobin', '1');
+  EntryNotes.mockClear();
+
+  await typeValue('Haemoglobin', '11');
+
+  expect(new Set(EntryNotes.mock.calls.map(([{ name }]) => name))).toEqual(
+    new Set(['Haemoglobin']),
+  );
+});
+
+it('keeps a row intact when the row above it is removed', async () => {
+  const importedResult = buildResult({
+    rawText: 'Ferritin 80',
+    printedRange: { low: 15, high: 150, unit: 'ng/mL' },
+  });
+  const services = await openEditor([HAEMOGLOBIN, importedResult]);
+
+  await pressButton('Remove Haemoglobin');
+  await pressButton('Save');
+
+  await waitFor(() => expect(getStoredResults(services)).toEqual([importedResult]));
+});
+
+it('saves a number in a chosen unit after its conversion', async () => {
+  const services = await openEditor([HAEMOGLOBIN]);
+  await pressButton('Unit of Haemoglobin: g/dL');
+  await fireEvent.press(await screen.findByRole('radio', { name: /^g\/L/ }));
+  await typeValue('Haemoglobin', '114');
+
+  await pressButton('Convert to g/dL: Haemoglobin');
+  await pressButton('Save');
+
+  await waitFor(() =>
+    expect(getStoredResults(services)).toMatchObject([
+      { value: 11.4, unit: 'g/dL', originalValue: 114, originalUnit: 'g/L' },
+    ]),
+  );
+});
+
+it('saves an implausible number only after the user confirms it', async () => {
+  const services = await openEditor([HAEMOGLOBIN]);
+  await typeValue('Haemoglobin', '114');
+  await pressButton('Save');
+  await screen.findByText('Is this number right?');
+  expect(getStoredResults(services)).toEqual([HAEMOGLOBIN]);
+
+  await pressButton('Save anyway');
+
+  await waitFor(() => expect(getStoredResults(services)).toMatchObject([{ value: 114 }]));
+});
+
+it('shows an error beside a text that is no number', async () => {
+  await openEditor([HAEMOGLOBIN]);
+  await typeValue('Haemoglobin', '1,2,3');
+
+  await pressButton('Save');
+
+  expect(
+    await screen.findByText(createTranslate('en')('validation.code.invalid_number')),
+  ).toBeOnTheScreen();
+});
+
+it('shows a failed save and keeps the input', async () => {
+  const services = await openEditor([HAEMOGLOBIN]);
+  services.recordStorage.onChange = () => {
+    throw new Error('storage is full');
+  };
+  await typeValue('Haemoglobin', '12,5');
+
+  await pressButton('Save');
+
+  expect(await screen.findByText(/went wrong/)).toBeOnTheScreen();
+  expect(screen.getByLabelText('Haemoglobin')).toHaveDisplayValue('12,5');
+});
+
+it('asks before discarding a typed number', async () => {
+  await openEditor([HAEMOGLOBIN]);
+  await typeValue('Haemoglobin', '12');
+
+  await pressButton('Back');
+
+  expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+});
+
+it('adds a row for a custom value that is created from the picker', async () => {
+  await openEditor([HAEMOGLOBIN]);
+  await pressButton('Add a value');
+  await fireEvent.changeText(await screen.findByLabelText('Search lab values'), 'Zonulin');
+  await pressButton('Add “Zonulin” as a custom value');
+  await screen.findByDisplayValue('Zonulin');
+
+  await pressButton('Save');
+
+  expect(await screen.findByRole('button', { name: 'Remove Zonulin' })).toBeOnTheScreen();
+});
