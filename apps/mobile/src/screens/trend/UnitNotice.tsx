@@ -1,10 +1,10 @@
 import { convertMeasurements, formatUnit, type Measurement, type Series } from '@venula/domain';
 import { useState, type ReactNode } from 'react';
-import { useErrorMessage } from '../../components/useErrorMessage';
+import { useErrorToast } from '../../components/useErrorToast';
+import { useSuccessToast } from '../../components/useSuccessToast';
 import { useDrawActions } from '../../data';
-import { Banner, useToast } from '../../design-system';
+import { Banner } from '../../design-system';
 import { useI18n } from '../../i18n';
-import { useServices } from '../../ports/ServicesProvider';
 
 interface UnitNoticeProps {
   /** Every measurement of the period, plotted or not. */
@@ -15,10 +15,9 @@ interface UnitNoticeProps {
 /** Explains what other units do to the chart, and offers the exact conversions. */
 export function UnitNotice({ measurements, series }: UnitNoticeProps): ReactNode {
   const { t } = useI18n();
-  const { device } = useServices();
   const { saveDraw } = useDrawActions();
-  const showToast = useToast();
-  const getErrorMessage = useErrorMessage();
+  const showSuccess = useSuccessToast();
+  const showError = useErrorToast();
   const [isConverting, setIsConverting] = useState(false);
 
   const otherUnitMeasurements = measurements.filter(({ verdict }) => verdict === 'unit_differs');
@@ -32,10 +31,9 @@ export function UnitNotice({ measurements, series }: UnitNoticeProps): ReactNode
       for (const { original, results } of conversions) {
         await saveDraw({ ...original, results }, original);
       }
-      device.playHaptic('success');
-      showToast(t('trend.converted'), 'success');
+      showSuccess(t('trend.converted'));
     } catch (error) {
-      showToast(getErrorMessage(error), 'error');
+      showError(error);
     } finally {
       setIsConverting(false);
     }
