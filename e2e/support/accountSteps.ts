@@ -43,7 +43,7 @@ export async function requestResetCode(app: AppDriver, email: string): Promise<v
   await app.getField(app.t('auth.code')).waitFor();
 }
 
-/** Opens the Settings row whose text starts with `title`. */
+/** Opens the Settings row named `title`. */
 export async function openSettingsRow(app: AppDriver, title: string): Promise<void> {
   await app.openTab('Settings');
   await app.page

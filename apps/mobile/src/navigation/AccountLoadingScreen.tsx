@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
-import { useAccountStatus, useAuthActions } from '../data';
+import { useSignOut } from '../components/useSignOut';
+import { useAccountStatus } from '../data';
 import { Button, ErrorState, Logo, PlainScreen, SkeletonList, View } from '../design-system';
 import { useI18n } from '../i18n';
 
@@ -7,7 +8,7 @@ import { useI18n } from '../i18n';
 export function AccountLoadingScreen(): ReactNode {
   const { t } = useI18n();
   const { status, retry } = useAccountStatus();
-  const { signOut } = useAuthActions();
+  const requestSignOut = useSignOut();
   return (
     <PlainScreen>
       <View px="1" pb="6">
@@ -19,7 +20,7 @@ export function AccountLoadingScreen(): ReactNode {
           message={t('common.loadError.message')}
           onRetry={retry}
         >
-          <Button label={t('common.signOut')} variant="plain" onPress={() => void signOut()} />
+          <Button label={t('common.signOut')} variant="plain" onPress={requestSignOut} />
         </ErrorState>
       ) : (
         <>

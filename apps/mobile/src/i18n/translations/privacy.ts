@@ -25,11 +25,11 @@ export const privacyTranslations = defineTranslations({
     },
     reports: {
       title: 'Photos and PDFs',
-      text: 'Only with AI features on, and only the files that you choose. Our server reads them and then deletes them. Values that you do not confirm are deleted after an hour at the latest.',
+      text: 'Only with AI features on, and only the files that you choose. Our server reads them and then deletes them. Values that you do not confirm are deleted when you cancel, or after an hour.',
     },
     summaries: {
       title: 'Summaries',
-      text: 'Only with AI features on, when you ask for one. It is written in the EU from the values of the draw and their changes, your age, sex and context, without your e-mail address or birth date.',
+      text: 'Only with AI features on, when you ask for one. It is written in the EU from the draw with its date, the previous values, your age, sex and context, without your e-mail address or birth date.',
     },
     mail: {
       title: 'E-mails',
@@ -71,11 +71,11 @@ export const privacyTranslations = defineTranslations({
     },
     reports: {
       title: 'Fotos und PDFs',
-      text: 'Nur mit eingeschalteten KI-Funktionen und nur die Dateien, die Sie auswählen. Unser Server liest sie und löscht sie danach. Werte, die Sie nicht bestätigen, werden spätestens nach einer Stunde gelöscht.',
+      text: 'Nur mit eingeschalteten KI-Funktionen und nur die Dateien, die Sie auswählen. Unser Server liest sie und löscht sie danach. Werte, die Sie nicht bestätigen, werden beim Abbrechen oder nach einer Stunde gelöscht.',
     },
     summaries: {
       title: 'Zusammenfassungen',
-      text: 'Nur mit eingeschalteten KI-Funktionen und auf Ihren Wunsch. Der Text entsteht in der EU aus den Werten der Blutabnahme und ihren Veränderungen, Alter, Geschlecht und Kontext, ohne E-Mail-Adresse und Geburtsdatum.',
+      text: 'Nur mit eingeschalteten KI-Funktionen und auf Ihren Wunsch. Der Text entsteht in der EU aus der Blutabnahme mit ihrem Datum, den vorherigen Werten, Alter, Geschlecht und Kontext, ohne E-Mail-Adresse und Geburtsdatum.',
     },
     mail: {
       title: 'E-Mails',
@@ -117,11 +117,11 @@ export const privacyTranslations = defineTranslations({
     },
     reports: {
       title: 'Fotos y PDF',
-      text: 'Solo con las funciones de IA activadas, y solo los archivos que elija. Nuestro servidor los lee y después los elimina. Los valores que no confirme se eliminan en una hora como máximo.',
+      text: 'Solo con las funciones de IA activadas, y solo los archivos que elija. Nuestro servidor los lee y después los elimina. Los valores que no confirme se eliminan al cancelar o al cabo de una hora.',
     },
     summaries: {
       title: 'Resúmenes',
-      text: 'Solo con las funciones de IA activadas y cuando lo pide. Se redacta en la UE a partir de los valores del análisis y sus cambios, su edad, sexo y contexto, sin su correo ni su fecha de nacimiento.',
+      text: 'Solo con las funciones de IA activadas y cuando lo pide. Se redacta en la UE a partir del análisis con su fecha, los valores anteriores, su edad, sexo y contexto, sin su correo ni su fecha de nacimiento.',
     },
     mail: {
       title: 'Correos',

@@ -34,6 +34,7 @@ export function AddressStep({
     <StackScreen
       title={title}
       isTitleLarge
+      hasGradient
       subtitle={subtitle}
       footer={<SubmitButton label={t('auth.sendCode')} submission={submission} />}
     >

@@ -5,7 +5,7 @@ import { Sparkline } from '../../components/Sparkline';
 import { useLabValueName } from '../../components/useLabValueName';
 import { ValueWithUnit } from '../../components/ValueWithUnit';
 import { VerdictChip } from '../../components/VerdictChip';
-import { Card, SCREEN_GAP, Text, XStack, YStack } from '../../design-system';
+import { Card, Text, XStack, YStack } from '../../design-system';
 import { useI18n } from '../../i18n';
 import { FERRITIN_HISTORY, HAEMOGLOBIN_HISTORY } from './exampleHistories';
 
@@ -31,7 +31,7 @@ export function ExampleCards({ isCompact }: { isCompact: boolean }): ReactNode {
   const ferritin = FERRITIN_HISTORY.at(-1);
 
   return (
-    <YStack aria-hidden width="100%" maxW={380} self="center" px="3" gap={SCREEN_GAP + 6}>
+    <YStack aria-hidden width="100%" maxW={380} self="center" px="3" gap="6">
       {haemoglobin && (
         <Card rotate="-3deg" py="3" gap="1">
           <XStack gap="2">

@@ -44,6 +44,7 @@ export function NewPasswordStep({ email, onChangeAddress }: NewPasswordStepProps
     <StackScreen
       title={t('auth.reset.title')}
       isTitleLarge
+      hasGradient
       subtitle={t('auth.reset.codeSubtitle', { email })}
       footer={<SubmitButton label={t('auth.reset.submit')} submission={submission} />}
     >

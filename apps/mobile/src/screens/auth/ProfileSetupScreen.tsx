@@ -21,9 +21,15 @@ export function ProfileSetupScreen(): ReactNode {
     <StackScreen
       title={t('auth.profile.title')}
       isTitleLarge
+      hasGradient
       subtitle={t('auth.profile.reason')}
       actions={
-        <Button label={t('common.signOut')} variant="plain" isCompact onPress={requestSignOut} />
+        <Button
+          label={t('common.signOut')}
+          variant="secondary"
+          isCompact
+          onPress={requestSignOut}
+        />
       }
       footer={<SubmitButton label={t('common.continue')} submission={submission} />}
     >

@@ -29,6 +29,7 @@ export function RegisterScreen({ navigation }: ScreenProps<'Register'>): ReactNo
     <StackScreen
       title={t('auth.createAccount')}
       isTitleLarge
+      hasGradient
       subtitle={t('auth.register.subtitle')}
       footer={<SubmitButton label={t('auth.createAccount')} submission={submission} />}
     >

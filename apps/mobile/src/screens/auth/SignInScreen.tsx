@@ -17,7 +17,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactNode {
     email: hasSession ? session.email : '',
     password: '',
   });
-  const submission = useFormSubmit(form, signIn);
+  const submission = useFormSubmit(form, signIn, { invalid_credentials: 'password' });
 
   // The root replaces a visitor's screens, but keeps them when an expired session is renewed.
   const isRenewed = hasSession && !session.isExpired;
@@ -29,6 +29,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactNode {
     <StackScreen
       title={t('auth.signIn')}
       isTitleLarge
+      hasGradient
       subtitle={t(hasSession ? 'auth.login.expiredSubtitle' : 'auth.login.subtitle')}
       footer={<SubmitButton label={t('auth.signIn')} submission={submission} />}
     >

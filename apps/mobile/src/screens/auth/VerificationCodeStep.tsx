@@ -46,6 +46,7 @@ export function VerificationCodeStep({
     <StackScreen
       title={t('auth.verification.title')}
       isTitleLarge
+      hasGradient
       subtitle={t('auth.verification.codeSubtitle', { email })}
       footer={<SubmitButton label={t('auth.verification.submit')} submission={submission} />}
     >

@@ -13,22 +13,7 @@ import {
   YStack,
 } from '../../design-system';
 import { useI18n } from '../../i18n';
-import { ASSET_LICENCES, LIBRARY_LICENCES, type LicenceGroup } from './licences';
-
-function LicenceList({ groups }: { groups: LicenceGroup[] }): ReactNode {
-  const { t } = useI18n();
-  return (
-    <ListGroup>
-      {groups.map(({ licence, names }) => (
-        <ListRow
-          key={licence}
-          title={t('about.licence', { licence })}
-          subtitle={names.join('\n')}
-        />
-      ))}
-    </ListGroup>
-  );
-}
+import { ASSET_LICENCES, LIBRARY_LICENCES } from './licences';
 
 export function AboutScreen(): ReactNode {
   const { t } = useI18n();
@@ -48,16 +33,28 @@ export function AboutScreen(): ReactNode {
       </YStack>
       <Disclaimer />
       <SectionLabel label={t('about.sources')} />
-      <Card>
+      <Card gap="2">
         <CatalogueCredits />
-        <Text variant="small" color="textSecondary">
+        <Text variant="small" color="textTertiary">
           {t('about.drugs')}
         </Text>
       </Card>
       <SectionLabel label={t('about.assets')} />
-      <LicenceList groups={ASSET_LICENCES} />
+      <ListGroup>
+        {ASSET_LICENCES.map(({ name, copyright, licence }) => (
+          <ListRow key={name} title={name} subtitle={copyright} value={licence} />
+        ))}
+      </ListGroup>
       <SectionLabel label={t('about.libraries')} />
-      <LicenceList groups={LIBRARY_LICENCES} />
+      <ListGroup>
+        {LIBRARY_LICENCES.map(({ licence, names }) => (
+          <ListRow
+            key={licence}
+            title={t('about.licence', { licence })}
+            subtitle={names.join('\n')}
+          />
+        ))}
+      </ListGroup>
     </StackScreen>
   );
 }

@@ -12,12 +12,15 @@ export function ProfileRow(): ReactNode {
   const today = useToday();
   if (sex === null || birthDate === null) return null;
 
-  const age = t('common.yearCount', { count: Math.floor(getAgeYears(birthDate, today)) });
+  const title = t('settings.profile.title');
+  const ageYears = Math.floor(getAgeYears(birthDate, today));
+  const details = [t(`common.sex.${sex}`), t('common.yearCount', { count: ageYears })];
   return (
     <ListRow
       icon="person-outline"
-      title={t('settings.profile.title')}
-      subtitle={`${t(`common.sex.${sex}`)} · ${age}`}
+      title={title}
+      subtitle={details.join(' · ')}
+      accessibilityLabel={[title, ...details].join(', ')}
       onPress={() => navigation.navigate('Profile')}
     />
   );

@@ -1,16 +1,10 @@
-export interface LicenceGroup {
-  /** An SPDX expression. */
-  licence: string;
-  names: string[];
-}
-
-export const ASSET_LICENCES: LicenceGroup[] = [
-  { licence: 'OFL-1.1', names: ['Inter © The Inter Project Authors'] },
-  { licence: 'MIT', names: ['Ionicons © Ionic'] },
+export const ASSET_LICENCES = [
+  { name: 'Inter', copyright: '© The Inter Project Authors', licence: 'OFL-1.1' },
+  { name: 'Ionicons', copyright: '© Ionic', licence: 'MIT' },
 ];
 
 /** The direct dependencies of the app and of its workspaces. A test compares them with package.json. */
-export const LIBRARY_LICENCES: LicenceGroup[] = [
+export const LIBRARY_LICENCES = [
   {
     licence: 'MIT',
     names: [
