@@ -1,15 +1,16 @@
+import { drawSetSchema } from '@venula/domain';
 import {
   buildCustomLabValue,
   buildDraw,
   buildRangeOverride,
   buildResult,
 } from '@venula/domain/testing';
-import type { AccountSetup, AppDriver } from '../support/appDriver.ts';
+import type { AppDriver } from '../support/appDriver.ts';
 import { openLabValue, openVisitorCatalogue, searchCatalogue } from '../support/catalogueSteps.ts';
 import type { Scene } from './scene.ts';
 
-async function openCatalogue(app: AppDriver, setup?: AccountSetup): Promise<void> {
-  await app.openSignedIn(setup);
+async function openCatalogue(app: AppDriver, records = {}): Promise<void> {
+  await app.openSignedIn({ drawSet: drawSetSchema.parse(records) });
   await app.openTab('Catalogue');
   await app.getButton(app.t('catalogue.custom.add')).waitFor();
 }
@@ -37,14 +38,17 @@ export const catalogueScenes: Scene[] = [
     async open(app) {
       await openVisitorCatalogue(app);
       await app.getButton(/^(Blood count|Blutbild|Hemograma), /).click();
-      await app.getButton(/^MCV|^VCM/).waitFor();
+      await app
+        .getButton(/g\/dL$/)
+        .first()
+        .waitFor();
     },
   },
   {
     name: 'lab-value',
     isMain: true,
     async open(app) {
-      await openCatalogue(app, { drawSet: { draws: [buildDraw()] } });
+      await openCatalogue(app, { draws: [buildDraw()] });
       await openLabValue(app, 'ferritin');
     },
   },
@@ -58,7 +62,7 @@ export const catalogueScenes: Scene[] = [
   {
     name: 'lab-value-own-range',
     async open(app) {
-      await openCatalogue(app, { drawSet: { overrides: [buildRangeOverride()] } });
+      await openCatalogue(app, { overrides: [buildRangeOverride()] });
       await openLabValue(app, 'ferritin');
       await app.pressButton(app.t('catalogue.override.edit'));
       await app.getField(app.t('catalogue.range.low')).waitFor();
@@ -70,7 +74,8 @@ export const catalogueScenes: Scene[] = [
       const customValue = buildCustomLabValue();
       const results = [buildResult({ labValueId: null, customLabValueId: customValue.id })];
       await openCatalogue(app, {
-        drawSet: { customValues: [customValue], draws: [buildDraw({ results })] },
+        customValues: [customValue],
+        draws: [buildDraw({ results })],
       });
       await app.getText(app.t('catalogue.custom.title')).click();
       await app.pressButton(/^Zonulin, /);

@@ -13,7 +13,7 @@ export async function searchCatalogue(app: AppDriver, query: string): Promise<vo
 
 /** Opens the detail of `labValueId` through the search of the open catalogue. */
 export async function openLabValue(app: AppDriver, labValueId: string): Promise<void> {
-  const name = findLabValue(labValueId)?.shortNames[app.language] ?? labValueId;
+  const name = findLabValue(labValueId)?.names[app.language] ?? labValueId;
   await searchCatalogue(app, name);
   await app.page
     .getByRole('button', { name: `${name}, ` })

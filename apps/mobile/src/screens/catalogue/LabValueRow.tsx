@@ -1,10 +1,8 @@
-import { findLabValue } from '@venula/catalogue';
 import { formatUnit } from '@venula/domain';
 import type { ReactNode } from 'react';
 import { Keyboard } from 'react-native';
 import { getCategoryIcon } from '../../components/categoryIcons';
 import type { LabValueOption } from '../../components/labValueOptions';
-import { useLabValueName } from '../../components/useLabValueName';
 import { ListRow } from '../../design-system';
 import { useI18n } from '../../i18n';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
@@ -18,27 +16,25 @@ interface LabValueRowProps {
 export function LabValueRow({ option, hasIcon = false }: LabValueRowProps): ReactNode {
   const { t } = useI18n();
   const navigation = useAppNavigation();
-  const shortName = useLabValueName()(option.id);
-  const labValue = findLabValue(option.id);
+  const isCustom = option.categoryId === null;
   const details = [
-    hasIcon && labValue === null && t('catalogue.custom.label'),
-    option.name !== shortName && option.name,
+    hasIcon && isCustom && t('catalogue.custom.label'),
     t(`common.specimen.${option.specimen}`),
     formatUnit(option.unit),
   ].filter(Boolean);
 
   function openValue(): void {
     Keyboard.dismiss();
-    if (labValue === null) navigation.navigate('CustomValueEditor', { customValueId: option.id });
+    if (isCustom) navigation.navigate('CustomValueEditor', { customValueId: option.id });
     else navigation.navigate('LabValue', { labValueId: option.id });
   }
 
   return (
     <ListRow
       icon={hasIcon ? getCategoryIcon(option.categoryId) : undefined}
-      title={shortName}
+      title={option.name}
       subtitle={details.join(' · ')}
-      accessibilityLabel={[shortName, ...details].join(', ')}
+      accessibilityLabel={[option.name, ...details].join(', ')}
       onPress={openValue}
     />
   );

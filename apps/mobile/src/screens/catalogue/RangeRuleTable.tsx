@@ -60,11 +60,13 @@ export function RangeRuleTable({ labValue }: { labValue: LabValue }): ReactNode 
         <ListGroup>
           {(isCollapsed ? adultRules.slice(0, COLLAPSED_RULE_COUNT) : adultRules).map(renderRule)}
           {!isCollapsed && childRules.length > 0 && (
-            <Text variant="label" color="textTertiary" pt="5" pb="2">
-              {t('catalogue.rules.children')}
-            </Text>
+            <YStack pt="5">
+              <Text variant="label" color="textTertiary">
+                {t('catalogue.rules.children')}
+              </Text>
+              <ListGroup isFlat>{childRules.map(renderRule)}</ListGroup>
+            </YStack>
           )}
-          {!isCollapsed && childRules.map(renderRule)}
           {isCollapsible && (
             <ActionRow
               icon={isExpanded ? 'chevron-up' : 'chevron-down'}

@@ -11,28 +11,20 @@ import { z } from 'zod';
 import { numberTextSchema } from '../../design-system';
 
 const contentSchema = contextEntrySchema.omit({ id: true, revisionId: true });
-const fieldsSchema = contentSchema.extend({
-  text: z.string(),
-  numberValue: z.string(),
-  /** The text that `drugCode` was chosen with. */
-  drugName: z.string(),
-});
+const typedContentSchema = contentSchema.extend({ text: z.string(), numberValue: z.string() });
+/** `drugName` is the text that `drugCode` was chosen with. */
+const fieldsSchema = typedContentSchema.extend({ drugName: z.string() });
 
 type ContextFormValues = z.infer<typeof fieldsSchema>;
 export type ContextForm = UseFormReturn<ContextFormValues, unknown, ContextContent>;
 
 /** A code belongs to a medication only while its text is unedited. */
-export function getDrugCode({
-  kind,
-  text,
-  drugName,
-  drugCode,
-}: Pick<ContextFormValues, 'kind' | 'text' | 'drugName' | 'drugCode'>): string | null {
+export function getDrugCode({ kind, text, drugName, drugCode }: ContextFormValues): string | null {
   return kind === 'medication' && text === drugName ? drugCode : null;
 }
 
 /** The form keeps what was typed for another kind, so that a change of kind loses nothing. */
-function clearHiddenFields(values: ContextFormValues): ContextFormValues {
+function clearHiddenFields(values: ContextFormValues): z.infer<typeof typedContentSchema> {
   const isWeight = values.kind === 'weight';
   return {
     ...values,
@@ -44,7 +36,7 @@ function clearHiddenFields(values: ContextFormValues): ContextFormValues {
 
 export const contextFormSchema = fieldsSchema
   .transform(clearHiddenFields)
-  .pipe(fieldsSchema.extend({ numberValue: numberTextSchema }))
+  .pipe(typedContentSchema.extend({ numberValue: numberTextSchema }))
   .pipe(refineContextSchema(contentSchema));
 
 export function createFormValues(entry: ContextEntry, language: Language): ContextFormValues {

@@ -4,9 +4,9 @@ import type { SummaryBlock, SummarySection } from './parseSummaryText';
 
 const BULLET = '•';
 
-function Block({ type, text }: SummaryBlock): ReactNode {
+function renderBlock({ type, text }: SummaryBlock, index: number): ReactNode {
   return (
-    <XStack gap="2">
+    <XStack key={index} gap="2">
       {type === 'listItem' && (
         <Text variant="paragraph" color="accent" aria-hidden>
           {BULLET}
@@ -21,11 +21,12 @@ function Block({ type, text }: SummaryBlock): ReactNode {
 
 interface SummarySectionViewProps {
   section: SummarySection;
-  /** Follows the section's text. */
+  /** Follows the opening paragraph, or precedes a list. */
   children?: ReactNode;
 }
 
 export function SummarySectionView({ section, children }: SummarySectionViewProps): ReactNode {
+  const openingCount = section.blocks[0]?.type === 'paragraph' ? 1 : 0;
   return (
     <YStack gap={10}>
       {section.heading !== null && (
@@ -33,10 +34,9 @@ export function SummarySectionView({ section, children }: SummarySectionViewProp
           {section.heading}
         </Text>
       )}
-      {section.blocks.map((block, index) => (
-        <Block key={index} {...block} />
-      ))}
+      {section.blocks.slice(0, openingCount).map(renderBlock)}
       {children}
+      {section.blocks.slice(openingCount).map(renderBlock)}
     </YStack>
   );
 }
