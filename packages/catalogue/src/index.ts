@@ -5,3 +5,4 @@ export { findLabValuesByName } from './matching/findByName.ts';
 export * from './matching/matchLabValue.ts';
 export { getSpecimenGroup, type SpecimenGroup } from './matching/specimen.ts';
 export * from './search.ts';
+export { hasQualifier } from './matching/nameWords.ts';

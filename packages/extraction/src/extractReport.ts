@@ -1,3 +1,4 @@
+import { isLabValueName } from '@venula/catalogue';
 import type { ExtractedReport, ImportProgress, IsoDate } from '@venula/domain';
 import { ExtractionError } from './ExtractionError.ts';
 import { warmUpOcr } from './ocr/index.ts';
@@ -27,5 +28,7 @@ export async function extractReport(
 
 /** Loads the PDF and OCR engines, so that the first import does not wait for them. */
 export async function warmUpExtraction(): Promise<void> {
+  // The first lookup builds the index of names.
+  isLabValueName('Ferritin');
   await Promise.all([warmUpPdf(), warmUpOcr()]);
 }

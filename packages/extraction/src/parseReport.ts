@@ -6,7 +6,8 @@ import {
 } from '@venula/domain';
 import { assignSections } from './candidates/assignSections.ts';
 import { checkReadings } from './candidates/checkReading.ts';
-import { createCandidate, createOmittedLine } from './candidates/createCandidate.ts';
+import { createCandidate } from './candidates/createCandidate.ts';
+import { createOmittedLine } from './candidates/createOmittedLine.ts';
 import { interpretResult } from './candidates/interpretResult.ts';
 import { selectLabResults } from './candidates/selectLabResults.ts';
 import type { Reading } from './candidates/reading.ts';

@@ -1,6 +1,6 @@
 import { getNameIndex, splitName } from '../nameIndex.ts';
 import type { LabValue } from '../schema.ts';
-import { isOptionalStem, listStems } from './nameWords.ts';
+import { isOptionalStem, isTimeStem, listStems } from './nameWords.ts';
 
 /** "i.S.", "(P)", "S-Natrium" and "Sodium, S". The S of "Protein S" has none of these forms. */
 const BLOOD_ABBREVIATION =
@@ -40,7 +40,12 @@ function buildTables(): NameTables {
       new Set([...(tables.vocabularies.get(labValue) ?? []), ...stems]),
     );
     // Of "Blut im Urin" only the specimen remains, which names no analyte.
-    if (!stems.every((stem) => isOptionalStem(stem) || /^(?:urin|orin|harn|stuhl)$/.test(stem))) {
+    if (
+      !stems.every(
+        (stem) =>
+          isOptionalStem(stem) || isTimeStem(stem) || /^(?:urin|orin|harn|stuhl)$/.test(stem),
+      )
+    ) {
       addLabValue(tables.byStems, createStemKey(stems, isRatio), labValue);
     }
   }
@@ -62,7 +67,8 @@ export function findLabValuesByStems(stems: string[], hasSlash = false): LabValu
   const { byKey, byStems } = getNameTables();
   const ratioMatches = hasSlash ? byStems.get(createStemKey(stems, true)) : undefined;
   const key = createStemKey(stems, stems.includes('ratio'));
-  const matches = byStems.get(key) ?? byKey.get(stems.join('')) ?? [];
+  const matches =
+    byStems.get(key) ?? (stems.length > 1 ? byKey.get(stems.join('')) : undefined) ?? [];
   return [...new Set([...(ratioMatches ?? []), ...matches])];
 }
 

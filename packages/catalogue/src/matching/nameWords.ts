@@ -62,7 +62,7 @@ const NEUTRAL_STEMS = createStemSet(
    edta naf fluorid fluoride citrat heparin hep venös venous venosa kapillär
    im in en de del la el los of the by por nach mit using with method methode método test
    level levels nivel wert spiegel determinación dosaje dosificación bestimmung measurement
-   formel formula fórmula equation ecuación abbreviated estimación estimation
+   formel equation ecuación abbreviated estimación estimation
    count ct recuento rcto rec rto conteo cuenta zahl anzahl
    eclia clia cmia cia elisa elfa eia ria ia feia lia hplc lcms lc ms icp gc aas oes cleia eclia ecl clia ifa god pap chod bcg biuret ise ifcc jaffe idms dgkc
    enzymatisch enzymatic enzimático enz enzym kinetisch kinetic cinético hexokinase
@@ -78,14 +78,14 @@ const NEUTRAL_STEMS = createStemSet(
 const OPTIONAL_STEMS = createCanonicalSet(
   `total absolute relativ rel percent percentage porcentaje prozent valor value basal
    fasting nüchtern nü ayunas ayuno concentration konzentration concentración conc aktivität activity
-   ultrasensible ultrasensitiv sensitiv granulozyten`,
+   ultrasensible ultrasensitiv sensitiv granulozyten parcial reciente aislada espontánea una micción`,
 );
 
 /** Words that turn a name into that of another analyte, or of a sample under other conditions. */
 const DISTINGUISHING_STEMS = createCanonicalSet(
-  `anti free ratio direct indirect corrected non nicht no ionisiert ionised ionized iónico
+  `anti free ratio corrected non nicht no ionisiert ionised ionized iónico
    conjugated konjugiert conjugada unconjugated bioavailable bioverfügbar biodisponible
-   receptor binding bindung bindendes saturation sättigung saturación capacity kapazität capacidad
+   transportadora receptor binding bindung bindendes saturation sättigung saturación capacity kapazität capacidad
    clearance depuración aclaramiento excretion ausscheidung excreción 24h 24 fraction fraktion fracción
    oxidised oxidized oxidiert oxidada ox small dense sd large particle partículas partikel size remnant
    fetal fötal glycated glykiert glicada reduced isoenzym iso mb bb macro makro bone knochen ósea
@@ -126,4 +126,9 @@ export function isDistinguishingStem(stem: string): boolean {
 /** A time such as "2 h" distinguishes an analyte by its number, not by the word. */
 export function isTimeStem(stem: string): boolean {
   return stem === 'h' || stem === 'min';
+}
+
+/** Whether `text` has a word that would turn a name into that of another analyte. */
+export function hasQualifier(text: string): boolean {
+  return listStems(text).some((stem) => isDistinguishingStem(stem) && !isTimeStem(stem));
 }

@@ -63,7 +63,10 @@ const SPELLINGS: DateSpelling[] = [
     }),
   },
   {
-    pattern: new RegExp(String.raw`(?<![\d/-])(\d{1,2})[/-](\d{1,2})[/-]${YEAR}`, 'g'),
+    pattern: new RegExp(
+      String.raw`(?<![\d/-])(\d{1,2})(?:[/-]| / (?=\d+ / \d{4}))(\d{1,2})(?:[/-]| / (?=\d{4}))${YEAR}`,
+      'g',
+    ),
     readParts: ([first, second, year], today) => ({
       dayFirst: createDate(expandYear(year, today), Number(second), first),
       monthFirst: createDate(expandYear(year, today), Number(first), second),

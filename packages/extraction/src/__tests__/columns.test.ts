@@ -26,6 +26,8 @@ describe('column order', () => {
     'Glucose: 92mg/dl (70-100)',
     'Glucose..........: 92 mg/dl   V.R.: 70 a 100',
     'Glucose (mg/dl)   92   70 - 100',
+    'Glucose;92;mg/dl;70-100',
+    '1   2345-7   Glucose   92   mg/dl   70-100',
     '12   Glucose   92   mg/dl   70   -   100',
     'Glucose | 92 | mg/dl | 70 - 100 | ..[--*--]..',
   ])('reads result, unit and range of "%s"', (line) => {
@@ -128,6 +130,21 @@ describe('column order', () => {
         Cholesterol   182              < 200`),
     ).toEqual(['total-cholesterol 182 mg/dL']);
   });
+
+  it('takes the units from a title that has one above each column', () => {
+    expect(
+      listResults(`
+        FÓRMULA LEUCOCITARIA   (%)   (/mm3)
+        Monocitos              5     488`),
+    ).toEqual(['monocytes-percent 5 %', 'monocytes-absolute 488 /mm3']);
+  });
+
+  it.each(['BSG   12/28   mm   < 20', 'CRP   geronnen   mg/l   < 5'])(
+    'does not take the limit in "%s" for the result',
+    (line) => {
+      expect(listResults(line)).toEqual([]);
+    },
+  );
 
   it('joins a unit that wraps', () => {
     expect(

@@ -14,6 +14,8 @@ describe('the collection date', () => {
     'Bestellt am 1. März 2025 · Blutentnahme am 4. März 2025',
     'Ihre Probe wurde am 04.03.2025 entnommen.',
     'Abn.: 4.3.25',
+    '04.03.2025 08:15 Entnahme    05.03.2025 Eingang',
+    'F.Extr.: 04 / 03 / 2025   F.Valid.: 05 / 03 / 2025',
     'Labor vom 04.03.25',
     'F. Solicitud : 01/03/2025     F. Toma de muestra   : 04/03/2025',
     'Extracción: martes 4 de marzo de 2025   Emitido: 6/3/2025',
@@ -44,6 +46,12 @@ describe('the collection date', () => {
       'Bitte beachten Sie auch den Befund zur Blutentnahme vom 12.01.2025 in Ihrer Akte.';
 
     expect(readDate(`Entnahme: 04.03.2025\n\n${comment}`)).toEqual(['2025-03-04']);
+  });
+
+  it('is not changed by the late validation of one test', () => {
+    const text = `Fecha de toma: 04/03/2025\nTSH   1,9   mU/l\nFecha de validación: 25/03/2025\n${ROW}`;
+
+    expect(listDatedResults(text)).toEqual(['2025-03-04 tsh 1.9', '2025-03-04 ferritin 63']);
   });
 
   it('is uncertain if the header has two', () => {

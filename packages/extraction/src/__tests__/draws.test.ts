@@ -177,6 +177,7 @@ describe('previous results', () => {
   it.each([
     'Ferritin   63   ng/ml   30 - 400   41 (05.10.23)',
     'Ferritin   63   ng/ml   30 - 400   05.10.23   41',
+    'Ferritin   63   ng/ml   30 - 400   (05.10.23: 41)',
     'Ferritin   63   ng/ml   30 - 400   41\n                                   05.10.23',
     'Ferritin   63   ng/ml   30 - 400   Vorwert: 41 vom 05.10.23',
     'Ferritin   63   ng/ml   30 - 400\n  Vorwert vom 05.10.2023: 41 ng/ml',
@@ -184,6 +185,16 @@ describe('previous results', () => {
     expect(listDatedResults(`Entnahme: 19.01.2024\n${row}`)).toEqual([
       '2024-01-19 ferritin 63',
       '2023-10-05 ferritin 41',
+    ]);
+  });
+
+  it.each([
+    'Analyse    Vorwert   vom        Ergebnis\nFerritin   41        05.10.23   63 ng/ml',
+    'Ferritin   41 (05.10.23)   63   ng/ml',
+  ])('keeps the date with a previous result that comes first in %j', (table) => {
+    expect(listDatedResults(`Entnahme: 19.01.2024\n\n${table}`)).toEqual([
+      '2023-10-05 ferritin 41',
+      '2024-01-19 ferritin 63',
     ]);
   });
 

@@ -43,6 +43,28 @@ describe('names', () => {
     ]);
   });
 
+  it.each([
+    'Receptor de\nVitamina D   30   ng/mL   10-50',
+    'Testosteron   2,1   ng/ml   1-4\nbioverfügbar',
+  ])('proposes nothing for the known part of the unknown name in %j', (text) => {
+    expect(parseText(text).candidates).toMatchObject([{ proposedLabValueId: null }]);
+  });
+
+  it('names the rows of a glucose tolerance test by their time', () => {
+    expect(
+      listResults(`
+        Curva de tolerancia a la glucosa
+          Basal         88    mg/dL
+          120 minutos   121   mg/dL`),
+    ).toEqual(['glucose 88 mg/dL', 'glucose-ogtt-2h 121 mg/dL']);
+  });
+
+  it('reads a name from a labelled field', () => {
+    expect(listResults('Analito: Glucosa\nResultado: 92\nUnidad: mg/dL')).toEqual([
+      'glucose 92 mg/dL',
+    ]);
+  });
+
   it('completes a qualifier with the name above', () => {
     expect(
       listResults(`

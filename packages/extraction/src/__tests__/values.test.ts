@@ -34,6 +34,12 @@ describe('numbers', () => {
     );
   });
 
+  it('reads a cell count as a whole number in a report with decimal points', () => {
+    expect(listResults('Urea   28.5   mg/dL\nLinfocitos   3.191   /mm3')).toContain(
+      'lymphocytes-absolute 3191 /mm3',
+    );
+  });
+
   it('follows the format of the report where both readings are possible', () => {
     expect(listResults('Urea   28,5   mg/dL\nFerritina   1.250   ng/mL')).toContain(
       'ferritin 1250 ng/mL',

@@ -1,4 +1,5 @@
-import { foldText, isDimensionless } from '@venula/domain';
+import { acceptsUnit } from '@venula/catalogue';
+import { foldText } from '@venula/domain';
 import { hasComparator } from '../cells/cell.ts';
 import { isResultLabel } from '../cells/vocabulary.ts';
 import type { Reading } from './reading.ts';
@@ -16,7 +17,7 @@ const NON_ANALYTE_NAME = new RegExp(
   String.raw`^(?:${[
     'age|alter|edad|sexo?|(?:korper)?(?:gewicht|grosse)|weight|height|peso|talla|estatura|bmi|imc|body mass|waist|hip|cintura|taille',
     'blood pressure|blutdruck|presion arterial|tension|s[yi]stoli\\w+|diastoli\\w+|puls[eo]?|heart rate|frecuencia|temperatur[ae]?|rr|bp',
-    'tel\\w*fon\\w*|tel|fax|phone|seite|page|pagina|hoja|auftrag\\w*|folio|patient\\w*|paciente|total a pagar|summe|betrag',
+    'tel\\w*fon\\w*|tel|fax|phone|seite|page|pagina|hoja|auftrag\\w*|folio|patient\\w*|paciente|total a pagar|summe|betrag|control$|testigo',
     '(?:very |muy |sehr |near |casi |above |moderately )?(?:optim\\w+|desirable|deseable|borderline|limitrofe|grenzwertig|high|low|alt[oa]|baj[oa]|hoch|niedrig|elevad[oa]|erhoht\\w*|normal\\w*|moderad[oa]|moderate)(?: (?:high|alto|risk|riesgo|risiko))?$',
     'risk|riesgo|risiko|(?:in)?suf+icien\\w+|deficien\\w+|toxi\\w+|(?:schwerer |leichter )?mangel|(?:pre|pra|non-? ?|no )?diabet\\w+|ziel\\w*|target|goal|objetivo|graubereich',
     'stage|stadium|estadio|g[1-5][ab]?|(?:\\w+ )?trimest\\w+|(?:\\w+ )?trimenon|fase|\\w+ phase|foll?i[ck]+[ue]l\\w+ ?(?:phase)?$|luteal\\w*|ovula\\w+|(?:post|pre|pra)?-?menopaus\\w+',
@@ -31,7 +32,7 @@ function hasKnownNameEvidence({ record, result, match, unit }: Reading): boolean
   if (unit !== '') return true;
   return (
     match?.isCertain === true &&
-    (isDimensionless(match.labValue.unit) ||
+    (acceptsUnit(match.labValue, '') ||
       (record.row.name.length > 3 && result.valueCell.startsSegment))
   );
 }

@@ -38,6 +38,11 @@ export function hasComparator(cell: Cell): boolean {
   return cell.kind === 'number' && !isPlainNumber(cell);
 }
 
+/** "Normal" is a text result on its own, and a verdict beside a number or a range. */
+export function isNormalWord(cell: Cell): boolean {
+  return cell.kind === 'textResult' && /^norm/i.test(cell.text);
+}
+
 export function isOcrCell(cell: Cell): boolean {
   return cell.tokens.some((token) => token.confidence !== undefined);
 }

@@ -6,7 +6,10 @@ import type { Cell, CellKind } from './cell.ts';
 const MIN_SEGMENT_GAP = 0.8;
 /** List numbers, dot leaders, rules and column bars. Three points between digits are a range. */
 const SEPARATOR =
-  /^\d{1,2}[.)](?= \p{L}{3})|(?<!\d)(?:[.·…_] ?){3,}|\.{4,}|…+(?!\d)|[|│¦•]|[-=_─]{4,}/gu;
+  /^\d{1,2}[.)](?= (?![Ss]tunde|[Ss]td|[Hh]ora)\p{L}{3})|(?<=\S);(?=\S)|(?<!\d)(?:[.·…_] ?){3,}|\.{4,}|…+(?!\d)|[|│¦•]|[-=_─]{4,}/gu;
+/** The label of a field that holds the name, in reports without tables. */
+const NAME_LABEL =
+  /^(?:analy[st]e?|analito|an[aá]lisis|test(?: name)?|parameter|par[aá]metro|prueba|examen|estudio|determinaci[oó]n|untersuchung) ?:(?=\s)/i;
 /** A scale drawn in characters, such as "..[--*--]..", whose signs would read as flags. */
 const DRAWN_SCALE =
   /(?<!\S)(?=\S*[-.=_·]\S*[-.=_·]\S*[-.=_·])[-.=_·*|()[\]<>+xXoOI#:●•■▪]{5,}(?!\S)/g;
@@ -46,7 +49,10 @@ export function createLineText(tokens: TextToken[], fontSize: number): LineText 
   }
   const replaceWithTabs = (match: string) => '\t'.repeat(match.length);
   return {
-    text: text.replace(DRAWN_SCALE, replaceWithTabs).replace(SEPARATOR, replaceWithTabs),
+    text: text
+      .replace(NAME_LABEL, replaceWithTabs)
+      .replace(DRAWN_SCALE, replaceWithTabs)
+      .replace(SEPARATOR, replaceWithTabs),
     sources,
   };
 }

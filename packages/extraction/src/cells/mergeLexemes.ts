@@ -66,6 +66,8 @@ function countNameLexemes(text: string, segment: Lexeme[], rest: Lexeme[]): numb
     const isSymbolFlag = first.kind === 'flag' && !isWord;
     if (isSymbolFlag || (nameEnd === -1 && !isWord)) return 0;
     if (first.kind === 'number' && second?.kind === 'unit') return 0;
+    // After a number, "seg" is seconds and not segmented neutrophils.
+    if (first.kind === 'unit' && nameEnd === 0 && /\d/.test(text.slice(0, first.start))) return 0;
   }
   let count = 1;
   while (continuesName(text, segment, count, rest)) count += 1;

@@ -1,7 +1,11 @@
 /** Sources of the regular expressions for numbers and ranges, shared by scanning and parsing. */
 
-/** Digits grouped by spaces are one number only before a count unit or as round thousands. */
-const SPACED_DIGITS = String.raw`[1-9]\d{0,2}(?: \d{3})+(?=\s(?:\/|x ?)(?:mm|[µu]l))|[1-9]\d{0,2}(?: \d00)* [05]00(?![\d.,])(?<=000|\b\d 500)`;
+/** Digits grouped by spaces are one number only before a count unit, when round, or alone in a cell. */
+const SPACED_DIGITS = [
+  String.raw`[1-9]\d{0,2}(?: \d{3})+(?=\s(?:\/|x ?)(?:mm|[µu]l))`,
+  String.raw`[1-9]\d{0,2}(?: \d{3})* 000(?![\d.,])|\d 500(?![\d.,])`,
+  String.raw`(?<=^|\t)[1-9] \d{3}(?=\t|$)`,
+].join('|');
 export const DIGITS = String.raw`(?:${SPACED_DIGITS}|\d+(?:[.,'’]\d+)*|[.,]\d+)`;
 export const SIGNED_NUMBER = String.raw`[-+]?${DIGITS}`;
 

@@ -31,9 +31,9 @@ const TIME_OR_FOOTNOTE =
   /(?:[01]\d|2[0-3]|[2-9]):[0-5]\d\S*|(?:\(\d\)|\[\d\]|(?<!\([^)]*)\d\))(?!\S)/y;
 /** An age, a time of day or a period of collection: "25 - 29 Jahre", "24 horas". */
 const DURATION =
-  /(?:[<>≥≤] ?)?\d+(?: ?(?:-|bis|a|to) ?\d+)? ?(?:jahren?|j\.|monaten?|wochen|tagen?|stunden|uhr|ssw|years?|yrs?|months|weeks|days|hours|hrs|a[ñn]os|meses|semanas|d[ií]as|horas)(?!\p{L})\S*/iuy;
-/** A word ends after a colon or an equals sign, so that "Glucose:98" gives two lexemes. */
-const WORD = /[^\s:=]*[:=]+(?<!\d:)|\S+/y;
+  /(?:[<>≥≤] ?)?\d+(?: ?(?:-|bis|a|to) ?\d+)? ?(?:jahren?|j\.|monaten?|wochen|tagen?|stunden|minut(?:en|es|os)|uhr|ssw|years?|yrs?|months|weeks|days|hours|hrs|a[ñn]os|meses|semanas|d[ií]as|horas)(?!\p{L})\S*/iuy;
+/** A word ends after a colon or an equals sign, so that "Glucose:98" gives two lexemes. A bracket before a quantity is a word of its own. */
+const WORD = /\((?=[<>]?\d[\d.,]* ?(?:%|\p{L}+\/))|[^\s:=]*[:=]+(?<!\d:)|\S+/uy;
 
 function measurePattern(pattern: RegExp, text: string, start: number): number {
   pattern.lastIndex = start;

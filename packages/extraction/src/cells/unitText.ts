@@ -4,7 +4,7 @@ import { foldText, isKnownUnit } from '@venula/domain';
 const STANDALONE_UNIT = new RegExp(
   `^(?:${[
     's|se[ckg]s?|seconds|sekunden|segundos',
-    String.raw`fl|pg|fmol|uug|(?:[μu]m?|mc|micras)\^?3`,
+    String.raw`ml|fl|pg|fmol|uug|(?:[μu]m?|mc|micras)\^?3`,
     String.raw`mm(?: ?n\. ?w| 1a hora)?|mm ?hg|kpa|torr|[gm]pl(?:-?u)?|promille|ratio|index|indice|quotient`,
     String.raw`cumm|(?:x|por|p\.) ?(?:mm3|[μu]l|campo)|(?:x ?)?10[\^*e](?:3|6|9|12)`,
   ].join('|')})\\.?$`,

@@ -13,7 +13,7 @@ export const TEXT_RESULT = createStickyPattern([
   String.raw`pending|to follow|cancel+ed|see (?:note|comment|below)|traces?|nil|absent|present|none(?: seen)?|tnp|qns|ha?emoly[sz]ed|not (?:done|performed)`,
   String.raw`pendiente|en (?:curso|proceso)|ausentes?|ausencia|presentes?|trazas?|indicios|escas[oa]s?|no (?:contiene|se observan?)|ver (?:nota|comentario)|hemolizad[oa]`,
   'norm(?:al|bereich)',
-  String.raw`[<>]? ?1 ?: ?\d+|[<>]? ?1/\d{2,4}`,
+  String.raw`[<>]? ?1 ?: ?\d+|[<>]? ?1/\d{2,4}|\d{1,3} ?/ ?\d{1,3}`,
 ]);
 
 const HIGH_FLAG = String.raw`\++|[↑▲⬆⇑↗]+|hh?|hi|high|hoch|erh[öo]ht|alt[oa]|elevad[oa]|above(?: high)?(?: reference)?(?: limit| range| normal)?`;
@@ -43,7 +43,7 @@ const PREVIOUS_LABEL =
 const SPECIMEN_LABEL =
   /^\(?(?:(?:tipo de )?muestra|(?:proben|untersuchungs)?material|specimen|sample|especimen)\b/;
 const ANNOTATION_LABEL =
-  /^\(?(?:metodo(?:logia)?|method(?:e|ology)?|met\.|tecnica|(?:tipo de )?muestra|(?:proben)?material|specimen(?: type)?|sample(?: type)?|equipo)(?:\b|:| )/;
+  /^\(?(?:metodo(?:logia)?|method(?:e|ology)?|met\.|tecnica|(?:tipo de )?muestra|(?:proben)?material|specimen(?: type)?|sample(?: type)?|equipo|unidad(?:es)?|units?|einheit)(?:\b|:| )/;
 
 /** Whether `text` introduces a result, as "Resultado:" does. */
 export function isResultLabel(text: string): boolean {
@@ -56,7 +56,7 @@ export function isRangeLabel(text: string): boolean {
   return RANGE_LABEL.test(foldText(text));
 }
 
-/** Whether `text` states a method or a specimen, as "Método: HPLC" does. */
+/** Whether `text` states a method, a specimen or a unit, as "Método: HPLC" does. */
 export function isAnnotation(text: string): boolean {
   return ANNOTATION_LABEL.test(foldText(text));
 }

@@ -45,30 +45,34 @@ function getLabelBefore(segments: Cell[][], cell: Cell): string {
   return lastDateIndex === -1 || label.endsWith(':') ? label : '';
 }
 
+/** A label follows its date in "am 05.03.2024 entnommen", and in "05.03.2024 Entnahme". */
+function classifyLabelAfter(segment: Cell[], cell: Cell): DateKind | null {
+  const [firstWord = ''] = (segment[segment.indexOf(cell) + 1]?.text ?? '').split(' ');
+  if (/^(?:entnommen|abgenommen)/.test(firstWord)) return 'collection';
+  const isField = segment[0] === cell && segment.length === 2 && !firstWord.endsWith(':');
+  const kind = isField ? classifyDateLabel(firstWord) : null;
+  return kind === 'collection' || kind === 'receipt' ? kind : null;
+}
+
 function classifyLineDates(line: Line, linesAbove: Line[]): ClassifiedDate[] {
   const segments = splitSegments(line.cells);
   const dates: ClassifiedDate[] = [];
   for (const segment of segments) {
     for (const cell of segment.filter(({ kind }) => kind === 'date')) {
       const label = getLabelBefore(segments, cell);
-      const text = joinCellTexts(segment);
-      const isInSentence =
-        text.split(' ').length >= MIN_SENTENCE_WORD_COUNT && !label.endsWith(':');
-      // German puts the verb last: "Die Probe wurde am 05.03.2024 entnommen."
-      const isCollectedAfter = /^(?:entnommen|abgenommen)/.test(
-        segment[segment.indexOf(cell) + 1]?.text ?? '',
-      );
+      const wordCount = joinCellTexts(segment).split(' ').length;
+      const isInSentence = wordCount >= MIN_SENTENCE_WORD_COUNT && !label.endsWith(':');
       const kind =
-        (isCollectedAfter ? 'collection' : classifyDateLabel(label)) ??
+        (label.endsWith(':') ? null : classifyLabelAfter(segment, cell)) ??
+        classifyDateLabel(label) ??
         (isInSentence ? null : classifyLabelAbove(uniteBoxes(segment), line, linesAbove)) ??
         (label === '' ? dates.at(-1)?.kind : null) ??
-        (cell === line.cells[0] ? 'heading' : 'unlabelled');
+        'unlabelled';
       // The first date of a list stands beneath the heading "Date", and the others beneath it.
-      const startsLine =
-        cell === line.cells[0] &&
-        (kind === 'heading' || (kind === 'generic' && isResultLine(line)));
+      const isBare = kind === 'unlabelled' || (kind === 'generic' && isResultLine(line));
+      const isHeading = isBare && cell === line.cells[0];
       dates.push(
-        startsLine ? { cell, kind: 'heading', isInSentence: false } : { cell, kind, isInSentence },
+        isHeading ? { cell, kind: 'heading', isInSentence: false } : { cell, kind, isInSentence },
       );
     }
   }

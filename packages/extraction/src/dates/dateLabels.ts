@@ -17,36 +17,72 @@ export type DateKind =
   | 'heading'
   | 'unlabelled';
 
-/** Tested in order on folded text, so "previous collection" is previous. */
-const LABEL_PATTERNS: [DateKind, RegExp][] = [
+/** Patterns for folded German, English and Spanish text, in order: "previous collection" is previous. */
+const LABEL_SOURCES: [DateKind, string[]][] = [
   [
     'birth',
-    /\bgeb(?:\b|urt|oren|dat)|birth|\bd\.? ?o\.? ?b\b|\bborn\b|\bnac(?:\b|im|id)|\bf\.? ?(?:de )?n(?:ac)?\b|(?:^| )\*$/,
+    [
+      String.raw`\bgeb(?:\b|urt|oren|dat)|(?:^| )\*$`,
+      String.raw`birth|\bd\.? ?o\.? ?b\b|\bborn\b`,
+      String.raw`\bnac(?:\b|im|id)|\bf\.? ?(?:de )?n(?:ac)?\b`,
+    ],
   ],
-  ['previous', /\bvor(?:wert|befund|herig|unters)|\bprevi|\bprior\b|anterior/],
+  ['previous', [String.raw`\bvor(?:wert|befund|herig|unters)|\bprevi|\bprior\b|anterior`]],
   [
     'unrelated',
-    /\blast\b|\bletzte|\bultim|\bnext\b|nachste|proxim|\bf\.?u\.?[mr]\b|\blmp\b|\bseit\b|\bsince\b|\bdesde\b|\bab$|\bbis$|gultig|vigen|zeitraum|period|version|\brev(?:ision)?\b|termin\b|appointment|\bcita\b|caduc|expir|effective|a partir|\bas of\b/,
+    [
+      String.raw`\bletzte|nachste|\bseit\b|\bab$|\bbis$|gultig|zeitraum|termin\b`,
+      String.raw`\b(?:last|next|lmp|since|as of|rev|revision)\b|period|version|appointment|expir|effective`,
+      String.raw`\bultim|proxim|\bf\.?u\.?[mr]\b|\bdesde\b|vigen|\bcita\b|caduc|a partir`,
+    ],
   ],
   [
     'collection',
-    /entnahme|entnommen|abnahme|abgenommen|\b(?:entn|abn)\b|probe(?:n)?(?:nahme|datum|gewinnung)|(?:labor(?:werte?)?|werte|probe|material|blutbild) vom|\bcoll(?:ect|\b)|\bdrawn?\b|\btaken\b|\bsampl(?:ed|ing)\b|(?:sample|specimen) date|date of (?:sample|specimen)|obtained|extra[ci]|\btoma(?:da|do)?\b|recolec|recogida|obtencion|muestreo|(?:fecha|f\.) ?(?:y hora )?(?:de )?(?:la )?muestra|analitica(?: del?)?[ :(]*$|^labor(?:werte)?[ :(]*$/,
+    [
+      String.raw`entnahme|entnommen|abnahme|abgenommen|\b(?:entn|abn)\b|proben?(?:nahme|datum|gewinnung)`,
+      String.raw`(?:labor|werte|probe|material|blutbild) vom|^(?:labor(?:werte)?|probe|muestra|sample|specimen)[ :(]*$`,
+      String.raw`\bcoll(?:ect|\b)|\b(?:drawn?|taken|sampled|sampling|obtained)\b|(?:sample|specimen) date|date of (?:sample|specimen)`,
+      String.raw`\bextr(?:a[ci]|\b)|\btoma(?:d[ao])?\b|recolec|recogida|obtencion|muestreo|analitica(?: del?)?[ :(]*$`,
+      String.raw`(?:fecha|f\.) ?(?:y hora )?(?:de )?(?:la )?muestra`,
+    ],
   ],
   [
     'receipt',
-    /eingang|eingegangen|\being\b|erhalten|annahme|recei(?:v|pt)|\brec'?d\b|regist|recep|recib|ingreso|entrada|admision|atencion|llegada/,
+    [
+      String.raw`eingang|eingegangen|\being\b|erhalten|annahme`,
+      String.raw`recei(?:v|pt)|\brec'?d\b|regist`,
+      'recep|recib|ingreso|entrada|admision|atencion|llegada',
+    ],
   ],
   [
     'order',
-    /auftrag|angefordert|anforder|bestellt|\border|request|solicit|peticion|\borden\b|pedido|\bbill/,
+    [
+      'auftrag|angefordert|anforder|bestellt',
+      String.raw`\border|request|\bbill`,
+      'solicit|peticion|pedido',
+    ],
   ],
-  ['print', /druck|print|impres|download|heruntergeladen|descarga|\bstand\b|generated|generado/],
+  [
+    'print',
+    [
+      String.raw`druck|heruntergeladen|\bstand\b`,
+      'print|download|generated',
+      'impres|descarga|generado',
+    ],
+  ],
   [
     'report',
-    /befund|ausgang|bericht|freig|validi|erstellt|report|resulted|results? (?:date|on)|fecha.* result|valida|verif|releas|authori[sz]|approv|signed|filed|final|informe|emis|emit|entrega|firma|liberac|salida|cierre|edicion|proces/,
+    [
+      'befund|ausgang|bericht|freig|valid|erstellt',
+      'report|resulted|results? (?:date|on)|verif|releas|authori[sz]|approv|signed|filed|final|reviewed',
+      'fecha.* result|informe|emis|emit|entrega|firma|liberac|salida|cierre|edicion|proces',
+    ],
   ],
-  ['generic', /datum|\bdate\b|fecha|\bvom$|analisis|\btested\b/],
+  ['generic', [String.raw`datum|\bvom$`, String.raw`\bdate\b|\btested\b`, 'fecha|analisis']],
 ];
+const LABEL_PATTERNS = LABEL_SOURCES.map(
+  ([kind, sources]) => [kind, new RegExp(sources.join('|'))] as const,
+);
 
 const WEEKDAY_SUFFIX =
   / (?:(?:el|am|on) )?(?:(?:mon|diens|donners|frei|sams|sonn)tag|mittwoch|(?:mon|tues|wednes|thurs|fri|satur|sun)day|lunes|martes|miercoles|jueves|viernes|sabado|domingo|mon|tue|wed|thu|fri|sat|sun|lun|mar|mie|jue|vie|sab|dom|mo|di|mi|do|fr|sa|so)[.,]*(?: den)?$/;
@@ -81,6 +117,10 @@ export function hasDateColumns({ cells }: Line): boolean {
       cell.text.endsWith(':') || (cell.kind === 'text' && classifyDateLabel(cell.text) !== null),
   );
   return (
-    !hasLabel && (secondDate.startsSegment || (dateCells.length > 2 && separators.length === 0))
+    !hasLabel &&
+    (cells
+      .slice(cells.indexOf(firstDate) + 1, cells.indexOf(secondDate) + 1)
+      .some((cell) => cell.startsSegment) ||
+      (dateCells.length > 2 && separators.length === 0))
   );
 }

@@ -15,7 +15,7 @@ export interface Anchor {
 
 /** Later kinds lie further from the draw. */
 const SUBSTITUTES_BY_PREFERENCE: DateKind[] = ['receipt', 'generic', 'order', 'report', 'print'];
-const REPORT_START_KINDS: DateKind[] = ['heading', 'receipt', 'generic', 'order', 'report'];
+const REPORT_START_KINDS: DateKind[] = ['heading', 'receipt', 'generic', 'order'];
 /** The dates of one report, from order to validation, mostly lie within this many days. */
 const MAX_PROCESSING_DAY_COUNT = 7;
 
@@ -95,6 +95,22 @@ function groupByHeader(anchors: Anchor[], lines: Line[]): Anchor[][] {
   return [...groups.values()];
 }
 
+/** A header that starts a report has results after it. A report date counts only atop a page. */
+function canStartReport({ lineIndex, pageNumber, mention }: Anchor, lines: Line[]): boolean {
+  const hasPageResults = (pageLines: Line[]) =>
+    pageLines.some((line) => line.pageNumber === pageNumber && hasResultPart(line));
+  if (mention.isInSentence || !hasPageResults(lines.slice(lineIndex))) return false;
+  if (mention.kind === 'report') return !hasPageResults(lines.slice(0, lineIndex));
+  return REPORT_START_KINDS.includes(mention.kind);
+}
+
+function isFarFromAll(anchor: Anchor, otherAnchors: Anchor[]): boolean {
+  const day = getEpochDay(anchor.mention.date);
+  return otherAnchors.every(
+    ({ mention }) => Math.abs(getEpochDay(mention.date) - day) > MAX_PROCESSING_DAY_COUNT,
+  );
+}
+
 /**
  * Selects the dates that say when results were drawn. A header without a draw date continues the
  * report before it, unless its dates lie far from those of that report: then it starts another.
@@ -102,26 +118,17 @@ function groupByHeader(anchors: Anchor[], lines: Line[]): Anchor[][] {
 export function selectAnchors(lines: Line[], mentions: DateMentions): Anchor[] {
   const anchors = listAnchors(lines, mentions);
   const bestAnchors = selectBestAnchors(anchors, lines);
-  const headers = Map.groupBy(groupByHeader(anchors, lines), (group) =>
-    group.some(({ mention }) => bestAnchors.some((best) => best.mention === mention)),
+  const bestMentions = new Set(bestAnchors.map(({ mention }) => mention));
+  const headers = groupByHeader(anchors, lines);
+  const datedHeaders = headers.filter((header) =>
+    header.some(({ mention }) => bestMentions.has(mention)),
   );
-  const knownDays = (headers.get(true) ?? [])
-    .flat()
-    .filter(({ mention }) => mention.kind !== 'print')
-    .map(({ mention }) => getEpochDay(mention.date));
-  const isNew = ({ mention }: Anchor) =>
-    knownDays.every((day) => Math.abs(getEpochDay(mention.date) - day) > MAX_PROCESSING_DAY_COUNT);
+  const knownAnchors = datedHeaders.flat().filter(({ mention }) => mention.kind !== 'print');
 
-  const otherReportAnchors = (headers.get(false) ?? [])
-    .flatMap((group) => selectBestAnchors(group, lines))
-    .filter(({ mention }) => REPORT_START_KINDS.includes(mention.kind) && !mention.isInSentence)
-    .filter(
-      (anchor) =>
-        isNew(anchor) &&
-        lines
-          .slice(anchor.lineIndex)
-          .some((line) => line.pageNumber === anchor.pageNumber && hasResultPart(line)),
-    );
+  const otherReportAnchors = headers
+    .filter((header) => !datedHeaders.includes(header))
+    .flatMap((header) => selectBestAnchors(header, lines))
+    .filter((anchor) => isFarFromAll(anchor, knownAnchors) && canStartReport(anchor, lines));
   return [...bestAnchors, ...otherReportAnchors].sort(
     (first, second) => first.lineIndex - second.lineIndex,
   );

@@ -17,7 +17,7 @@ function getSkeleton(word: string): string {
     .replace(/e/g, 'c')
     .replace(/5/g, 's')
     .replace(/8/g, 'b')
-    .replace(/^[yv]$/, 'γ')
+    .replace(/^[yv]{1,2}$/, 'γ')
     .replace(/rn/g, 'm')
     .replace(/(?<=...)(\p{L})\1+|(l)l+/gu, '$1$2');
 }
@@ -86,8 +86,31 @@ function takeName(tokens: TextToken[], start: number): TextToken[] {
   return tokens.slice(start, end === -1 ? undefined : end);
 }
 
+/** Restores the letters of a name's last word that was read as a number: "Troponin 1", "Saturación de 02". */
+function restoreLastWord(tokens: TextToken[], start: number): TextToken | undefined {
+  const nameTokens = takeName(tokens, start);
+  const end = start + nameTokens.length;
+  const token = tokens[end];
+  if (token === undefined || !/^(?:1{1,3}|02)$/.test(token.text)) return undefined;
+  const endsNameCell =
+    !isCellBoundary(tokens[end - 1], token) && isCellBoundary(token, tokens[end + 1]);
+  const hasOtherResult = tokens.some(
+    (other) => other !== token && /^[<>]?[\d.,]+$/.test(other.text),
+  );
+  const text = token.text.replaceAll('1', 'I').replace('0', 'O');
+  const name = [...nameTokens.map((nameToken) => nameToken.text), text].join(' ');
+  return endsNameCell && hasOtherResult && isLabValueName(name) ? { ...token, text } : undefined;
+}
+
+function restoreRomanNumeral(token: TextToken): TextToken {
+  return /^(?=.*[IVX])[VX]?[Il|]{2,3}$/.test(token.text)
+    ? { ...token, text: token.text.replace(/[l|]/g, 'I') }
+    : token;
+}
+
 /** Repairs a name where its second reading or a look-alike of its characters is a catalogue name. */
-export function repairNameTokens(tokens: TextToken[]): TextToken[] {
+export function repairNameTokens(lineTokens: TextToken[]): TextToken[] {
+  const tokens = lineTokens.map(restoreRomanNumeral);
   const repairedTokens = [...tokens];
   for (const [start, token] of tokens.entries()) {
     if (
@@ -98,6 +121,8 @@ export function repairNameTokens(tokens: TextToken[]): TextToken[] {
       continue;
     const nameTokens = takeName(tokens, start);
     if (nameTokens.length > MAX_NAME_TOKEN_COUNT) continue;
+    const lastWord = restoreLastWord(tokens, start);
+    if (lastWord !== undefined) repairedTokens[start + nameTokens.length] = lastWord;
     const texts = findNameSpelling(nameTokens);
     for (const [offset, nameToken] of nameTokens.entries()) {
       const text = (texts?.[offset] ?? nameToken.text).replace(LONG_WORD, correctWord);

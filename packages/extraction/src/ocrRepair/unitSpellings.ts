@@ -21,6 +21,7 @@ const UNIT_SPELLINGS = [
     '10^3 10^6 x10^3 x10^6 Tsd Mio K M mil mill miles millones thou cells cel',
     'µl mm^3',
   ),
+  ...combineSymbols('GPL-U MPL-U GPL MPL AU BAU RU', 'ml'),
   ...combineSymbols('10^9 10^12 x10^9 x10^12', 'l'),
   ...'mmol/mol mg/g µg/g mg/mmol mOsm/kg mg/24h g/24h mmol/24h gm/dl gr/dl'.split(' '),
 ];

@@ -1,5 +1,5 @@
 import { getEpochDay } from '@venula/domain';
-import type { Cell } from '../cells/cell.ts';
+import { isNormalWord, splitSegments, type Cell } from '../cells/cell.ts';
 import { isPreviousLabel } from '../cells/vocabulary.ts';
 import { createDrawDate, type DrawDate } from '../dates/assignDrawDates.ts';
 import { isSubstituteKind } from '../dates/dateLabels.ts';
@@ -28,17 +28,45 @@ export function isPreviousResult(row: Row, cell: Cell, columns: Columns): boolea
   );
 }
 
-/** Pairs results with the dates in their row. Dates follow their results if a date comes last. */
-function findDateCell(row: Row, cell: Cell, resultCells: Cell[]): Cell | undefined {
+/**
+ * Returns the neighbour that a date in a row belongs to: the one in its segment, else a previous
+ * result, else the one before it if a date ends the row, else the one after it.
+ */
+function findDatedResult(
+  row: Row,
+  date: Cell,
+  sequence: Cell[],
+  columns: Columns,
+): Cell | undefined {
+  const index = sequence.indexOf(date);
+  const datesFollow = sequence.at(-1)?.kind === 'date' && sequence[0]?.kind !== 'date';
+  const [before, after] = [sequence[index - 1], sequence[index + 1]];
+  const neighbours = (datesFollow ? [before, after] : [after, before]).filter(
+    (cell) => cell !== undefined,
+  );
+  const segment = splitSegments(row.cells).find((cells) => cells.includes(date)) ?? [];
+  return (
+    neighbours.find((cell) => segment.includes(cell)) ??
+    neighbours.find((cell) => isPreviousResult(row, cell, columns)) ??
+    neighbours[0]
+  );
+}
+
+function findDateCell(
+  row: Row,
+  cell: Cell,
+  resultCells: Cell[],
+  columns: Columns,
+): Cell | undefined {
   const sequence = row.cells.filter(
     (other) =>
       other.kind === 'date' ||
       resultCells.includes(other) ||
-      (other.kind === 'textResult' && !/^norm/i.test(other.text)),
+      (other.kind === 'textResult' && !isNormalWord(other)),
   );
-  const datesFollow = sequence.at(-1)?.kind === 'date' && sequence[0]?.kind !== 'date';
-  const neighbour = sequence[sequence.indexOf(cell) + (datesFollow ? 1 : -1)];
-  return neighbour?.kind === 'date' ? neighbour : undefined;
+  return sequence.find(
+    (date) => date.kind === 'date' && findDatedResult(row, date, sequence, columns) === cell,
+  );
 }
 
 /** The header of some reports dates the whole column of previous results: "Vorbefund vom …". */
@@ -81,7 +109,7 @@ export function findResultDate(
   const columnDate = columns.get(cell)?.drawDate;
   if (columnDate !== undefined) return columnDate;
 
-  const dateCell = findDateCell(row, cell, resultCells);
+  const dateCell = findDateCell(row, cell, resultCells, columns);
   const mention = dateCell && mentions.get(dateCell);
   if (isPreviousResult(row, cell, columns)) {
     const previousMention = dateCell === undefined ? findPreviousReportDate(mentions) : mention;

@@ -3,11 +3,19 @@ import { areUnitsEquivalent, foldText } from '@venula/domain';
 import type { ReportRecord } from './readRecords.ts';
 
 /** How many lines above a row the name that it continues can be. */
-const MAX_PARENT_DISTANCE = 4;
+const MAX_PARENT_DISTANCE = 5;
 /** Names that only qualify the one above: "Bilirubin", then "direkt". */
-const QUALIFIER =
-  /^[-(· ]*(?:total(?:es)?|gesamt|(?:in)?dire[ck]t[oa]?|(?:un|no )?[ck]onjug\w+|frei(?:es)?|free|libre|abs(?:olut[eo]?s?)?|rel(?:ativ[eo]?s?)?|ifcc|ngsp|dcct|si|korrigiert|corrected|corregido|ionisiert|ionico|ratio|actividad|porcentaje|tiempo|(?:valor|recuento) (?:absolut|relativ)o|entspricht|primera hora|1\S? (?:hora|stunde|std))[.)]*$/;
+const QUALIFIER = new RegExp(
+  `^[-(· ]*(?:${[
+    String.raw`total(?:es)?|gesamt|(?:in)?dire[ck]t[oa]?|(?:un|no )?[ck]onjug\w+|frei(?:es)?|free|libre`,
+    '(?:(?:valor|recuento) )?(?:abs(?:olut[eo]?s?)?|rel(?:ativ[eo]?s?)?)|ifcc|ngsp|dcct|si|entspricht',
+    'korrigiert|corrected|corregido|ionisiert|ionico|ratio|actividad|porcentaje|tiempo|paciente|patient',
+    String.raw`basal|nuchtern|fasting|(?:en )?ayun[oa]s?|(?:(?:nach|a los) )?(?:primera|\d+\S{0,3}) ?(?:h|horas?|hours?|stunden?|std|min\w*)`,
+  ].join('|')})[.)]*$`,
+);
 const OWN_QUALIFIER = /\b(?:total(?:es)?|gesamt|(?:in)?dire[ck]t[oa]?|relativ[eo]?s?)\b/gi;
+const GLUCOSE_TOLERANCE_TEST =
+  /\bo?gtt\b|\bsog\b|\bp?ttog\b|glu[ck]o.*(?:toleran|belastung)|(?:toleran|curva|sobrecarga).*gl[ui]c/;
 
 /** A nameless row repeats the record above in another unit, or for another date. */
 function continuesRecord({ results }: ReportRecord, previous: ReportRecord): boolean {
@@ -20,20 +28,30 @@ function continuesRecord({ results }: ReportRecord, previous: ReportRecord): boo
   );
 }
 
-/** Completes the name of a row that has none, or only a qualifier, from the records above it. */
-export function inheritName(
+/** Returns the record whose name a nameless record shares. */
+export function findContinuedRecord(
   record: ReportRecord,
   recordsAbove: ReportRecord[],
-): { name: string; source: ReportRecord } | null {
-  if (record.results.length === 0) return null;
+): ReportRecord | undefined {
   const source = recordsAbove.slice(-MAX_PARENT_DISTANCE).findLast(({ name }) => name !== '');
-  if (source === undefined) return null;
-  if (record.name === '') {
-    const isContinued = source.results.length > 0 && continuesRecord(record, source);
-    return isContinued ? { name: source.name, source } : null;
-  }
-  if (!QUALIFIER.test(foldText(record.name))) return null;
-  const baseName = source.name.replace(OWN_QUALIFIER, '').trim();
-  const name = [`${baseName} ${record.name}`, `${baseName} (${record.name})`].find(isLabValueName);
-  return name === undefined ? null : { name, source };
+  const hasResults = source !== undefined && source.results.length > 0 && record.results.length > 0;
+  return hasResults && continuesRecord(record, source) ? source : undefined;
+}
+
+/** Completes a name that is only a qualifier with the name or title that it stands beneath. */
+export function completeQualifier(name: string, recordsAbove: ReportRecord[]): string {
+  if (!QUALIFIER.test(foldText(name))) return name;
+  const parent = recordsAbove
+    .slice(-MAX_PARENT_DISTANCE)
+    .findLast(
+      ({ row }) =>
+        row.name !== '' &&
+        !QUALIFIER.test(foldText(row.name)) &&
+        !/^(?:control|testigo|inr)/i.test(row.name),
+    );
+  if (parent === undefined) return name;
+  const isToleranceTest = GLUCOSE_TOLERANCE_TEST.test(foldText(parent.name));
+  const baseName = isToleranceTest ? 'Glucose' : parent.name.replace(OWN_QUALIFIER, '').trim();
+  const fullName = `${baseName} ${name}`;
+  return [fullName, `${baseName} (${name})`].find(isLabValueName) ?? fullName;
 }

@@ -1,4 +1,5 @@
-import { isLabValueName } from '@venula/catalogue';
+import { hasQualifier, isLabValueName } from '@venula/catalogue';
+import { isMeasurementCell } from '../cells/cell.ts';
 import { getGap } from '../layout/geometry.ts';
 import { readSectionTitle } from './sections.ts';
 import type { Row } from './splitRows.ts';
@@ -21,6 +22,7 @@ const MAX_WRAP_GAP = 0.75;
 const MAX_STACK_GAP = 3;
 /** In font sizes: by how much a name below must be nearer to a number than the line above. */
 const MIN_GAP_DIFFERENCE = 0.5;
+const MAX_PIECE_WORD_COUNT = 5;
 const MAX_NAME_LINE_COUNT = 3;
 const MAX_STACK_LINE_COUNT = 5;
 /** The start of a line that can only continue a name, and the end of one that needs continuing. */
@@ -31,6 +33,10 @@ const OPEN_END = /\([^)]*$|[-/,]$|\s(?:de|del|la|of|der|im|en|anti)$/i;
 function measureLineGap(upper: Row, lower: Row): number {
   const [upperBox, lowerBox] = [upper.nameCell ?? upper.line, lower.nameCell ?? lower.line];
   return (lowerBox.top - upperBox.bottom) / lower.line.fontSize;
+}
+
+function countWords(row: Row): number {
+  return row.name.split(' ').length;
 }
 
 function joinNames(rows: Row[]): string {
@@ -53,11 +59,19 @@ function startsNextItem(upper: Row, row: Row, nextRow: Row | undefined): boolean
   return isNearerToNext && isLabValueName(upper.name) && isLabValueName(joinNames([row, nextRow]));
 }
 
+/** Words that run on into a number are the start of a comment. */
+function isNamePiece(row: Row, freeRows: Set<Row>): boolean {
+  const runsOn = row.cells
+    .slice(0, 1)
+    .some((cell) => isMeasurementCell(cell) && !cell.startsSegment);
+  return row.name !== '' && freeRows.has(row) && !runsOn;
+}
+
 function listPiecesBelow({ rows, freeRows }: NameContext, index: number): Row[] {
   const pieces: Row[] = [];
   for (let offset = 1; offset < MAX_NAME_LINE_COUNT; offset += 1) {
     const [upper, row, nextRow] = rows.slice(index + offset - 1, index + offset + 2);
-    if (!upper || !row?.name || !freeRows.has(row) || !areAdjacentLines(upper, row)) break;
+    if (!upper || !row || !isNamePiece(row, freeRows) || !areAdjacentLines(upper, row)) break;
     if (startsNextItem(upper, row, nextRow)) break;
     pieces.push(row);
   }
@@ -68,38 +82,53 @@ function listPiecesAbove({ rows, freeRows }: NameContext, index: number): Row[] 
   const pieces: Row[] = [];
   for (let offset = 1; offset < MAX_NAME_LINE_COUNT; offset += 1) {
     const [row, lower] = [rows[index - offset], rows[index - offset + 1]];
-    if (!lower || !row?.name || !freeRows.has(row) || !areAdjacentLines(row, lower)) break;
+    if (!lower || !row || !isNamePiece(row, freeRows) || !areAdjacentLines(row, lower)) break;
     pieces.unshift(row);
   }
   return pieces;
 }
 
-/** Returns the longest known name that the row at `index` forms with the lines around it. */
-function findKnownName(context: NameContext, row: Row, index: number): ResolvedName | undefined {
+/** Whether the line above ends in mid-name, as "Anticuerpos anti" does. */
+function needsPieceAbove([rowAbove]: Row[]): boolean {
+  return (
+    rowAbove !== undefined &&
+    OPEN_END.test(rowAbove.name) &&
+    countWords(rowAbove) <= MAX_PIECE_WORD_COUNT
+  );
+}
+
+/** Whether the name ends in mid-name, or the line below makes it another analyte: "bioverfügbar". */
+function needsPieceBelow(row: Row, [rowBelow]: Row[]): boolean {
+  if (rowBelow === undefined || countWords(rowBelow) > MAX_PIECE_WORD_COUNT) return false;
+  return (
+    OPEN_END.test(row.name) || (CONTINUING_START.test(rowBelow.name) && hasQualifier(rowBelow.name))
+  );
+}
+
+/** Lists the names that the row at `index` can form with the lines around it, the longest first. */
+function listNames(context: NameContext, row: Row, index: number): ResolvedName[] {
   const [above, below] = [listPiecesAbove(context, index), listPiecesBelow(context, index)];
+  const minAboveCount = needsPieceAbove(above.slice(-1)) ? 1 : 0;
+  const minBelowCount = needsPieceBelow(row, below) ? 1 : 0;
   const names: ResolvedName[] = [];
-  for (let start = 0; start <= above.length; start += 1) {
-    for (let end = 0; end <= below.length; end += 1) {
-      const rows = [...above.slice(start), row, ...below.slice(0, end)];
+  for (let aboveCount = minAboveCount; aboveCount <= above.length; aboveCount += 1) {
+    for (let belowCount = minBelowCount; belowCount <= below.length; belowCount += 1) {
+      const rows = [...above.slice(above.length - aboveCount), row, ...below.slice(0, belowCount)];
       names.push({ name: joinNames(rows), pieces: rows.filter((other) => other !== row) });
     }
   }
-  // "Bilirubin" above "conjugada en líquido" is not the catalogue's bilirubin.
-  const isComplete = ({ name }: ResolvedName) => below.length === 0 || !OPEN_END.test(name);
-  return names
-    .sort((first, second) => second.name.length - first.name.length)
-    .find((candidate) => isComplete(candidate) && isLabValueName(candidate.name));
+  return names.sort((first, second) => second.name.length - first.name.length);
 }
 
-/** Completes a name that the catalogue lacks with the lines that evidently belong to it. */
-function completeUnknownName(context: NameContext, row: Row, index: number): ResolvedName {
-  const rowAbove = listPiecesAbove(context, index).at(-1);
-  const [rowBelow] = listPiecesBelow(context, index);
-  const isWrapped = (upper: Row, lower: Row) =>
-    OPEN_END.test(upper.name) || CONTINUING_START.test(lower.name);
-  const above = rowAbove && OPEN_END.test(rowAbove.name) ? [rowAbove] : [];
-  const below = rowBelow && isWrapped(row, rowBelow) ? [rowBelow] : [];
-  return { name: joinNames([...above, row, ...below]), pieces: [...above, ...below] };
+/** Returns the longest known name around the row at `index`, or else the shortest complete one. */
+function findWrappedName(context: NameContext, row: Row, index: number): ResolvedName {
+  const names = listNames(context, row, index);
+  const knownName = names.find(({ name }) => isLabValueName(name));
+  const [shortestName = { name: row.name, pieces: [] }, nextName] = names.toReversed();
+  const addedPiece = nextName?.pieces.find((piece) => !shortestName.pieces.includes(piece));
+  const isContinued =
+    addedPiece === context.rows[index + 1] && CONTINUING_START.test(addedPiece?.name ?? '');
+  return knownName ?? (isContinued && nextName ? nextName : shortestName);
 }
 
 /** Finds the name of a result that stands beneath it, as on a card. Methods can lie between. */
@@ -110,11 +139,10 @@ function findStackedName(context: NameContext, index: number): ResolvedName {
     const [row, lower] = [rows[index - offset], rows[index - offset + 1]];
     if (!row || !lower || !freeRows.has(row) || measureLineGap(row, lower) > MAX_STACK_GAP) break;
     if (row.name === '') continue;
-    const knownName = findKnownName(context, row, index - offset);
-    const { name, pieces } = knownName ?? completeUnknownName(context, row, index - offset);
+    const { name, pieces } = findWrappedName(context, row, index - offset);
     const isBeyondNearest = nearestName !== undefined && measureLineGap(row, lower) > MAX_WRAP_GAP;
     if (isBeyondNearest) break;
-    if (knownName !== undefined) return { name, pieces: [row, ...pieces] };
+    if (isLabValueName(name)) return { name, pieces: [row, ...pieces] };
     nearestName ??= { name, pieces: [row, ...pieces] };
   }
   return nearestName ?? { name: '', pieces: [] };
@@ -132,16 +160,13 @@ function findNameBelow(context: NameContext, row: Row, index: number): ResolvedN
   const gapBelow = measureLineGap(row, rowBelow);
   const gapAbove = rowAbove === undefined ? Infinity : measureLineGap(rowAbove, row);
   if (gapBelow > MAX_WRAP_GAP || gapAbove < gapBelow + MIN_GAP_DIFFERENCE) return undefined;
-  const knownName = findKnownName(context, rowBelow, index + 1);
-  return {
-    name: knownName?.name ?? rowBelow.name,
-    pieces: [rowBelow, ...(knownName?.pieces ?? [])],
-  };
+  const { name, pieces } = findWrappedName(context, rowBelow, index + 1);
+  return { name, pieces: [rowBelow, ...pieces] };
 }
 
 /** Returns the whole name of the result in `row`, which may wrap or stand above it. */
 export function resolveName(context: NameContext, row: Row): ResolvedName {
   const index = context.rows.indexOf(row);
   if (row.name === '') return findNameBelow(context, row, index) ?? findStackedName(context, index);
-  return findKnownName(context, row, index) ?? completeUnknownName(context, row, index);
+  return findWrappedName(context, row, index);
 }

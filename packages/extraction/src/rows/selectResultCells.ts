@@ -1,5 +1,11 @@
 import { areUnitsEquivalent } from '@venula/domain';
-import { hasComparator, joinCellTexts, splitSegments, type Cell } from '../cells/cell.ts';
+import {
+  hasComparator,
+  isNormalWord,
+  joinCellTexts,
+  splitSegments,
+  type Cell,
+} from '../cells/cell.ts';
 import { isPreviousLabel, isRangeLabel, isResultLabel } from '../cells/vocabulary.ts';
 import type { Columns } from '../tables/inferColumns.ts';
 import { findLabel, findUnitAfter, getUnitText } from './rowCells.ts';
@@ -44,6 +50,15 @@ function isUnheadedLimit(row: Row, cell: Cell, numbers: Cell[]): boolean {
   if ((followsDash || isNegated) && cell !== firstNumber) return true;
   if (!hasComparator(cell)) return false;
   if (cellsBefore.some(({ kind }) => kind === 'textResult')) return true;
+  // A word stands where the result would: "Kalium   geronnen   mmol/l   < 5".
+  const unitIndex = cellsBefore.findIndex(({ kind }) => kind === 'unit');
+  if (
+    cell === firstNumber &&
+    unitIndex > 0 &&
+    cellsBefore[unitIndex - 1]?.kind === 'text' &&
+    !row.cells.some(({ kind }) => kind === 'range')
+  )
+    return true;
   if (cell !== firstNumber) return !hasOwnUnit(row.cells, cell, firstNumber);
   const hasRange = row.cells.some(({ kind }) => kind === 'range');
   return !hasRange && numbers.some((other) => !hasComparator(other));
@@ -54,7 +69,7 @@ function isDisplacedResult(row: Row, cell: Cell, numbers: Cell[]): boolean {
   const plainNumbers = numbers.filter((other) => !hasComparator(other));
   const hasRange = row.cells.some((other) => other.kind === 'range' || hasComparator(other));
   const hasTextResult = row.cells.some(
-    ({ kind, text }) => kind === 'textResult' && !/^norm/i.test(text),
+    (other) => other.kind === 'textResult' && !isNormalWord(other),
   );
   const isOnlyNumber = plainNumbers.length === 1 && plainNumbers[0] === cell;
   return isOnlyNumber && hasRange && !hasTextResult && row.name !== '';

@@ -29,20 +29,20 @@ function canBeName(cell: Cell): boolean {
   return !isLabel && ![isAnnotation, isRangeLabel, isPreviousLabel].some((test) => test(cell.text));
 }
 
-/** A row number or a numeric code can precede the name. */
+function isNumericCode(cell: Cell): boolean {
+  return /^\d+(?:-\d)?$/.test(cell.text);
+}
+
+/** Row numbers and numeric codes can precede the name. */
 function isLeadingCode(cells: Cell[], index: number): boolean {
-  const [cell, nextCell] = cells.slice(index);
-  if (!cell || !/^\d+(?:-\d)?$/.test(cell.text) || nextCell?.kind !== 'text') return false;
-  const precedesName = index === 0 || isNameCell(nextCell);
-  return (
-    precedesName &&
-    cells
-      .slice(index + 1)
-      .some(
-        (other) => isPlainNumber(other) || other.kind === 'textResult' || other.kind === 'unit',
-      ) &&
-    !cells.slice(0, index).some(isNameCell)
-  );
+  const textIndex = cells.findIndex((cell, other) => other >= index && !isNumericCode(cell));
+  const textCell = cells[textIndex];
+  if (textIndex === index || textCell?.kind !== 'text' || cells.slice(0, index).some(isNameCell))
+    return false;
+  const hasResult = cells
+    .slice(textIndex)
+    .some((cell) => isPlainNumber(cell) || cell.kind === 'textResult' || cell.kind === 'unit');
+  return hasResult && (cells.slice(0, index).every(isNumericCode) || isNameCell(textCell));
 }
 
 /** Lists the texts before the first result: a name, and perhaps a code, a specimen or a method. */

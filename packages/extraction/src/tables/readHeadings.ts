@@ -66,7 +66,12 @@ export function readWordHeadings(line: Line): Heading[] {
   const wordHeadings = segments.map(readSegmentHeadings);
   const hasWordHeading = wordHeadings.some((headings) => headings.length > 0);
   const isRow = line.cells.some(isNameCell) && line.cells.some(({ kind }) => kind === 'textResult');
-  if (!hasWordHeading || isRow) return [];
+  const unitColumnCount = segments.filter(
+    ([cell, other]) => cell?.kind === 'unit' && !other,
+  ).length;
+  const hasUnitHeadings =
+    unitColumnCount > 1 && line.cells[0]?.kind === 'text' && !line.cells.some(isNameCell);
+  if (isRow || !(hasWordHeading || hasUnitHeadings)) return [];
   return segments.flatMap((segment, index) => attachUnit(wordHeadings[index] ?? [], segment));
 }
 
