@@ -28,7 +28,7 @@ export const drawsScenes: Scene[] = [
   { name: 'draws', isMain: true, open: openDemoDraws },
   {
     name: 'draws-empty',
-    async open(app) {
+    async open(app: AppDriver): Promise<void> {
       await app.openSignedIn();
       await app.openTab('Draws');
       await app.getText(app.t('draws.empty.message')).waitFor();
@@ -38,7 +38,7 @@ export const drawsScenes: Scene[] = [
   { name: 'draw-detail-other-units', open: openDrawWithOtherUnits },
   {
     name: 'draw-detail-offline',
-    async open(app) {
+    async open(app: AppDriver): Promise<void> {
       await openDemoDraw(app);
       await app.page.getByRole('radio').last().click();
       await app.setOffline(true);

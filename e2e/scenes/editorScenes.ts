@@ -32,7 +32,7 @@ export const editorScenes: Scene[] = [
   { name: 'draw-editor', isMain: true, open: openFilledEditor },
   {
     name: 'draw-editor-no-match',
-    async open(app) {
+    async open(app: AppDriver): Promise<void> {
       await app.openSignedIn();
       await openNewDrawEditor(app);
       await searchLabValue(app, 'Zonulin');
@@ -41,7 +41,7 @@ export const editorScenes: Scene[] = [
   },
   {
     name: 'draw-editor-typing',
-    async open(app) {
+    async open(app: AppDriver): Promise<void> {
       await openEditor(app, [
         buildResult({ labValueId: 'leukocytes', value: 5900, unit: '/µL' }),
         buildResult({ labValueId: 'glucose', value: 5.1, unit: 'mmol/L' }),
@@ -51,7 +51,7 @@ export const editorScenes: Scene[] = [
   },
   {
     name: 'draw-editor-unit',
-    async open(app) {
+    async open(app: AppDriver): Promise<void> {
       await openFilledEditor(app);
       const name = getName(app, 'haemoglobin');
       await app.pressButton(app.t('editor.unit.label', { name, unit: 'g/dL' }));
@@ -60,7 +60,7 @@ export const editorScenes: Scene[] = [
   },
   {
     name: 'draw-editor-implausible',
-    async open(app) {
+    async open(app: AppDriver): Promise<void> {
       await openFilledEditor(app);
       await getValueField(app, 'haemoglobin').fill('114');
       await app.pressButton(app.t('common.save'));

@@ -19,15 +19,10 @@ import { useI18n } from '../../i18n';
 import type { DrawFormControl, DrawFormValues } from './drawForm';
 import { EntryNotes } from './EntryNotes';
 import { UnitButton } from './UnitButton';
-import { useIsStacked } from './useIsStacked';
 import type { FindRangeInputs } from './useRangeInputs';
+import { useRowLayout } from './useRowLayout';
 import { getEntryLabValueId, readEntry, type ValueEntry } from './valueEntry';
 
-const FIELD_WIDTH = 88;
-const WIDE_FIELD_WIDTH = 112;
-const UNIT_WIDTH = 66;
-/** The number of characters that `FIELD_WIDTH` shows in full. */
-const FIELD_CAPACITY = 5;
 /** On iOS a return key would add a toolbar to the keypad; the footer has "Next value" instead. */
 const RETURN_KEY_TYPE = Platform.OS === 'ios' ? undefined : 'next';
 
@@ -68,11 +63,10 @@ export const EntryRow = memo(function EntryRow({
   });
 
   const name = useLabValueName()(getEntryLabValueId(entry));
-  const isStacked = useIsStacked(name);
+  const { isStacked, fieldSize, unitSize } = useRowLayout(name, value);
   const rangeInputs = findRangeInputs(entry);
   const result = readEntry(entry);
   const verdict = result && rangeInputs && evaluateResult(result, rangeInputs).verdict;
-  const fieldWidth = value.length > FIELD_CAPACITY ? WIDE_FIELD_WIDTH : FIELD_WIDTH;
 
   return (
     <YStack py={10} gap="2">
@@ -95,7 +89,7 @@ export const EntryRow = memo(function EntryRow({
           {verdict && <VerdictChip verdict={verdict} />}
         </View>
         <XStack items="center" gap="2" mr={-12}>
-          <View {...(isStacked ? { flex: 3 } : { width: fieldWidth })}>
+          <View {...fieldSize}>
             <NumberField
               ref={ref}
               label={name}
@@ -109,7 +103,7 @@ export const EntryRow = memo(function EntryRow({
               isCompact
             />
           </View>
-          <View mr={-10} {...(isStacked ? { flex: 2 } : { width: UNIT_WIDTH })}>
+          <View mr={-10} {...unitSize}>
             <UnitButton
               name={name}
               definition={rangeInputs?.definition}
