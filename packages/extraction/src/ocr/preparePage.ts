@@ -2,9 +2,10 @@ import { straightenPage, type Page } from './geometry/straightenPage.ts';
 import { findTextDirection } from './geometry/textDirection.ts';
 import { normalizeIllumination, removeBackground } from './image/background.ts';
 import { darkenFaintText, stretchContrast } from './image/contrast.ts';
-import { invertDarkBands } from './image/darkBands.ts';
+import { invertDarkBands, isDarkTheme } from './image/darkBands.ts';
 import type { DecodedImage } from './image/decodeImage.ts';
 import type { GrayImage } from './image/grayImage.ts';
+import { invertImage } from './image/morphology.ts';
 import { eraseOutsidePaper } from './image/paperMask.ts';
 import { sharpenImage } from './image/sharpen.ts';
 import { assertBlank, assertTextHeight } from './imageQuality.ts';
@@ -31,7 +32,11 @@ async function isolateText({ image, textHeight }: Page): Promise<GrayImage> {
 }
 
 /** Returns black text in straight rows on white, possibly upside down. Null for a blank page. */
-export async function preparePage({ image, scale }: DecodedImage): Promise<PreparedPage | null> {
+export async function preparePage({
+  image: decodedImage,
+  scale,
+}: DecodedImage): Promise<PreparedPage | null> {
+  const image = isDarkTheme(decodedImage) ? invertImage(decodedImage) : decodedImage;
   const inkImage = findInk(image);
   const direction = findTextDirection(inkImage);
   if (direction === null) {

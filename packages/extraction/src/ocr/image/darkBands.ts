@@ -20,6 +20,7 @@ const MAX_BAND_HEIGHT = 10;
 /** As a share of the paper's level. */
 const MAX_BAND_LEVEL = 0.72;
 const MIN_FILL_SHARE = 0.45;
+const MAX_DARK_THEME_LEVEL = 75;
 
 function findBands(image: GrayImage, textHeight: number): Box[] {
   const blocks = reduceToMaximum(image, { width: BLOCK_SIZE, height: BLOCK_SIZE });
@@ -69,4 +70,12 @@ export function invertDarkBands(image: GrayImage, textHeight: number): void {
       }
     }
   }
+}
+
+/** Whether `image` is light text on an evenly dark ground, as in a screenshot of a dark theme. */
+export function isDarkTheme(image: GrayImage): boolean {
+  return (
+    getLevelQuantile(image, 0.88) < MAX_DARK_THEME_LEVEL &&
+    getLevelQuantile(image, 0.997) > 2 * MAX_DARK_THEME_LEVEL
+  );
 }

@@ -33,7 +33,7 @@ export function classifyByShape(image: GrayImage, { segment, text }: Word): stri
   const [glyph, ...otherComponents] = segment.components;
   if (glyph === undefined || otherComponents.length > 0 || !isGlyphSized(glyph, segment.textHeight))
     return null;
-  if (/^[+*#AHN\d]$/.test(text) && !/[147]/.test(text)) return null;
+  if (/^[+*#HN0235689]$/.test(text)) return null;
   if (isBullet(glyph)) return '';
   return classifyArrow(image, glyph) ?? classifyComparator(image, glyph);
 }
