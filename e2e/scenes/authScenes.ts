@@ -1,19 +1,20 @@
 import { requestResetCode, submitCredentials } from '../support/accountSteps.ts';
 import { createCredentials } from '../support/testAccount.ts';
+import type { AppDriver } from '../support/appDriver.ts';
 import type { Scene } from './scene.ts';
 
 export const authScenes: Scene[] = [
   {
     name: 'welcome',
     isMain: true,
-    async open(app) {
+    async open(app: AppDriver): Promise<void> {
       await app.openAsVisitor();
       await app.getText(app.t('auth.welcome.title')).waitFor();
     },
   },
   {
     name: 'register',
-    async open(app) {
+    async open(app: AppDriver): Promise<void> {
       await app.openAsVisitor();
       await app.pressButton(app.t('auth.createAccount'));
       await app.getText(app.t('auth.register.promise')).waitFor();
@@ -21,7 +22,7 @@ export const authScenes: Scene[] = [
   },
   {
     name: 'sign-in-refused',
-    async open(app) {
+    async open(app: AppDriver): Promise<void> {
       await app.openAsVisitor();
       await app.pressButton(app.t('auth.signIn'));
       await submitCredentials(app, createCredentials());
@@ -30,7 +31,7 @@ export const authScenes: Scene[] = [
   },
   {
     name: 'password-reset',
-    async open(app) {
+    async open(app: AppDriver): Promise<void> {
       await app.openAsVisitor();
       await requestResetCode(app, createCredentials().email);
     },
@@ -38,14 +39,14 @@ export const authScenes: Scene[] = [
   {
     name: 'profile-setup',
     isMain: true,
-    async open(app) {
+    async open(app: AppDriver): Promise<void> {
       await app.openSignedIn({ profile: null });
       await app.getText(app.t('auth.profile.reason')).waitFor();
     },
   },
   {
     name: 'email-verification',
-    async open(app) {
+    async open(app: AppDriver): Promise<void> {
       await app.openSignedIn();
       await app.pressButton(app.t('auth.verification.enterCode'));
       await app.getField(app.t('auth.code')).waitFor();

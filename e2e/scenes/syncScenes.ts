@@ -1,10 +1,11 @@
 import { createDrawConflict } from '../support/syncSteps.ts';
+import type { AppDriver } from '../support/appDriver.ts';
 import type { Scene } from './scene.ts';
 
 export const syncScenes: Scene[] = [
   {
     name: 'sync-offline',
-    async open(app) {
+    async open(app: AppDriver): Promise<void> {
       await app.openWithDemoRecord();
       await app.openTab('Settings');
       await app.setOffline(true);
@@ -17,7 +18,7 @@ export const syncScenes: Scene[] = [
   },
   {
     name: 'sync-expired-session',
-    async open(app) {
+    async open(app: AppDriver): Promise<void> {
       const account = await app.openWithDemoRecord();
       await app.openTab('Draws');
       await account.sendRequest('POST', '/auth/logout');
@@ -29,7 +30,7 @@ export const syncScenes: Scene[] = [
   },
   {
     name: 'sync-rejected-edits',
-    async open(app) {
+    async open(app: AppDriver): Promise<void> {
       await createDrawConflict(app);
       await app.pressButton(app.t('sync.rejected.show'));
       await app.getText(app.t('sync.rejected.conflict')).waitFor();
@@ -37,7 +38,7 @@ export const syncScenes: Scene[] = [
   },
   {
     name: 'load-error',
-    async open(app) {
+    async open(app: AppDriver): Promise<void> {
       await app.page.route(`${app.server.url}/account`, (route) => route.abort());
       await app.openSignedIn();
       await app.getText(app.t('common.loadError.title')).waitFor();
@@ -45,7 +46,7 @@ export const syncScenes: Scene[] = [
   },
   {
     name: 'render-error',
-    async open(app) {
+    async open(app: AppDriver): Promise<void> {
       await app.openSignedIn();
       await app.openTab('Settings');
       // The deletion screen folds its confirmation word while it renders.

@@ -62,8 +62,8 @@ export const syncTranslations = defineTranslations({
   de: {
     offline: 'Keine Verbindung',
     pending: {
-      one: '{{count}} Änderung wartet auf das Senden',
-      other: '{{count}} Änderungen warten auf das Senden',
+      one: '{{count}} Änderung ausstehend',
+      other: '{{count}} Änderungen ausstehend',
     },
     expired: {
       title: 'Ihre Sitzung ist abgelaufen',
@@ -126,8 +126,8 @@ export const syncTranslations = defineTranslations({
   es: {
     offline: 'Sin conexión',
     pending: {
-      one: '{{count}} cambio pendiente de envío',
-      other: '{{count}} cambios pendientes de envío',
+      one: '{{count}} cambio pendiente',
+      other: '{{count}} cambios pendientes',
     },
     expired: {
       title: 'Su sesión ha caducado',

@@ -2,18 +2,11 @@ import { emailVerificationSchema } from '@venula/domain';
 import type { ReactNode } from 'react';
 import { SubmitButton } from '../../components/SubmitButton';
 import { useFormSubmit } from '../../components/useFormSubmit';
+import { useSuccessToast } from '../../components/useSuccessToast';
 import { useAuthActions } from '../../data';
-import {
-  Card,
-  Footnote,
-  FormTextField,
-  StackScreen,
-  useToast,
-  useZodForm,
-} from '../../design-system';
+import { Card, Footnote, FormTextField, StackScreen, useZodForm } from '../../design-system';
 import { useI18n } from '../../i18n';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
-import { useServices } from '../../ports/ServicesProvider';
 import { CodeActions } from './CodeActions';
 import { MAIL_CODE_INPUT_PROPS } from './inputProps';
 
@@ -28,15 +21,13 @@ export function VerificationCodeStep({
 }: VerificationCodeStepProps): ReactNode {
   const { t } = useI18n();
   const navigation = useAppNavigation();
-  const { device } = useServices();
-  const showToast = useToast();
+  const showSuccess = useSuccessToast();
   const { requestEmailVerification, confirmEmailVerification } = useAuthActions();
   const form = useZodForm(emailVerificationSchema, { code: '' });
 
   async function confirmCode({ code }: { code: string }): Promise<void> {
     await confirmEmailVerification(code);
-    device.playHaptic('success');
-    showToast(t('auth.verification.done'), 'success');
+    showSuccess(t('auth.verification.done'));
     if (navigation.isFocused()) navigation.goBack();
   }
 

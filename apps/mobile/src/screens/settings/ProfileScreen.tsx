@@ -4,24 +4,15 @@ import { SubmitButton } from '../../components/SubmitButton';
 import { useDiscardPrompt } from '../../components/useDiscardPrompt';
 import { useFormSubmit } from '../../components/useFormSubmit';
 import { useProfileForm, type ProfileValues } from '../../components/useProfileForm';
+import { useSuccessToast } from '../../components/useSuccessToast';
 import { useProfile, useProfileActions } from '../../data';
-import {
-  Card,
-  Footnote,
-  ListGroup,
-  ListRow,
-  SectionLabel,
-  StackScreen,
-  useToast,
-} from '../../design-system';
+import { Card, Footnote, ListGroup, ListRow, SectionLabel, StackScreen } from '../../design-system';
 import { useI18n } from '../../i18n';
 import type { ScreenProps } from '../../navigation/routes';
-import { useServices } from '../../ports/ServicesProvider';
 
 export function ProfileScreen({ navigation }: ScreenProps<'Profile'>): ReactNode {
   const { t } = useI18n();
-  const { device } = useServices();
-  const showToast = useToast();
+  const showSuccess = useSuccessToast();
   const { email, isEmailVerified } = useProfile();
   const { updateProfile } = useProfileActions();
   const form = useProfileForm();
@@ -34,8 +25,7 @@ export function ProfileScreen({ navigation }: ScreenProps<'Profile'>): ReactNode
       ...(dirtyFields.birthDate && { birthDate }),
       ...(dirtyFields.sex && { sex }),
     });
-    device.playHaptic('success');
-    showToast(t('common.saved'), 'success');
+    showSuccess(t('common.saved'));
     skipPrompt();
     navigation.goBack();
   }
