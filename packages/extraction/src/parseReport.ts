@@ -4,7 +4,7 @@ import {
   type ExtractedReport,
   type IsoDate,
 } from '@venula/domain';
-import { assignSections } from './candidates/assignSections.ts';
+import { assignSections } from './sections/assignSections.ts';
 import { checkReadings } from './candidates/checkReading.ts';
 import { createCandidate } from './candidates/createCandidate.ts';
 import { createOmittedLine } from './candidates/createOmittedLine.ts';
@@ -22,7 +22,7 @@ import { checkOcrReadings } from './ocrRepair/checkOcrReadings.ts';
 import { repairReading } from './ocrRepair/repairReading.ts';
 import { readRecords, type ReportRecord } from './rows/readRecords.ts';
 import type { PrintedResult } from './rows/readRowResults.ts';
-import { NO_SECTION } from './rows/sections.ts';
+import { NO_SECTION } from './sections/sectionVocabulary.ts';
 import { splitTables } from './tables/splitTables.ts';
 import type { TokenPage } from './textToken.ts';
 

@@ -10,6 +10,9 @@ const BLOOD_ABBREVIATION =
 const SPECIMEN_CODE =
   /(?<!(?:[Pp]rote[ií]n|PROTE[IÍ]N|globin|GLOBIN|itamin|ITAMIN|Vit\.?|Apo|Hb)[aeA]?) (?:[SPE]|SE|EB|HB|HP|CP|EP|VB|NF)(?=,|$)/;
 
+/** Without spaces, these titles would equal "Vitamin E", "Vitamin A" and "Protein S". */
+const PLURAL_TITLE = /^(?:vitamin[ae]|proteins)\W*$/i;
+
 interface NameTables {
   byKey: Map<string, LabValue[]>;
   byStems: Map<string, LabValue[]>;
@@ -74,6 +77,7 @@ export function findLabValuesByStems(stems: string[], hasSlash = false): LabValu
 
 /** Returns the lab values with this name or alias, whatever its spelling, word order and method. */
 export function findLabValuesByName(name: string): LabValue[] {
+  if (PLURAL_TITLE.test(name.trim())) return [];
   const exactMatches = getNameTables().byKey.get(splitName(name).join(''));
   if (exactMatches !== undefined) return exactMatches;
   const stems = listStems(removeBloodAbbreviation(name));

@@ -22,7 +22,7 @@ const MAX_YEAR = 2199;
 const LETTER = 'a-zäé';
 const MONTH_NAME = `([${LETTER}]{3,10})\\.?`;
 /** Four digits may have a time joined to them, as in "18.11.202607:45". */
-const YEAR = String.raw`(\d{4}(?=\d\d:|\D|$)|\d{2}(?![\d:]))`;
+const YEAR = String.raw`(\d{4}(?=\d\d:|\D|$)|\d{2}(?!:?\d))`;
 const ORDINAL = '(?:st|nd|rd|th)?';
 
 type DateParts = [first: string, second: string, third: string];

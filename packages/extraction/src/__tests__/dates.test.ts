@@ -16,7 +16,7 @@ describe('the collection date', () => {
     'Abn.: 4.3.25',
     '04.03.2025 08:15 Entnahme    05.03.2025 Eingang',
     'F.Extr.: 04 / 03 / 2025   F.Valid.: 05 / 03 / 2025',
-    'Labor vom 04.03.25',
+    'Labor vom 04.03.25:',
     'F. Solicitud : 01/03/2025     F. Toma de muestra   : 04/03/2025',
     'Extracción: martes 4 de marzo de 2025   Emitido: 6/3/2025',
     'Hospital Nacional 04/03/2025\nFecha de toma: 04/mar/2025',

@@ -102,9 +102,18 @@ describe('specimens', () => {
     ]);
   });
 
-  it('keeps the specimen under a subtitle', () => {
-    expect(listResults('ORINA\n\nExamen químico\n\nGlucosa   30   mg/dL')).toEqual([
-      'urine-glucose 30 mg/dL',
+  it.each(['Examen químico', 'Bioquímica', 'Sangre   ++'])(
+    'keeps the specimen under "%s"',
+    (line) => {
+      expect(listResults(`ORINA\n\n${line}\n\nGlucosa   30   mg/dL`)).toEqual([
+        'urine-glucose 30 mg/dL',
+      ]);
+    },
+  );
+
+  it('reads a title on the line of the headings', () => {
+    expect(listResults('Urin      Ergebnis   Normbereich\n\nGlucose   30 mg/dl')).toEqual([
+      'urine-glucose 30 mg/dl',
     ]);
   });
 

@@ -7,7 +7,7 @@ import {
 } from '@venula/domain';
 import type { ReportRecord } from '../rows/readRecords.ts';
 import type { PrintedResult } from '../rows/readRowResults.ts';
-import type { Section } from '../rows/sections.ts';
+import type { Section } from '../sections/sectionVocabulary.ts';
 import { matchResult } from './matchResult.ts';
 import {
   getExcessFactor,

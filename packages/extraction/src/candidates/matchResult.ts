@@ -4,7 +4,7 @@ import {
   matchLabValue,
   type LabValueMatch,
 } from '@venula/catalogue';
-import type { Section } from '../rows/sections.ts';
+import type { Section } from '../sections/sectionVocabulary.ts';
 
 const ARTERIAL_IDS = new Set([
   'blood-ph',

@@ -2,7 +2,7 @@ import type { LabValueMatch } from '@venula/catalogue';
 import type { Comparator, ImportWarningCode, PrintedRange } from '@venula/domain';
 import type { ReportRecord } from '../rows/readRecords.ts';
 import type { PrintedResult } from '../rows/readRowResults.ts';
-import type { Section } from '../rows/sections.ts';
+import type { Section } from '../sections/sectionVocabulary.ts';
 
 /** A printed result with its number parsed and its name matched. */
 export interface Reading {

@@ -15,10 +15,10 @@ function isSameResult(first: Reading, second: Reading): boolean {
     first.unit === '' || second.unit === '' || areUnitsEquivalent(first.unit, second.unit);
   if (hasSameUnit || first.match === null) return first.value === second.value;
   const { labValue } = first.match;
-  const [firstValue, secondValue] = [first, second].map(({ value, unit }) =>
+  const [firstValue = null, secondValue = null] = [first, second].map(({ value, unit }) =>
     convertValue(value, unit, labValue),
   );
-  if (firstValue == null || secondValue == null) return false;
+  if (firstValue === null || secondValue === null) return false;
   return Math.abs(firstValue - secondValue) <= MAX_CONVERSION_DEVIATION * Math.abs(firstValue);
 }
 

@@ -1,7 +1,7 @@
 import { acceptsUnit } from '@venula/catalogue';
-import { foldText } from '@venula/domain';
 import { hasComparator } from '../cells/cell.ts';
 import { isResultLabel } from '../cells/vocabulary.ts';
+import { isNonAnalyteName } from './nonAnalyteNames.ts';
 import type { Reading } from './reading.ts';
 
 const MAX_UNKNOWN_NAME_WORD_COUNT = 9;
@@ -12,48 +12,36 @@ const DOSE_UNIT =
 /** In font sizes: the distance between two rows of one table. */
 const MAX_ROW_DISTANCE = 3;
 
-/** Patient data, vital signs and the tiers of interpretation tables, which resemble rows. */
-const NON_ANALYTE_NAME = new RegExp(
-  String.raw`^(?:${[
-    'age|alter|edad|sexo?|(?:korper)?(?:gewicht|grosse)|weight|height|peso|talla|estatura|bmi|imc|body mass|waist|hip|cintura|taille',
-    'blood pressure|blutdruck|presion arterial|tension|s[yi]stoli\\w+|diastoli\\w+|puls[eo]?|heart rate|frecuencia|temperatur[ae]?|rr|bp',
-    'tel\\w*fon\\w*|tel|fax|phone|seite|page|pagina|hoja|auftrag\\w*|folio|patient\\w*|paciente|total a pagar|summe|betrag|control$|testigo',
-    '(?:very |muy |sehr |near |casi |above |moderately )?(?:optim\\w+|desirable|deseable|borderline|limitrofe|grenzwertig|high|low|alt[oa]|baj[oa]|hoch|niedrig|elevad[oa]|erhoht\\w*|normal\\w*|moderad[oa]|moderate)(?: (?:high|alto|risk|riesgo|risiko))?$',
-    'risk|riesgo|risiko|(?:in)?suf+icien\\w+|deficien\\w+|toxi\\w+|(?:schwerer |leichter )?mangel|(?:pre|pra|non-? ?|no )?diabet\\w+|ziel\\w*|target|goal|objetivo|graubereich',
-    'stage|stadium|estadio|g[1-5][ab]?|(?:\\w+ )?trimest\\w+|(?:\\w+ )?trimenon|fase|\\w+ phase|foll?i[ck]+[ue]l\\w+ ?(?:phase)?$|luteal\\w*|ovula\\w+|(?:post|pre|pra)?-?menopaus\\w+',
-    'm[ae]n|women|males?|females?|manner|frauen|hombres?|mujer(?:es)?|varones|adult\\w*|erwachsene|kinder|children|ninos|(?:non-? ?|nicht|no )?(?:smokers?|raucher|fumador\\w*)',
-    'note|nota|hinweis|comment\\w*|comentario\\w*|kommentar|bem|bemerkung|observacion\\w*|interpreta\\w+|beurteilung',
-  ].join('|')})(?![\p{L}\d])`,
-  'u',
-);
+/** Shorter names, such as "NA" or "K", are also codes and initials. */
+const MIN_BARE_NAME_LENGTH = 4;
+const MAX_BARE_NAME_WORD_COUNT = 3;
 
 function hasKnownNameEvidence({ record, result, match, unit }: Reading): boolean {
-  if (result.isInResultPosition || result.range !== null) return true;
-  if (unit !== '') return true;
-  return (
-    match?.isCertain === true &&
-    (acceptsUnit(match.labValue, '') ||
-      (record.row.name.length > 3 && result.valueCell.startsSegment))
-  );
+  if (result.isInResultPosition || result.range !== null || unit !== '') return true;
+  if (match?.isCertain !== true) return false;
+  const isInColumn =
+    result.valueCell.startsSegment && record.row.name.length >= MIN_BARE_NAME_LENGTH;
+  return isInColumn || acceptsUnit(match.labValue, '');
 }
 
-function hasUnknownNameEvidence({
-  record,
-  result,
-  unit,
-  comparator,
-  printedRange,
-}: Reading): boolean {
-  const name = foldText(record.name);
-  const wordCount = name.split(' ').length;
-  if (!/\p{L}.*[\p{L}\d]/u.test(name) || wordCount > MAX_UNKNOWN_NAME_WORD_COUNT) return false;
-  if (NON_ANALYTE_NAME.test(name)) return false;
-  const hasRange = printedRange !== null || result.range?.isConditional === true;
-  if (result.isInResultPosition && result.valueCell.startsSegment)
-    return hasRange || unit !== '' || result.valueCell.text.length <= MAX_BARE_NUMBER_LENGTH;
-  if (result.isInResultPosition || hasRange)
-    return unit !== '' || (hasRange && result.valueCell.startsSegment);
-  return comparator === null && unit.includes('/') && wordCount <= 3;
+function canBeAnalyteName(name: string): boolean {
+  const isShort = name.split(' ').length <= MAX_UNKNOWN_NAME_WORD_COUNT;
+  return isShort && /\p{L}.*[\p{L}\d]/u.test(name) && !isNonAnalyteName(name);
+}
+
+/** The less a number looks like a cell of a table, the more it needs a unit and a range. */
+function hasUnknownNameEvidence(reading: Reading): boolean {
+  const { record, result, unit } = reading;
+  if (!canBeAnalyteName(record.name)) return false;
+  const hasUnit = unit !== '';
+  const hasRange = reading.printedRange !== null || result.range?.isConditional === true;
+  const { startsSegment, text } = result.valueCell;
+  if (result.isInResultPosition && startsSegment) {
+    return hasRange || hasUnit || text.length <= MAX_BARE_NUMBER_LENGTH;
+  }
+  if (result.isInResultPosition || hasRange) return hasUnit || (hasRange && startsSegment);
+  const hasShortName = record.name.split(' ').length <= MAX_BARE_NAME_WORD_COUNT;
+  return hasShortName && reading.comparator === null && unit.includes('/');
 }
 
 /** "Vitamin D 1000 IE" and "Magnesium 300 mg" prescribe what other lines measure. */
@@ -81,13 +69,13 @@ function isLabResult(reading: Reading): boolean {
 
 /** A number under an unknown name, without range or concentration, needs known results near it. */
 function hasSupport(reading: Reading, knownReadings: Reading[]): boolean {
-  if (reading.match !== null || reading.result.range !== null || reading.unit.includes('/'))
-    return true;
+  const { match, result, unit } = reading;
+  if (match !== null || result.range !== null || unit.includes('/')) return true;
   const { line } = reading.record.row;
   const knownLines = knownReadings
     .map(({ record }) => record.row.line)
     .filter(({ pageNumber }) => pageNumber === line.pageNumber);
-  if (reading.unit !== '') return knownLines.length > 0;
+  if (unit !== '') return knownLines.length > 0;
   return knownLines.some(
     (other) =>
       other.top < line.top &&

@@ -1,4 +1,5 @@
 import { findDates, type ImportWarningCode, type IsoDate } from '@venula/domain';
+import { matchResult } from '../candidates/matchResult.ts';
 import { getExcessFactor } from '../candidates/parsePrintedNumber.ts';
 import type { Reading } from '../candidates/reading.ts';
 import { isOcrCell, type Cell, type Line } from '../cells/cell.ts';
@@ -26,6 +27,20 @@ function lacksDecimalsOfRange({ result, value, printedRange }: Reading): boolean
   );
 }
 
+/** Whether the second reading of one word of the name is another lab value, as "GPT" is for "GOT". */
+function hasRivalName({ record, match, unit, section }: Reading): boolean {
+  if (match === null) return false;
+  return (record.row.nameCell?.tokens ?? []).some(({ text, secondReading = text }) => {
+    if (secondReading === text) return false;
+    const rival = matchResult(
+      record.name.replace(text, () => secondReading),
+      unit,
+      section,
+    );
+    return rival !== null && rival.isCertain && rival.labValue !== match.labValue;
+  });
+}
+
 /** Returns the dates that the document prints only in cells that were hard to read. */
 function findDoubtfulDates(lines: Line[], today: IsoDate): Set<IsoDate | null> {
   const dateCells = lines.flatMap((line) => line.cells).filter((cell) => cell.kind === 'date');
@@ -39,7 +54,7 @@ function findDoubtfulDates(lines: Line[], today: IsoDate): Set<IsoDate | null> {
   );
 }
 
-/** Adds a warning to each result whose number or date OCR may have misread. */
+/** Adds a warning to each result whose number, name or date OCR may have misread. */
 export function checkOcrReadings(readings: Reading[], lines: Line[], today: IsoDate): Reading[] {
   const doubtfulDates = findDoubtfulDates(lines, today);
   return readings.map((reading) => {
@@ -47,6 +62,7 @@ export function checkOcrReadings(readings: Reading[], lines: Line[], today: IsoD
     const warnings: ImportWarningCode[] = [...reading.warnings];
     if (isOcrCell(valueCell) && (hasDoubtfulDigits(valueCell) || lacksDecimalsOfRange(reading)))
       warnings.push('uncertain_value');
+    if (hasRivalName(reading)) warnings.push('uncertain_match');
     if (drawDate !== null && doubtfulDates.has(drawDate.date)) warnings.push('uncertain_date');
     return { ...reading, warnings };
   });

@@ -9,11 +9,11 @@ const CONFUSIONS: [printed: string, misreadings: string[], cost: number][] = [
   ['/', ['i', 'l', '1', '7', 'j', '|', 'f'], 0.3],
   ['/', ['', '7/', '//', 'i/', 'l/', '/i', '/l', '1/'], 0.35],
   ['/l', ['n', 'a', '4', 'h', 'm'], 0.45],
-  ['l/', ['v', 'u'], 0.3],
+  ['l/', ['v', 'u', 'y'], 0.3],
   ['µ', ['u'], 0],
   ['‰', ['%', '%o', '%0', '%.'], 0.3],
   ['µ', ['p', 'y', 'h', 'j', 'pu', 'yu', 'hu', 'uu', 'up', 'yp', 'py', 'ju'], 0.15],
-  ['µ', ['m', 'n', '4', '1', 'w', 'l', 'i', ''], 0.6],
+  ['µ', ['m', 'n', '4', '1', 'w', 'l', 'i', 'a', 'v', 'z', ''], 0.6],
   ['µl', ['m', 'h', 'w'], 0.5],
   ['nl', ['m', 'n'], 0.45],
   ['g', ['9', 'q', 'g9', '9g', 'gg'], 0.15],
@@ -80,7 +80,7 @@ function listConfusions(printedPrefix: string): typeof CONFUSIONS {
 
 /** An edit distance in which OCR's typical errors on units are cheap: "UN" is near "U/l". */
 export function getConfusionCost(printedText: string, readText: string): number {
-  const [printed, read] = [printedText.toLowerCase(), readText.toLowerCase()];
+  const [printed, read] = [printedText.toLowerCase(), readText.toLowerCase().replaceAll('ı', 'i')];
   const costs: number[][] = [];
   const getCost = (printedEnd: number, readEnd: number): number =>
     costs[printedEnd]?.[readEnd] ?? Infinity;

@@ -12,7 +12,7 @@ const MAX_VARIANT_COUNT = 32;
 /** Gives one form to the characters that OCR confuses: "HbAlc", "HbA1c" and "HbA1lc" are alike. */
 function getSkeleton(word: string): string {
   return foldText(word.replaceAll('ñ', 'fi').replaceAll('£', 'f'))
-    .replace(/[i1|]/g, 'l')
+    .replace(/[i1|]|(?<=...)t(?=...)/g, 'l')
     .replace(/[06]|oe/g, 'o')
     .replace(/e/g, 'c')
     .replace(/5/g, 's')
@@ -120,13 +120,15 @@ export function repairNameTokens(lineTokens: TextToken[]): TextToken[] {
     )
       continue;
     const nameTokens = takeName(tokens, start);
-    if (nameTokens.length > MAX_NAME_TOKEN_COUNT) continue;
+    const isSingleCharacter = nameTokens.map(({ text }) => text).join('').length === 1;
+    if (nameTokens.length > MAX_NAME_TOKEN_COUNT || isSingleCharacter) continue;
     const lastWord = restoreLastWord(tokens, start);
     if (lastWord !== undefined) repairedTokens[start + nameTokens.length] = lastWord;
     const texts = findNameSpelling(nameTokens);
     for (const [offset, nameToken] of nameTokens.entries()) {
       const text = (texts?.[offset] ?? nameToken.text).replace(LONG_WORD, correctWord);
-      repairedTokens[start + offset] = { ...nameToken, text };
+      const secondReading = listReadings(nameToken).find((reading) => reading !== text);
+      repairedTokens[start + offset] = { ...nameToken, text, secondReading };
     }
   }
   return repairedTokens;

@@ -4,9 +4,10 @@ import type { TextToken } from '../textToken.ts';
 import { isCellBoundary, isNumberToken, joinTokens, listReadings } from './ocrToken.ts';
 import { findSimilarUnits, type UnitOption } from './unitSpellings.ts';
 
-/** A word without a slash or a percent sign could be prose, so it has to be nearer to a unit. */
-const MAX_QUOTIENT_COST = 0.85;
+const MAX_COST = 0.9;
+/** A clearly read word without a slash or a percent sign could be prose, so it has to be nearer to a unit. */
 const MAX_WORD_COST = 0.62;
+const MIN_CLEAR_CONFIDENCE = 0.7;
 const FLAG_OR_CONNECTOR = /^(?:[HLNAax*+↑↓-]{1,2}|bis|to|de|ab)$/;
 const ATTACHED_UNIT = /^([<>]?\d+(?:[.,]\d+)*)(\p{L}{1,4}\/.+)$/u;
 
@@ -17,7 +18,9 @@ function findUnit(token: TextToken): UnitOption | undefined {
     return undefined;
   const readings = listReadings(token);
   const [option] = findSimilarUnits(readings);
-  const maxCost = /[/%]/.test(readings.join('')) ? MAX_QUOTIENT_COST : MAX_WORD_COST;
+  const isClearWord =
+    !/[/%]/.test(readings.join('')) && (token.confidence ?? 1) >= MIN_CLEAR_CONFIDENCE;
+  const maxCost = isClearWord ? MAX_WORD_COST : MAX_COST;
   return option !== undefined && option.cost <= maxCost ? option : undefined;
 }
 

@@ -16,7 +16,7 @@ const IMPLAUSIBLE_VALUE_COST = 0.6;
 const COST_PER_DECADE = 0.5;
 const MAX_MAGNITUDE_COST = 1;
 /** A unit is certain if it costs at most this, and every other unit costs the margin more. */
-const MAX_CERTAIN_COST = 1;
+const MAX_CERTAIN_COST = 0.9;
 const MIN_CERTAIN_MARGIN = 0.25;
 const MAX_OPTION_COUNT = 14;
 /** Laboratories' ranges differ from the catalogue's by less; results, by less than the second. */

@@ -1,5 +1,5 @@
 import { getEpochDay } from '@venula/domain';
-import { isNormalWord, splitSegments, type Cell } from '../cells/cell.ts';
+import { isNormalWord, type Cell } from '../cells/cell.ts';
 import { isPreviousLabel } from '../cells/vocabulary.ts';
 import { createDrawDate, type DrawDate } from '../dates/assignDrawDates.ts';
 import { isSubstituteKind } from '../dates/dateLabels.ts';
@@ -8,7 +8,7 @@ import { getGap } from '../layout/geometry.ts';
 import { findMinimum } from '../statistics.ts';
 import type { Columns } from '../tables/inferColumns.ts';
 import type { Heading } from '../tables/readHeadings.ts';
-import { findLabel } from './rowCells.ts';
+import { findLabel, findSegment } from './rowCells.ts';
 import type { Row } from './splitRows.ts';
 
 /** What a row needs to know of its table and its document. */
@@ -44,7 +44,7 @@ function findDatedResult(
   const neighbours = (datesFollow ? [before, after] : [after, before]).filter(
     (cell) => cell !== undefined,
   );
-  const segment = splitSegments(row.cells).find((cells) => cells.includes(date)) ?? [];
+  const segment = findSegment(row.cells, date);
   return (
     neighbours.find((cell) => segment.includes(cell)) ??
     neighbours.find((cell) => isPreviousResult(row, cell, columns)) ??

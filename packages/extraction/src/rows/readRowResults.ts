@@ -38,8 +38,8 @@ export function findRowUnit(cells: Cell[], columns: Columns): string {
       cell.text.length <= MAX_UNKNOWN_UNIT_LENGTH &&
       !/^n\/?a$/i.test(cell.text),
   );
-  // The "%" of "Lymph %" is part of the name, and an "S" can be the code for serum.
-  const separateUnit = unitCells.find((cell) => cell.startsSegment && cell.text !== 'S');
+  // The "%" of "Lymph %" is part of the name, and yields to a unit in a cell of its own.
+  const separateUnit = unitCells.find((cell) => cell.startsSegment);
   return getUnitText(separateUnit ?? unitCells[0] ?? unitColumnCell);
 }
 

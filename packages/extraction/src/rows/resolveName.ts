@@ -1,7 +1,7 @@
 import { hasQualifier, isLabValueName } from '@venula/catalogue';
 import { isMeasurementCell } from '../cells/cell.ts';
 import { getGap } from '../layout/geometry.ts';
-import { readSectionTitle } from './sections.ts';
+import { readSectionTitle } from '../sections/sectionVocabulary.ts';
 import type { Row } from './splitRows.ts';
 
 /** A complete name, and the rows besides the result's own that spell it. */

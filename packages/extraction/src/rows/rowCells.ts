@@ -6,6 +6,10 @@ export function getUnitText(cell: Cell | undefined): string {
   return removeBrackets(cell?.text ?? '');
 }
 
+export function findSegment(cells: Cell[], cell: Cell): Cell[] {
+  return splitSegments(cells).find((segment) => segment.includes(cell)) ?? [];
+}
+
 /** Returns the unit that directly follows `cell`, or follows its flag. */
 export function findUnitAfter(cells: Cell[], cell: Cell): Cell | undefined {
   const nextCell = cells.slice(cells.indexOf(cell) + 1).find(({ kind }) => kind !== 'flag');
@@ -14,7 +18,7 @@ export function findUnitAfter(cells: Cell[], cell: Cell): Cell | undefined {
 
 /** Returns the words that introduce `cell`, such as "Deseable:" or "Vorwert". */
 export function findLabel(cells: Cell[], cell: Cell): Cell | undefined {
-  const segment = splitSegments(cells).find((other) => other.includes(cell)) ?? [];
+  const segment = findSegment(cells, cell);
   const label = segment
     .slice(0, segment.indexOf(cell))
     .findLast(({ kind }) => kind === 'text' || kind === 'textResult');

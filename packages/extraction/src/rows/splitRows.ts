@@ -4,7 +4,7 @@ import { isNameCell } from '../cells/lineContent.ts';
 import { isAnnotation, isPreviousLabel, isRangeLabel, isResultLabel } from '../cells/vocabulary.ts';
 import type { DatedLine } from '../dates/assignDrawDates.ts';
 import { computeSum, findMinimum } from '../statistics.ts';
-import { parseSpecimenCode } from './sections.ts';
+import { parseSpecimenCode } from '../sections/sectionVocabulary.ts';
 
 /** A line, divided into its name and the cells that can describe results. */
 export interface Row {

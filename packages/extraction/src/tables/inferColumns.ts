@@ -2,7 +2,7 @@ import { isPlainNumber, type Cell } from '../cells/cell.ts';
 import type { ColumnRole } from './headingVocabulary.ts';
 import { inferLimitCells } from './inferLimitCells.ts';
 import { clusterCells, findHeadingAbove, matchHeadings, type Cluster } from './matchHeadings.ts';
-import type { Heading } from './readHeadings.ts';
+import { isResultHeading, type Heading } from './readHeadings.ts';
 
 /** The heading of the column of each cell, printed or inferred. */
 export type Columns = Map<Cell, Heading>;
@@ -33,6 +33,26 @@ function setInferredRole(columns: Columns, cells: Cell[], role: ColumnRole): voi
   }
 }
 
+function inferOpenColumns(clusters: Cluster[], columns: Columns): void {
+  for (const cluster of clusters) {
+    const role = inferRole(cluster);
+    const openCells = cluster.cells.filter((cell) => !columns.has(cell));
+    if (role !== null) setInferredRole(columns, openCells, role);
+  }
+}
+
+/** Marks bare numbers as limits, unless the headings already say what they are. */
+function inferLimitColumns(rows: Cell[][], clusters: Cluster[], columns: Columns): void {
+  const limits = inferLimitCells(rows, clusters);
+  for (const role of ['low', 'high'] as const) {
+    const openCells = limits[role].filter((cell) => {
+      const column = columns.get(cell);
+      return column === undefined || column.isInferred === true || column.role === 'range';
+    });
+    setInferredRole(columns, openCells, role);
+  }
+}
+
 /** Assigns the cells of `rows` to columns, by the headings and else by what the cells contain. */
 export function inferColumns(rows: Cell[][], headings: Heading[]): Columns {
   const spacedRows = rows.filter((cells) => cells.some((cell) => cell.startsSegment));
@@ -43,31 +63,12 @@ export function inferColumns(rows: Cell[][], headings: Heading[]): Columns {
   );
   const clusters = clusterCells([...alignedNumbers]);
   const columns = matchHeadings(clusters, headings);
-  const hasHeadedLimits = [...columns.values()].some(({ role }) => role !== 'result');
-
   for (const cell of spacedRows.flat().filter((other) => !alignedNumbers.has(other))) {
     const heading = findHeadingAbove(cell, headings);
     if (heading !== undefined) columns.set(cell, heading);
   }
-  for (const cluster of clusters) {
-    const role = inferRole(cluster);
-    if (role !== null)
-      setInferredRole(
-        columns,
-        cluster.cells.filter((cell) => !columns.has(cell)),
-        role,
-      );
-  }
-  const hasResultHeadings =
-    headings.filter(({ role }) => role === 'result' || role === 'previous').length > 1;
-  const limits = inferLimitCells(rows, clusters);
-  const isOpen = (cell: Cell) =>
-    !hasHeadedLimits ||
-    columns.get(cell)?.isInferred === true ||
-    columns.get(cell)?.role === 'range';
-  if (!hasResultHeadings) {
-    setInferredRole(columns, limits.low.filter(isOpen), 'low');
-    setInferredRole(columns, limits.high.filter(isOpen), 'high');
-  }
+  inferOpenColumns(clusters, columns);
+  // Under several headings for results, three numbers a row are three results.
+  if (headings.filter(isResultHeading).length <= 1) inferLimitColumns(rows, clusters, columns);
   return columns;
 }

@@ -68,6 +68,7 @@ describe('matchLabValue', () => {
     ['Oxidiertes LDL', 'mg/dl'],
     ['Vitamin K', 'µg/l'],
     ['Kreatin', 'mg/dl'],
+    ['Vitamine', 'µmol/l'],
     ['DHEA', 'ng/ml'],
     ['Cortisol (Speichel)', 'ng/ml'],
     ['Magnesium im Vollblut', 'mmol/l'],

@@ -1,0 +1,113 @@
+import { describe, expect, it } from 'vitest';
+import { buildTokens, formatResult, listResults, parseTokens } from '../../test/parseText.ts';
+
+describe('page layout', () => {
+  it('reads two tables side by side', () => {
+    expect(
+      listResults(`
+        WBC   6.2    K/uL   4-10      Glucose   86     mg/dL   70-100
+        Hgb   14.1   g/dL   12-16     Sodium    138    mEq/L   135-145`),
+    ).toEqual([
+      'leukocytes 6.2 K/uL',
+      'haemoglobin 14.1 g/dL',
+      'glucose 86 mg/dL',
+      'sodium 138 mEq/L',
+    ]);
+  });
+
+  it('reads cards whose names wrap differently', () => {
+    expect(
+      listResults(`
+        Ferritin      Thyreoidea-stimulierendes
+        30 µg/l       Hormon (TSH)
+                      2,95 mIU/l`),
+    ).toEqual(['ferritin 30 µg/l', 'tsh 2.95 mIU/l']);
+  });
+
+  it('does not take the headings of a table for cards', () => {
+    expect(
+      listResults(`
+        Wert        Ist   Soll
+        Ferritin    287   30-400 ng/ml
+        Kalzium     2,4   2,15-2,58 mmol/l`),
+    ).toEqual(['ferritin 287 ng/ml', 'calcium 2.4 mmol/l']);
+  });
+
+  it('reads tiles that print the number above the name', () => {
+    expect(listResults('30 µg/l\nFerritin\n\n74 µg/dl\nEisen')).toEqual([
+      'ferritin 30 µg/l',
+      'iron 74 µg/dl',
+    ]);
+  });
+
+  it('reads two columns of paragraphs whose lines are staggered', () => {
+    expect(
+      listResults(`
+        GLUCEMIA
+          Resultado: 94 mg/dl           SODIO
+                                          Resultado: 142 mEq/l
+        URICEMIA
+          Resultado: 4,9 mg/dl          POTASIO
+                                          Resultado: 4,4 mEq/l`),
+    ).toEqual([
+      'glucose 94 mg/dl',
+      'uric-acid 4.9 mg/dl',
+      'sodium 142 mEq/l',
+      'potassium 4.4 mEq/l',
+    ]);
+  });
+
+  it.each([
+    'Na 140 mmol/l K 4,2 mmol/l',
+    'Natrium 140 mmol/l · Kalium 4,2 mmol/l',
+    'En la analítica destaca un sodio de 140 mmol/l y potasio de 4,2 mmol/l.',
+  ])('reads both results of "%s"', (line) => {
+    expect(listResults(line)).toEqual(['sodium 140 mmol/l', 'potassium 4.2 mmol/l']);
+  });
+
+  it('reads a result on a gauge beneath its name and range', () => {
+    expect(
+      listResults(`
+        Sodium
+        Normal range: 136 - 145 mmol/L
+                   138
+               136         145`),
+    ).toEqual(['sodium 138 mmol/L']);
+  });
+
+  it('reads paragraphs of name, method, result and range', () => {
+    expect(
+      listResults(`
+        PROTEÍNA C REACTIVA
+          Método: turbidimetría a 340 nm
+          Resultado: 2,3 mg/l
+          Valor de referencia: menor de 5 mg/l`),
+    ).toEqual(['crp 2.3 mg/l']);
+  });
+
+  it('reads the enumeration of a letter across its line breaks', () => {
+    expect(
+      listResults(`
+        Labor: Leukozyten 15,8 /nl (4,0-10,0), Hb 12,9 g/dl, Natrium 133
+        mmol/l, CRP <0,5 mg/dl.`),
+    ).toEqual([
+      'leukocytes 15.8 /nl',
+      'haemoglobin 12.9 g/dl',
+      'sodium 133 mmol/l',
+      'crp <0.5 mg/dl',
+    ]);
+  });
+
+  it('joins a result that is centred beside a name of two lines', () => {
+    const name = buildTokens('Alkalische\nPhosphatase');
+    const result = buildTokens('              79   U/l').map((token) => ({
+      ...token,
+      top: 7,
+      bottom: 17,
+    }));
+
+    expect(parseTokens([...name, ...result]).candidates.map(formatResult)).toEqual([
+      'alkaline-phosphatase 79 U/l',
+    ]);
+  });
+});
