@@ -14,7 +14,7 @@ test('converts every value and keeps the originals visible and stored', async ({
   await app.pressButton('Convert all');
 
   await expect(getResultRow(app, 'Vitamin D')).toContainText('30.0 ng/mL');
-  await expect(getResultRow(app, 'Vitamin D')).toContainText('Converted from 75 nmol/L');
+  await expect(app.getText('Converted from 75 nmol/L')).toBeVisible();
   await expect
     .poll(async () => (await account.fetchSnapshot()).draws[0].results)
     .toMatchObject([

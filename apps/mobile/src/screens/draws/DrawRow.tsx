@@ -5,6 +5,7 @@ import { Icon, RADII, Text, Touchable, XStack, YStack } from '../../design-syste
 import { useI18n } from '../../i18n';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { describeCounts } from './describeCounts';
+import { TouchExtension } from './TouchExtension';
 
 const TILE_FONT_SCALE_LIMIT = 1.3;
 
@@ -37,29 +38,38 @@ export function DrawRow({ evaluatedDraw }: { evaluatedDraw: EvaluatedDraw }): Re
     ...countDescriptions.map(({ label }) => label),
   ];
 
+  function openDraw(): void {
+    navigation.navigate('DrawDetail', { drawId: draw.id });
+  }
+
   return (
-    <Touchable
-      testID="draw-row"
-      aria-label={labelParts.join(', ')}
-      onPress={() => navigation.navigate('DrawDetail', { drawId: draw.id })}
-    >
-      <XStack py={14} gap="3" items="center">
+    <XStack items="center">
+      <TouchExtension onPress={openDraw}>
         <DateTile date={draw.date} />
-        <YStack flex={1} gap={3}>
-          <Text variant="heading" numberOfLines={2}>
-            {title}
-          </Text>
-          <XStack flexWrap="wrap" items="center" columnGap={6} rowGap={4}>
-            <Text variant="small" color="textSecondary">
-              {valueCountText}
+      </TouchExtension>
+      <Touchable
+        testID="draw-row"
+        aria-label={labelParts.join(', ')}
+        onPress={openDraw}
+        style={{ flex: 1 }}
+      >
+        <XStack py={14} pl="3" gap="3" items="center">
+          <YStack flex={1} gap={3}>
+            <Text variant="heading" numberOfLines={2}>
+              {title}
             </Text>
-            {countDescriptions.map(({ verdict, label }) => (
-              <VerdictChip key={verdict} verdict={verdict} label={label} />
-            ))}
-          </XStack>
-        </YStack>
-        <Icon name="chevron-forward" size={17} />
-      </XStack>
-    </Touchable>
+            <XStack flexWrap="wrap" items="center" columnGap={6} rowGap={4}>
+              <Text variant="small" color="textSecondary">
+                {valueCountText}
+              </Text>
+              {countDescriptions.map(({ verdict, label }) => (
+                <VerdictChip key={verdict} verdict={verdict} label={label} />
+              ))}
+            </XStack>
+          </YStack>
+          <Icon name="chevron-forward" size={17} />
+        </XStack>
+      </Touchable>
+    </XStack>
   );
 }

@@ -23,12 +23,8 @@ import {
 } from '../../design-system';
 import { useI18n } from '../../i18n';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
-import {
-  appendUnit,
-  describeOriginal,
-  describePrintedRange,
-  describeRange,
-} from './describeResult';
+import { describeOriginal, describePrintedRange, describeRange } from './describeResult';
+import { TouchExtension } from './TouchExtension';
 import { convertMeasurement, type ResultActions } from './useResultActions';
 
 interface ResultRowProps {
@@ -65,12 +61,10 @@ export function ResultRow({ measurement, actions }: ResultRowProps): ReactNode {
   const notes = [ownRangeText, originalText, agreeingRangeText].filter((note) => note !== null);
   const labelParts = [
     name,
-    appendUnit(valueText, result.unit),
+    `${valueText} ${formatUnit(result.unit)}`.trimEnd(),
     t(`common.verdict.${verdict}`),
-    rangeText,
     changeText,
-    originalText,
-    agreeingRangeText,
+    rangeText,
   ];
   const convertedResult = convertMeasurement(measurement);
   const override = printedRange?.override;
@@ -82,43 +76,44 @@ export function ResultRow({ measurement, actions }: ResultRowProps): ReactNode {
     : undefined;
   const unit = formatUnit(definition.unit) || definition.unit;
 
+  function openTrend(): void {
+    navigation.navigate('Trend', { labValueId: definition.id });
+  }
+
   return (
     <YStack py="3" gap={6}>
-      <Touchable
-        aria-label={labelParts.filter((part) => part !== null).join(', ')}
-        onPress={() => navigation.navigate('Trend', { labValueId: definition.id })}
-      >
-        <YStack gap={6}>
-          <View flexDirection={isTextLarge ? 'column' : 'row'} columnGap="3" rowGap={2}>
-            <YStack flex={isTextLarge ? undefined : 1} gap={1}>
-              <Text variant="heading">{name}</Text>
-              {changeText !== null && (
-                <Text variant="small" color="textSecondary">
-                  {changeText}
-                </Text>
-              )}
-            </YStack>
-            <YStack
-              maxW={isTextLarge ? '100%' : '58%'}
-              gap={2}
-              items={isTextLarge ? 'flex-start' : 'flex-end'}
+      <View>
+        <Touchable aria-label={labelParts.filter(Boolean).join(', ')} onPress={openTrend}>
+          <YStack gap={2} pb={6}>
+            <XStack
+              flexWrap={isTextLarge ? 'wrap' : 'nowrap'}
+              columnGap="3"
+              justify="space-between"
             >
-              <ValueWithUnit valueText={valueText} unit={result.unit} />
+              <Text variant="heading" shrink={1}>
+                {name}
+              </Text>
+              <View maxW={isTextLarge ? '100%' : '58%'}>
+                <ValueWithUnit valueText={valueText} unit={result.unit} />
+              </View>
+            </XStack>
+            <View flexDirection="row-reverse" flexWrap="wrap" columnGap="3" items="flex-start">
               <VerdictChip verdict={verdict} />
-            </YStack>
-          </View>
+              <Text variant="small" color="textSecondary" grow={1}>
+                {changeText}
+              </Text>
+            </View>
+          </YStack>
+        </Touchable>
+        <TouchExtension onPress={openTrend}>
           <ReferenceBar range={range} measurement={measurement} />
-          {notes.length > 0 && (
-            <YStack>
-              {notes.map((note) => (
-                <Text key={note} variant="small" color="textSecondary">
-                  {note}
-                </Text>
-              ))}
-            </YStack>
-          )}
-        </YStack>
-      </Touchable>
+        </TouchExtension>
+        {notes.map((note) => (
+          <Text key={note} variant="small" color="textSecondary" pt={2}>
+            {note}
+          </Text>
+        ))}
+      </View>
       {printedRange?.isDisagreeing && (
         <Banner variant="warning" icon={null} message={printedRange.text} action={overrideAction} />
       )}

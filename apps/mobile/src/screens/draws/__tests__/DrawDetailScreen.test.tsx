@@ -49,7 +49,8 @@ it('converts one value and labels each number with its own unit', async () => {
 
   await fireEvent.press(screen.getByRole('button', { name: /^Convert to mg\/dL/ }));
 
-  expect(getRow(/90 mg\/dL, In range.*Converted from 5 mmol\/L/)).toBeOnTheScreen();
+  expect(getRow(/90 mg\/dL, In range/)).toBeOnTheScreen();
+  expect(screen.getByText('Converted from 5 mmol/L')).toBeOnTheScreen();
 });
 
 it('shows each printed range, and says which one gives another verdict', async () => {

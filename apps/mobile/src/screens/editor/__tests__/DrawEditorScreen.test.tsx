@@ -1,6 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { buildAccountSnapshot, buildDraw, buildResult } from '@venula/domain/testing';
 import { openTab } from '../../../../test/openTab';
+import { pressButton } from '../../../../test/pressButton';
 import { renderApp } from '../../../../test/renderApp';
 import { createTranslate } from '../../../i18n/translate';
 import { EntryNotes } from '../EntryNotes';
@@ -11,10 +12,6 @@ jest.mock('../EntryNotes', () => ({
 }));
 
 const HAEMOGLOBIN = buildResult({ labValueId: 'haemoglobin', value: 13, unit: 'g/dL' });
-
-async function pressButton(name) {
-  await fireEvent.press(await screen.findByRole('button', { name }));
-}
 
 async function typeValue(label, text) {
   await fireEvent.changeText(screen.getByLabelText(label), text);
