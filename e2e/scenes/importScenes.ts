@@ -1,3 +1,4 @@
+import type { AppDriver } from '../support/appDriver.ts';
 import {
   addPhotos,
   choosePreviousAppFile,
@@ -17,7 +18,7 @@ export const importScenes: Scene[] = [
   {
     name: 'import-add-sheet',
     isMain: true,
-    async open(app) {
+    async open(app: AppDriver): Promise<void> {
       await app.openWithDemoRecord();
       await openAddSheet(app);
     },
@@ -25,7 +26,7 @@ export const importScenes: Scene[] = [
   {
     name: 'import-consent',
     isMain: true,
-    async open(app) {
+    async open(app: AppDriver): Promise<void> {
       await app.openSignedIn();
       await app.pressButton(app.t('dashboard.empty.importReport'));
       await app.getButton(app.t('consent.turnOn')).waitFor();
@@ -33,7 +34,7 @@ export const importScenes: Scene[] = [
   },
   {
     name: 'import-camera',
-    async open(app) {
+    async open(app: AppDriver): Promise<void> {
       await app.openSignedIn(WITH_CONSENT);
       await openAddSheet(app);
       await selectEntryMethod(app, 'photo');
@@ -43,7 +44,7 @@ export const importScenes: Scene[] = [
   {
     name: 'import-pages',
     isMain: true,
-    async open(app) {
+    async open(app: AppDriver): Promise<void> {
       await app.openSignedIn(WITH_CONSENT);
       await addPhotos(app, [PHOTO, PHOTO]);
       await app.getButton(app.t('import.capture.read', { count: 2 })).waitFor();
@@ -52,7 +53,7 @@ export const importScenes: Scene[] = [
   {
     name: 'import-progress',
     isMain: true,
-    async open(app) {
+    async open(app: AppDriver): Promise<void> {
       // The real extraction ends too soon for a picture.
       await stubImportStatus(app, {
         state: 'extracting',
@@ -65,7 +66,7 @@ export const importScenes: Scene[] = [
   },
   {
     name: 'import-failed',
-    async open(app) {
+    async open(app: AppDriver): Promise<void> {
       await app.openSignedIn(WITH_CONSENT);
       await uploadPdf(app, createTextFile('report.pdf', 'This is not a PDF.'));
       await app.getText(app.t('import.failed.title')).waitFor();
@@ -73,7 +74,7 @@ export const importScenes: Scene[] = [
   },
   {
     name: 'import-previous-app',
-    async open(app) {
+    async open(app: AppDriver): Promise<void> {
       await app.openSignedIn();
       await openAddSheet(app);
       await selectEntryMethod(app, 'previousApp');
@@ -82,7 +83,7 @@ export const importScenes: Scene[] = [
   },
   {
     name: 'import-date-question',
-    async open(app) {
+    async open(app: AppDriver): Promise<void> {
       await app.openSignedIn();
       const csv = 'Date,Test,Value,Unit\n3/4/2024,Ferritin,80,ng/mL';
       await choosePreviousAppFile(app, createTextFile('values.csv', csv));

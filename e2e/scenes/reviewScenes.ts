@@ -13,13 +13,13 @@ export const reviewScenes: Scene[] = [
   {
     name: 'review',
     isMain: true,
-    async open(app) {
+    async open(app: AppDriver): Promise<void> {
       await openReviewOf(app, DOUBTFUL_REPORT);
     },
   },
   {
     name: 'review-duplicates',
-    async open(app) {
+    async open(app: AppDriver): Promise<void> {
       await openReviewOf(app, {
         ...DOUBTFUL_REPORT,
         candidates: DOUBTFUL_REPORT.candidates.slice(3),
@@ -28,7 +28,7 @@ export const reviewScenes: Scene[] = [
   },
   {
     name: 'review-ambiguous-date',
-    async open(app) {
+    async open(app: AppDriver): Promise<void> {
       const candidates = DOUBTFUL_REPORT.candidates
         .slice(0, 1)
         .map((candidate): ImportCandidate => ({
@@ -42,7 +42,7 @@ export const reviewScenes: Scene[] = [
   { name: 'review-line-menu', open: openLineMenu },
   {
     name: 'review-line-editor',
-    async open(app) {
+    async open(app: AppDriver): Promise<void> {
       await openLineMenu(app);
       await app.pressButton(app.t('review.line.edit'));
       await app.getField(app.t('review.line.unit')).waitFor();
@@ -50,7 +50,7 @@ export const reviewScenes: Scene[] = [
   },
   {
     name: 'review-change-match',
-    async open(app) {
+    async open(app: AppDriver): Promise<void> {
       await openLineMenu(app);
       await app.pressButton(app.t('review.line.changeMatch'));
       await app.page.getByRole('searchbox').fill('Kreatinin');
@@ -58,7 +58,7 @@ export const reviewScenes: Scene[] = [
   },
   {
     name: 'review-photo',
-    async open(app) {
+    async open(app: AppDriver): Promise<void> {
       await openLineMenu(app);
       await app.page.getByRole('dialog').getByText(app.t('review.photo.open')).click();
       await app.pressButton(app.t('review.photo.zoomIn'));

@@ -1,11 +1,11 @@
 import {
   formatQuantity,
   formatResultValue,
-  formatUnit,
   type LabValueDefinition,
   type Language,
   type ReviewedResult,
 } from '@venula/domain';
+import { appendUnit } from '../draws/describeResult';
 
 export function formatValue(
   result: ReviewedResult,
@@ -22,5 +22,5 @@ export function formatResult(
   definition: LabValueDefinition | null,
   language: Language,
 ): string {
-  return `${formatValue(result, definition, language)} ${formatUnit(result.unit)}`.trimEnd();
+  return appendUnit(formatValue(result, definition, language), result.unit);
 }
