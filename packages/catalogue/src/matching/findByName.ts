@@ -91,3 +91,7 @@ export function findLabValuesByName(name: string): LabValue[] {
 export function isInVocabulary(labValue: LabValue, stem: string): boolean {
   return getNameTables().vocabularies.get(labValue)?.has(stem) === true;
 }
+
+export function listVocabulary(labValue: LabValue): string[] {
+  return [...(getNameTables().vocabularies.get(labValue) ?? [])];
+}

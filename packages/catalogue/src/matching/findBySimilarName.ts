@@ -2,13 +2,14 @@ import { distance } from 'fastest-levenshtein';
 import { labValues } from '../data.ts';
 import { getNameIndex, splitName } from '../nameIndex.ts';
 import type { LabValue } from '../schema.ts';
-import { findLabValuesByStems, isInVocabulary } from './findByName.ts';
+import { findLabValuesByStems, isInVocabulary, listVocabulary } from './findByName.ts';
 import { findLabValuesByParts, splitRemarks } from './findByParts.ts';
-import { isDistinguishingStem, isOptionalStem, listStems } from './nameWords.ts';
+import { isDistinguishingStem, isOptionalStem, isTimeStem, listStems } from './nameWords.ts';
 
 const MIN_FUZZY_KEY_LENGTH = 5;
 const KEY_LENGTH_FOR_TWO_EDITS = 11;
 const MIN_TRUNCATED_KEY_LENGTH = 8;
+const MIN_VARIANT_STEM_LENGTH = 10;
 
 /** Another digit or single letter is another analyte: vitamins B2 and K misspell no other. */
 function listIdentifiers(words: string[]): string {
@@ -63,31 +64,41 @@ export function findLabValuesByAbbreviation(name: string): LabValue[] {
   return [...new Set(matches.map((match) => match.labValue))];
 }
 
-function isOwnWord(labValue: LabValue, stem: string): boolean {
-  if (!isDistinguishingStem(stem)) return isInVocabulary(labValue, stem);
+/** Whether a name of `labValue` has the word `stem`, its long form, or a spelling one edit away. */
+function isOwnWord(labValue: LabValue, stem: string, isAbbreviated: boolean): boolean {
   // A qualifier must be part of what the value is, not of one alias such as "TSH reflex to free T4".
-  return Object.values(labValue.names).some((name) => listStems(name).includes(stem));
+  if (isDistinguishingStem(stem) && !isTimeStem(stem)) {
+    return Object.values(labValue.names).some((name) => listStems(name).includes(stem));
+  }
+  if (isInVocabulary(labValue, stem)) return true;
+  return listVocabulary(labValue).some(
+    (other) =>
+      (isAbbreviated && other.startsWith(stem)) ||
+      (stem.length >= MIN_VARIANT_STEM_LENGTH &&
+        other.length >= MIN_VARIANT_STEM_LENGTH &&
+        distance(stem, other) === 1),
+  );
 }
 
 /** Returns the lab values whose names, taken together, contain every word of `name`. */
 export function findLabValuesByVocabulary(name: string): LabValue[] {
   const stems = listStems(name).filter((stem) => !isOptionalStem(stem));
   if (new Set(stems).size < 2 || name.includes('/')) return [];
+  const abbreviations = (name.match(/\p{L}{3,}(?=\.)/gu) ?? []).flatMap(listStems);
   return labValues.filter((labValue) =>
-    stems.every((stem) => isInVocabulary(labValue, stem) && isOwnWord(labValue, stem)),
+    stems.every((stem) => isOwnWord(labValue, stem, abbreviations.includes(stem))),
   );
 }
 
 /** Whether some consecutive words of `name` are a complete name of `labValue`. */
 export function containsNameOf(name: string, labValue: LabValue): boolean {
   const stems = listStems(name);
-  return stems.some((_, start) =>
-    stems
-      .slice(start)
-      .some((__, length) =>
-        findLabValuesByStems(stems.slice(start, start + length + 1)).includes(labValue),
-      ),
-  );
+  for (let start = 0; start < stems.length; start += 1) {
+    for (let end = start + 1; end <= stems.length; end += 1) {
+      if (findLabValuesByStems(stems.slice(start, end)).includes(labValue)) return true;
+    }
+  }
+  return false;
 }
 
 /** Returns the lab values that a remark in brackets names, if the rest implies no other analyte. */

@@ -16,6 +16,7 @@ import {
   splitSpecimen,
   type SpecimenGroup,
 } from './specimen.ts';
+import { listUnitVariants } from './unitVariants.ts';
 
 export interface MatchQuery {
   name: string;
@@ -62,7 +63,11 @@ function narrowCandidates(
 
 function selectCandidate(candidates: LabValue[], query: MatchQuery): LabValueMatch | null {
   const { name, unit, specimen } = query;
-  let remaining = candidates.filter(
+  const hasOwnUnit = unit === '' || candidates.some((labValue) => isDefinitionUnit(unit, labValue));
+  const variants = hasOwnUnit
+    ? []
+    : candidates.flatMap(listUnitVariants).filter((variant) => acceptsUnit(variant, unit));
+  let remaining = [...new Set([...candidates, ...variants])].filter(
     (labValue) => !isOtherQuantity(labValue, unit) && !isWholeBloodVariant(name, labValue),
   );
   if (specimen === 'urine' || specimen === 'other') {

@@ -1,4 +1,5 @@
 import { splitName } from '../nameIndex.ts';
+import { normalizeName } from './normalizeName.ts';
 
 /** Folds spelling and inflection across languages: "Kalzium" and "Calcium" give the same stem. */
 function createStem(word: string): string {
@@ -27,13 +28,18 @@ const SYNONYMS = [
   'hämoglobin hemoglobin hb hgb',
   'erythrozyten ery erys rbc hematíes eritrocitario eritrocitaria',
   'thrombozyten thrombo platelet plaquetas plaquetario plaquetar plt trombocitos',
-  'mean medio media mittlere mittl promedio',
+  'mean medio media mittlere mittl promedio average avg',
   'corpuscular korpuskulär corp korp corpusc',
   'concentration konzentration concentración conc konz',
   'volume volumen vol',
   'distribution distribución distrib dist dispersión',
   'width ancho anchura amplitud',
   'kreatinin krea crea creat',
+  'glucose glucemia glicemia blutzucker gluc',
+  'leukozyten leuko leukos wbc',
+  'granulozyten gran granulo grans',
+  'albumin alb',
+  'globulin glob',
   'saturation sättigung saturación sat',
   'absolute abs',
   'h std stunde hora hour hr hrs',
@@ -62,7 +68,7 @@ const NEUTRAL_STEMS = createStemSet(
    edta naf fluorid fluoride citrat heparin hep venös venous venosa kapillär
    im in en de del la el los of the by por nach mit using with method methode método test
    level levels nivel wert spiegel determinación dosaje dosificación bestimmung measurement
-   formel equation ecuación abbreviated estimación estimation
+   formel equation ecuación abbreviated observation unidades units est estimación estimation
    count ct recuento rcto rec rto conteo cuenta zahl anzahl
    eclia clia cmia cia elisa elfa eia ria ia feia lia hplc lcms lc ms icp gc aas oes cleia eclia ecl clia ifa god pap chod bcg biuret ise ifcc jaffe idms dgkc
    enzymatisch enzymatic enzimático enz enzym kinetisch kinetic cinético hexokinase
@@ -100,16 +106,7 @@ const DISTINGUISHING_STEMS = createCanonicalSet(
 
 /** Returns the stems of `name` that can identify an analyte, in order. */
 export function listStems(name: string): string[] {
-  const plainName = name
-    // "n." is short for "nach", while the N of "Harnstoff-N" is nitrogen.
-    .replace(/\bn\. ?(?=\p{L})|\bi\. ?(?=\p{L}{4})/u, '')
-    .replace(/\b(?:25|30|37) ?[°º] ?C?|\b[2-5](?:rd|th|[rtd]?a|ª)?\.? ?(?=gen)/gi, '')
-    .replace(/\/? ?1[,.]73 ?(?:m[*^]?[2²]?|qm)? ?(?:kof?\b|sc\b)?|\bn[º°]/gi, '')
-    .replace(/(?<=\b(?:v?l|h)dl)-?c\b/gi, ' cholesterol')
-    .replace(/(?<=\bapo\p{L}* ?a)-?i\b/giu, '1')
-    .replace(/\b1[,.]25\b/, 'dihydroxy 25')
-    .replace(/(?<=\d)(?=(?:h|hrs?|min|std)\b)|(?<=1)\.?ª/gi, ' ');
-  return splitName(plainName)
+  return splitName(normalizeName(name))
     .map(createStem)
     .filter((stem) => !NEUTRAL_STEMS.has(stem))
     .map(getCanonicalStem);

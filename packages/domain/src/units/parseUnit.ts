@@ -48,7 +48,7 @@ function normalizeUnit(unit: string): string {
     .replace(/^[x×*·](?=10)/, '')
     .replace(/^(?:x|por|p[./])(?=campo|mm3|ul)/, '/')
     .replace(/mol\/(?:l[*·x/]?s|s[*·x/]?l)$/, 'kat/l')
-    .replace(/(?<=min)(?:\/|per|pro|x)?1[.,]?73(?:m\^?2|qm|sq\.?m|m)?(?:kof?|sc)?/, '')
+    .replace(/(?<=min)(?:\/|per|pro|x)?1[.,]?73?(?:m\^?2|qm|sq\.?m|m)?(?:kof?|sc)?/, '')
     .replace(/(?<=mol)hb$|(?<=g)alb(?=\/)/, '')
     .replace(/(?:creatinine?|creatinina|kreatinin|[ck]reat?|(?<=\/m?g|mol)cr|h2o|stuhl)\.?$/, '')
     .replace(/\.|\^(?=3$)/g, '');

@@ -14,6 +14,7 @@ describe('the collection date', () => {
     'Bestellt am 1. März 2025 · Blutentnahme am 4. März 2025',
     'Ihre Probe wurde am 04.03.2025 entnommen.',
     'Abn.: 4.3.25',
+    'Recepción de muestra: 05-03-2025   Fecha/Hora T. Muestra: 04-03-2025',
     '04.03.2025 08:15 Entnahme    05.03.2025 Eingang',
     'F.Extr.: 04 / 03 / 2025   F.Valid.: 05 / 03 / 2025',
     'Labor vom 04.03.25:',

@@ -177,6 +177,7 @@ describe('previous results', () => {
   it.each([
     'Ferritin   63   ng/ml   30 - 400   41 (05.10.23)',
     'Ferritin   63   ng/ml   30 - 400   05.10.23   41',
+    'Ferritin   63   ng/ml   30 - 400\nImmunoassay\n           Vorwert: 41 (05.10.23)',
     'Ferritin   63   ng/ml   30 - 400   (05.10.23: 41)',
     'Ferritin   63   ng/ml   30 - 400   41\n                                   05.10.23',
     'Ferritin   63   ng/ml   30 - 400   Vorwert: 41 vom 05.10.23',

@@ -6,6 +6,7 @@ describe('names', () => {
     ['Vitamin B 12 410 pg/ml', 'vitamin-b12 410 pg/ml'],
     ['25 OH Vitamin D 31 ng/ml', 'vitamin-d 31 ng/ml'],
     ['CA 19-9 12 U/ml', 'ca-19-9 12 U/ml'],
+    ['eGFR per 1.73 square metres 71 mL/min', 'egfr 71 mL/min'],
     ['CA 125   12   U/ml', 'ca-125 12 U/ml'],
     ['TSH 3 mU/l <4', 'tsh 3 mU/l'],
     ['Glucose 120 min   131   mg/dl', 'glucose-ogtt-2h 131 mg/dl'],

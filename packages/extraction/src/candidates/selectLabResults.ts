@@ -37,7 +37,7 @@ function hasUnknownNameEvidence(reading: Reading): boolean {
   const hasRange = reading.printedRange !== null || result.range?.isConditional === true;
   const { startsSegment, text } = result.valueCell;
   if (result.isInResultPosition && startsSegment) {
-    return hasRange || hasUnit || text.length <= MAX_BARE_NUMBER_LENGTH;
+    return hasRange || hasUnit || (record.row.name !== '' && text.length <= MAX_BARE_NUMBER_LENGTH);
   }
   if (result.isInResultPosition || hasRange) return hasUnit || (hasRange && startsSegment);
   const hasShortName = record.name.split(' ').length <= MAX_BARE_NAME_WORD_COUNT;

@@ -61,6 +61,17 @@ function endsBareName(segment: Segment, index: number): boolean {
 function isDigitOfName(segment: Segment, index: number): boolean {
   const [lexeme, next] = segment.lexemes.slice(index);
   const text = getText(segment, lexeme);
+  // The unit shows the result in "eGFR per 1.73 square metres 71 mL/min".
+  const hasLaterUnit = segment.lexemes
+    .slice(index + 2)
+    .some((later, offset, rest) => later.kind === 'unit' && rest[offset - 1]?.kind === 'number');
+  if (
+    next?.kind === 'text' &&
+    hasLaterUnit &&
+    !/[:(,;]/.test(getText(segment, next)) &&
+    !isRangeLabel(getText(segment, next))
+  )
+    return true;
   if (!/^\d{1,3}(?:-\d+)?$/.test(text) || next?.kind === 'unit' || next?.kind === 'flag')
     return false;
   if (/^0\d/.test(text)) return next === undefined;

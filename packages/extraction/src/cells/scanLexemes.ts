@@ -29,9 +29,9 @@ const NUMBER = new RegExp(
 );
 const TIME_OR_FOOTNOTE =
   /(?:[01]\d|2[0-3]|[2-9]):[0-5]\d\S*|(?:\(\d\)|\[\d\]|(?<!\([^)]*)\d\))(?!\S)/y;
-/** An age, a time of day or a period of collection: "25 - 29 Jahre", "24 horas". */
-const DURATION =
-  /(?:[<>≥≤] ?)?\d+(?: ?(?:-|bis|a|to) ?\d+)? ?(?:jahren?|j\.|monaten?|wochen|tagen?|stunden|minut(?:en|es|os)|uhr|ssw|years?|yrs?|months|weeks|days|hours|hrs|a[ñn]os|meses|semanas|d[ií]as|horas)(?!\p{L})\S*/iuy;
+/** An age, a time of day, a period of collection or a temperature: "25 - 29 Jahre", "24 horas". */
+const CONDITION =
+  /(?:[<>≥≤] ?)?\d+(?: ?(?:-|bis|a|to) ?\d+)? ?(?:jahren?|j\.|monaten?|wochen|tagen?|stunden|minut(?:en|es|os)|[°º] ?c|uhr|ssw|years?|yrs?|months|weeks|days|hours|hrs|a[ñn]os|meses|semanas|d[ií]as|horas)(?!\p{L})\S*/iuy;
 /** A word ends after a colon or an equals sign, so that "Glucose:98" gives two lexemes. A bracket before a quantity is a word of its own. */
 const WORD = /\((?=[<>]?\d[\d.,]* ?(?:%|\p{L}+\/))|[^\s:=]*[:=]+(?<!\d:)|\S+/uy;
 
@@ -74,7 +74,7 @@ function measureUnitAt(text: string, start: number): number {
 /** In order of precedence: "10^3/µl" is a unit before it is a number. */
 const SCANNERS: [CellKind, (text: string, start: number) => number][] = [
   ['text', (text, start) => measurePattern(TIME_OR_FOOTNOTE, text, start)],
-  ['text', (text, start) => measurePattern(DURATION, text, start)],
+  ['text', (text, start) => measurePattern(CONDITION, text, start)],
   ['unit', measureUnitAt],
   ['textResult', (text, start) => measurePattern(TEXT_RESULT, text, start)],
   ['range', measureRange],

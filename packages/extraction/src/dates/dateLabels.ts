@@ -40,7 +40,7 @@ const LABEL_SOURCES: [DateKind, string[]][] = [
     'collection',
     [
       String.raw`entnahme|entnommen|abnahme|abgenommen|\b(?:entn|abn)\b|proben?(?:nahme|datum|gewinnung)`,
-      String.raw`(?:labor|werte|probe|material|blutbild) vom|^(?:labor(?:werte)?|probe|muestra|sample|specimen)[ :(]*$`,
+      String.raw`(?:labor|werte|probe|material|blutbild) vom|^labor(?:werte)?[ :(]*$`,
       String.raw`\bcoll(?:ect|\b)|\b(?:drawn?|taken|sampled|sampling|obtained)\b|(?:sample|specimen) date|date of (?:sample|specimen)`,
       String.raw`\bextr(?:a[ci]|\b)|\btoma(?:d[ao])?\b|recolec|recogida|obtencion|muestreo|analitica(?: del?)?[ :(]*$`,
       String.raw`(?:fecha|f\.) ?(?:y hora )?(?:de )?(?:la )?muestra`,
@@ -78,6 +78,8 @@ const LABEL_SOURCES: [DateKind, string[]][] = [
       'fecha.* result|informe|emis|emit|entrega|firma|liberac|salida|cierre|edicion|proces',
     ],
   ],
+  // A sample that was not received, ordered or reported on that date was taken on it.
+  ['collection', [String.raw`\b(?:probe|muestra|sample|specimen)[ :(]*$`]],
   ['generic', [String.raw`datum|\bvom$`, String.raw`\bdate\b|\btested\b`, 'fecha|analisis']],
 ];
 const LABEL_PATTERNS = LABEL_SOURCES.map(

@@ -9,8 +9,8 @@ const LABEL_WORDS =
   nacimiento resultado anterior collected collection received reported previous`.split(/\s+/);
 const LONG_WORD = /\p{L}[\p{L}\d]{5,}\p{L}/gu;
 const NUMERIC_DATE = /^(\d\d)[.,](\d\d)[.,](\d\d|\d{4})([,;:)]?)$/;
-const DIGIT_IN_MONTH_NAME =
-  /(?<=[/-]\p{L}{0,2})0o?(?=\p{L}{0,2}[/-]\d)(?<=\p{L}0o?|0(?=\p{L}{2}))/iu;
+const DATE_BEFORE_TIME = /^(\d\d?[./-]\d\d?[./-](?:20)?\d\d)(?=\d\d:\d\d)/;
+const ZERO_IN_MONTH_NAME = /(?<=ag|n)0o?(?=v?[/.-]\d)|(?<=[/-])0(?=[ck]t)/i;
 
 function correctLabelWord(word: string): string {
   const foldedWord = foldText(word);
@@ -21,7 +21,10 @@ function correctLabelWord(word: string): string {
 }
 
 function correctDate(text: string): string {
-  return text.replace(NUMERIC_DATE, '$1.$2.$3$4').replace(DIGIT_IN_MONTH_NAME, 'o');
+  return text
+    .replace(DATE_BEFORE_TIME, '$1 ')
+    .replace(NUMERIC_DATE, '$1.$2.$3$4')
+    .replace(ZERO_IN_MONTH_NAME, 'o');
 }
 
 /** Repairs dates, as in "24,10.2025" and "04/ag0/2025", and the labels that say which date is which. */

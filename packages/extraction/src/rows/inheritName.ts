@@ -33,7 +33,9 @@ export function findContinuedRecord(
   record: ReportRecord,
   recordsAbove: ReportRecord[],
 ): ReportRecord | undefined {
-  const source = recordsAbove.slice(-MAX_PARENT_DISTANCE).findLast(({ name }) => name !== '');
+  const source = recordsAbove
+    .slice(-MAX_PARENT_DISTANCE)
+    .findLast(({ name, results }) => results.length > 0 || isLabValueName(name));
   const hasResults = source !== undefined && source.results.length > 0 && record.results.length > 0;
   return hasResults && continuesRecord(record, source) ? source : undefined;
 }

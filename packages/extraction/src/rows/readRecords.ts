@@ -60,7 +60,11 @@ function completeRecord(
   const detailRows = listDetailRows(context, record.row, pieces);
   record.results = record.results.map((result) => completeFromDetails(result, detailRows, columns));
 
-  const source = name === '' ? findContinuedRecord(record, recordsAbove) : undefined;
+  // A method can stand between a result and the previous one beneath it.
+  const isOnlyPrevious =
+    record.row.name === '' && record.results.every((result) => result.isPrevious);
+  const source =
+    name === '' || isOnlyPrevious ? findContinuedRecord(record, recordsAbove) : undefined;
   record.results = record.results.map((result) => completeFromResult(result, source?.results[0]));
   record.name = source?.name ?? completeQualifier(name, recordsAbove);
   if (record.row.name === '') record.rawText = `${record.name} ${record.rawText}`.trim();

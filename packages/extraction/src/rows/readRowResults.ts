@@ -20,6 +20,7 @@ export interface PrintedResult {
   drawDate: DrawDate | null;
   /** Whether a column of results or a label such as "Result:" marks the number as a result. */
   isInResultPosition: boolean;
+  isPrevious: boolean;
   /** Whether the row has other numbers in the same unit, and nothing says which is the result. */
   hasRivalNumber: boolean;
 }
@@ -108,6 +109,7 @@ export function readRowResults(row: Row, table: TableContext): PrintedResult[] {
       flag: findFlag(row.cells, cell, resultCells, columns),
       drawDate: ownDate ?? row.line.drawDate,
       isInResultPosition: hasResultLabel || isPrevious || columns.get(cell)?.role === 'result',
+      isPrevious,
       hasRivalNumber: ownDate === undefined && undatedEntries.length > currentEntries.length,
     }));
 }

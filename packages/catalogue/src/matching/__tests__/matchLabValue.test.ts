@@ -54,6 +54,9 @@ describe('matchLabValue', () => {
     ['Colesterol-HDL / suero', 'mg/dL', 'hdl-cholesterol'],
     ['Calcium (korrigiert) (Arsenazo)', 'mmol/l', 'calcium-corrected'],
     ['Natrium i.U.', 'mmol/l', 'urine-sodium'],
+    ['Neutrophile Gran. rel.', '%', 'neutrophils-percent'],
+    ['Ac. Anti Tiroperoxidasa', 'UI/mL', 'tpo-antibodies'],
+    ['Hemoglobina glicosilada (A1c)', 'mmol/mol', 'hba1c-ifcc'],
     ['D-Dimer', 'ng/ml', 'd-dimer'],
   ])('is certain of "%s" in %s', (name, unit, expectedId) => {
     expect(matchLabValue({ name, unit })).toMatchObject({
