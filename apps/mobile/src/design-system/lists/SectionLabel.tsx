@@ -7,9 +7,16 @@ interface SectionLabelProps {
   action?: ReactNode;
   /** Adds the spacing that a virtualised list, which has no gap between items, lacks. */
   isListItem?: boolean;
+  /** The muted colour lacks contrast on the header gradient. */
+  isOnGradient?: boolean;
 }
 
-export function SectionLabel({ label, action, isListItem = false }: SectionLabelProps): ReactNode {
+export function SectionLabel({
+  label,
+  action,
+  isListItem = false,
+  isOnGradient = false,
+}: SectionLabelProps): ReactNode {
   return (
     <XStack
       px="1"
@@ -20,7 +27,12 @@ export function SectionLabel({ label, action, isListItem = false }: SectionLabel
       items="center"
       justify="space-between"
     >
-      <Text variant="label" color="textTertiary" headingLevel={2} shrink={1}>
+      <Text
+        variant="label"
+        color={isOnGradient ? 'textPrimary' : 'textTertiary'}
+        headingLevel={2}
+        shrink={1}
+      >
         {label}
       </Text>
       {action}

@@ -38,10 +38,7 @@ export function LatestDrawCard({ evaluatedDraw }: { evaluatedDraw: EvaluatedDraw
 
   return (
     <Card gap={14}>
-      <Touchable
-        aria-label={[headline, ...details, t('dashboard.openDraw')].join(', ')}
-        onPress={openDraw}
-      >
+      <Touchable accessibilityHint={t('dashboard.openDraw')} onPress={openDraw}>
         <XStack gap={14} items="center">
           <VerdictRing counts={counts} />
           <YStack flex={1} gap={2}>

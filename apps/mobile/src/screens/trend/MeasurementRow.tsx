@@ -30,15 +30,17 @@ export function MeasurementRow({ measurement }: { measurement: Measurement }): R
       onPress={() => navigation.navigate('DrawDetail', { drawId: draw.id })}
     >
       <YStack py={13} gap={2}>
-        <XStack flexWrap="wrap" columnGap="2" rowGap="1" items="center" justify="flex-end">
+        <XStack flexDirection="row-reverse" flexWrap="wrap" columnGap="2" rowGap="1" items="center">
+          <XStack shrink={1} flexWrap="wrap" columnGap="2" items="center" justify="flex-end">
+            <ValueWithUnit
+              valueText={formatResultValue(result, definition, localization.language)}
+              unit={result.unit}
+            />
+            <View minW={VERDICT_COLUMN_WIDTH} items="flex-end">
+              <VerdictChip verdict={verdict} />
+            </View>
+          </XStack>
           <Text grow={1}>{localization.formatDate(draw.date, 'medium')}</Text>
-          <ValueWithUnit
-            valueText={formatResultValue(result, definition, localization.language)}
-            unit={verdict === 'unit_differs' ? result.unit : ''}
-          />
-          <View minW={VERDICT_COLUMN_WIDTH} items="flex-end">
-            <VerdictChip verdict={verdict} />
-          </View>
         </XStack>
         {originalText !== null && (
           <Text variant="small" color="textSecondary">

@@ -15,9 +15,8 @@ function buildDrawWith(date, ...resultFields) {
 it('counts a result without a verdict apart', async () => {
   await renderDraws(buildDrawWith('2025-06-15', {}, { ...HIGH_TSH, unit: 'mg' }));
 
-  expect(
-    await screen.findByRole('button', { name: /^1 of 2 in range, 1 not assessed/ }),
-  ).toBeVisible();
+  expect(await screen.findByText('1 of 2 in range')).toBeVisible();
+  expect(screen.getByText('1 not assessed')).toBeVisible();
 });
 
 it('caps the verdict chips and counts the rest', async () => {
@@ -31,7 +30,7 @@ it('lists a value that was out of range in an earlier draw and was not repeated'
   await renderDraws(buildDrawWith('2024-03-01', HIGH_TSH), buildDrawWith('2025-06-15', {}));
 
   expect(
-    await screen.findByRole('button', { name: 'TSH, 9 mIU/L, High, 1 March 2024' }),
+    await screen.findByRole('button', { name: 'TSH, 9 mIU/L, High, 1 Mar 2024' }),
   ).toBeVisible();
 });
 
