@@ -26,7 +26,7 @@ export const catalogueTranslations = defineTranslations({
       generalKnowledge: 'General medical knowledge, no published source',
       missing: {
         notMeaningful:
-          'This value has no meaningful range on its own. It is read together with other values.',
+          'No general range is meaningful for this value. If your report prints one, go by that.',
         sex: 'The catalogue has no range for your sex. You can enter the one from your laboratory.',
         age: 'The catalogue has no range for your age. You can enter the one from your laboratory.',
       },
@@ -120,7 +120,7 @@ export const catalogueTranslations = defineTranslations({
       generalKnowledge: 'Medizinisches Allgemeinwissen, keine veröffentlichte Quelle',
       missing: {
         notMeaningful:
-          'Für sich allein hat dieser Wert keinen sinnvollen Bereich. Er wird zusammen mit anderen Werten beurteilt.',
+          'Für diesen Wert ist kein allgemeiner Bereich sinnvoll. Steht auf Ihrem Befund einer, richten Sie sich danach.',
         sex: 'Für Ihr Geschlecht enthält der Katalog keinen Bereich. Sie können den Ihres Labors eintragen.',
         age: 'Für Ihr Alter enthält der Katalog keinen Bereich. Sie können den Ihres Labors eintragen.',
       },
@@ -216,7 +216,7 @@ export const catalogueTranslations = defineTranslations({
       generalKnowledge: 'Conocimiento médico general, sin fuente publicada',
       missing: {
         notMeaningful:
-          'Este valor no tiene un rango útil por sí solo. Se interpreta junto con otros valores.',
+          'Para este valor no hay un rango general que resulte útil. Si su informe indica uno, guíese por él.',
         sex: 'El catálogo no tiene un rango para su sexo. Puede introducir el de su laboratorio.',
         age: 'El catálogo no tiene un rango para su edad. Puede introducir el de su laboratorio.',
       },

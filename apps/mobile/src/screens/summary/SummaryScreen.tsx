@@ -35,6 +35,8 @@ export function SummaryScreen({ route }: ScreenProps<'Summary'>): ReactNode {
   } = useSummaryState(drawId);
   if (evaluatedDraw === null) return <DeletedDraw />;
 
+  // A title that wraps keeps the date on one line.
+  const dateText = formatDate(evaluatedDraw.draw.date, 'medium').replaceAll(' ', '\u00a0');
   const footer = (
     <>
       {!isOnline && <NeedsConnection />}
@@ -52,10 +54,7 @@ export function SummaryScreen({ route }: ScreenProps<'Summary'>): ReactNode {
   );
 
   return (
-    <StackScreen
-      title={t('summary.title', { date: formatDate(evaluatedDraw.draw.date, 'medium') })}
-      footer={footer}
-    >
+    <StackScreen title={t('summary.title', { date: dateText })} footer={footer}>
       <SegmentedControl
         label={t('summary.depthLabel')}
         options={summaryDepthSchema.options.map((value) => ({

@@ -7,11 +7,8 @@ import {
   buildResult,
 } from '@venula/domain/testing';
 import { openTab } from '../../../../test/openTab';
+import { pressButton } from '../../../../test/pressButton';
 import { renderApp } from '../../../../test/renderApp';
-
-async function pressButton(name) {
-  await fireEvent.press(await screen.findByRole('button', { name }));
-}
 
 async function openSearchResult(fields, query, rowName) {
   const services = await renderApp(buildAccountSnapshot(fields));

@@ -2,12 +2,9 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { getLocalDate } from '@venula/domain';
 import { buildAccountSnapshot, buildContextEntry } from '@venula/domain/testing';
 import { openTab } from '../../../../test/openTab';
+import { pressButton } from '../../../../test/pressButton';
 import { renderApp } from '../../../../test/renderApp';
 import { selectOption } from '../../../../test/selectOption';
-
-async function pressButton(name) {
-  await fireEvent.press(await screen.findByRole('button', { name }));
-}
 
 async function openContext(contextEntries = []) {
   const services = await renderApp(buildAccountSnapshot({ contextEntries }));

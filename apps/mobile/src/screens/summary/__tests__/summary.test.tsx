@@ -9,6 +9,7 @@ import {
   buildRangeOverride,
 } from '@venula/domain/testing';
 import { openTab } from '../../../../test/openTab';
+import { pressButton } from '../../../../test/pressButton';
 import { renderApp } from '../../../../test/renderApp';
 import { ApiError } from '../../../ports';
 
@@ -33,10 +34,6 @@ function buildSummarizedSnapshot({ aiConsent = true } = {}) {
     createdAt: TIMESTAMP,
   };
   return { ...snapshot, summaries: [summary] };
-}
-
-async function pressButton(name) {
-  await fireEvent.press(await screen.findByRole('button', { name }));
 }
 
 async function openSummary(snapshot, buttonName = 'Summarise') {
