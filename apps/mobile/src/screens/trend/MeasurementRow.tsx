@@ -7,8 +7,8 @@ import { Text, Touchable, View, XStack, YStack } from '../../design-system';
 import { useI18n, type Localization } from '../../i18n';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 
-/** Fits the "In range" chip, so that the numbers of most rows line up. */
-const VERDICT_COLUMN_WIDTH = 100;
+/** Fits the "In range" chip in every language, so that the numbers of most rows line up. */
+const VERDICT_COLUMN_WIDTH = 106;
 
 function describeOriginal({ result }: Measurement, { t, language }: Localization): string | null {
   const { originalValue, originalUnit, comparator } = result;
