@@ -1,10 +1,6 @@
-import {
-  requestResetCode,
-  submitCredentials,
-  verifyEmail,
-  waitForMailCode,
-} from '../support/accountSteps.ts';
+import { requestResetCode, submitCredentials } from '../support/accountSteps.ts';
 import { expect, test } from '../support/fixtures.ts';
+import { waitForMailCode } from '../support/mailCodes.ts';
 import { createCredentials } from '../support/testAccount.ts';
 
 test('a new user registers, sets up the profile and reaches the dashboard', async ({ app }) => {
@@ -32,7 +28,7 @@ test('a wrong password is shown in the form, and the right one signs in', async 
 });
 
 test('the code mailed to a corrected address verifies it', async ({ app }) => {
-  const account = await app.openSignedIn();
+  const account = await app.openSignedIn({ isEmailVerified: false });
   const { email } = createCredentials();
 
   await app.pressButton('Enter the code');
@@ -49,7 +45,6 @@ test('the code mailed to a corrected address verifies it', async ({ app }) => {
 
 test('the mailed code resets the password and signs in', async ({ app }) => {
   const account = await app.createAccount();
-  await verifyEmail(app.server, account);
   await app.openAsVisitor();
 
   await requestResetCode(app, account.email);

@@ -47,7 +47,7 @@ export const authScenes: Scene[] = [
   {
     name: 'email-verification',
     async open(app: AppDriver): Promise<void> {
-      await app.openSignedIn();
+      await app.openSignedIn({ isEmailVerified: false });
       await app.pressButton(app.t('auth.verification.enterCode'));
       await app.getField(app.t('auth.code')).waitFor();
     },

@@ -1,27 +1,5 @@
-import { expect } from '@playwright/test';
-import { MAIL_CODE_LENGTH, type Credentials } from '@venula/domain';
+import type { Credentials } from '@venula/domain';
 import type { AppDriver } from './appDriver.ts';
-import type { TestAccount } from './testAccount.ts';
-import type { TestServer } from './testServer.ts';
-
-/** Returns the code of the mail to `email` at `mailIndex`. The server mails after it has answered. */
-export async function waitForMailCode(
-  server: TestServer,
-  email: string,
-  mailIndex = 0,
-): Promise<string> {
-  function findCode(): string {
-    const mail = server.mails.filter(({ to }) => to === email)[mailIndex];
-    return mail?.text.match(new RegExp(`\\d{${MAIL_CODE_LENGTH}}`))?.[0] ?? '';
-  }
-  await expect.poll(findCode).not.toBe('');
-  return findCode();
-}
-
-export async function verifyEmail(server: TestServer, account: TestAccount): Promise<void> {
-  const code = await waitForMailCode(server, account.email);
-  await account.sendRequest('POST', '/auth/email-verification/confirm', { code });
-}
 
 /** Fills the e-mail and password fields and presses the button `submitLabel`. */
 export async function submitCredentials(

@@ -9,6 +9,7 @@ import {
   type ProfileChanges,
 } from '@venula/domain';
 import { createTranslate, type Translate } from '@venula/mobile/i18n/translate';
+import { verifyEmail } from './mailCodes.ts';
 import { registerAccount, type TestAccount } from './testAccount.ts';
 import type { TestServer } from './testServer.ts';
 
@@ -20,6 +21,7 @@ export interface AccountSetup {
   /** Changes to the default profile: female, 40, never asked for AI consent. Null skips the set-up. */
   profile?: ProfileChanges | null;
   drawSet?: Partial<DrawSet>;
+  isEmailVerified?: boolean;
 }
 
 /** Drives the preview as a user would, with data set up through the API. */
@@ -42,8 +44,13 @@ export class AppDriver {
     await this.page.goto('/');
   }
 
-  async createAccount({ profile = {}, drawSet }: AccountSetup = {}): Promise<TestAccount> {
+  async createAccount({
+    profile = {},
+    drawSet,
+    isEmailVerified = true,
+  }: AccountSetup = {}): Promise<TestAccount> {
     const account = await registerAccount(this.server.url);
+    if (isEmailVerified) await verifyEmail(this.server, account);
     const defaults = { birthDate: addYears(this.today, -DEFAULT_AGE_YEARS), sex: 'female' };
     const fields = profile === null ? {} : { ...defaults, ...profile };
     await account.sendRequest('PUT', '/profile', { language: this.language, ...fields });
