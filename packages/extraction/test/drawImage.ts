@@ -43,7 +43,7 @@ export function drawText(text) {
 }
 
 /** Draws `TABLE_ROWS`, turned by `degrees`. `getOffset` displaces each glyph by its position. */
-export function drawTable({ degrees = 0, getOffset = (_x, _y) => [0, 0] } = {}) {
+export function drawTable({ degrees = 0, getOffset = () => [0, 0] } = {}) {
   return drawImage(1420, 1420, (context) => {
     context.translate(710, 710);
     context.rotate((degrees * Math.PI) / 180);

@@ -1,22 +1,24 @@
+import { computeSum } from '../statistics.ts';
 import { ExtractionError } from '../ExtractionError.ts';
 import { INK_THRESHOLD } from './image/contrast.ts';
 import { getLevelQuantile, type GrayImage } from './image/grayImage.ts';
 import type { Reading } from './recognition/readSegment.ts';
-import { getSum } from './statistics.ts';
 
 // docs/ocr.md has the measurements behind these limits. Text heights are in pixels of the file.
 const MIN_TEXT_HEIGHT = 5.5;
 /** Below this height, a poor reading is due to the resolution rather than to blur. */
 const SMALL_TEXT_HEIGHT = 9;
 export const MIN_SAMPLE_CONFIDENCE = 0.35;
-export const MIN_PAGE_CONFIDENCE = 0.6;
+export const MIN_PAGE_CONFIDENCE = 0.65;
 /** A page of results has more than ten times this share of ink. */
 const MAX_BLANK_INK_SHARE = 0.002;
 
 /** Returns the mean confidence of the characters, or 0 if there are none. */
 export function getMeanConfidence(readings: Reading[]): number {
-  const characterCount = getSum(readings.map(({ text }) => text.length));
-  const confidenceSum = getSum(readings.map(({ text, confidence }) => text.length * confidence));
+  const characterCount = computeSum(readings.map(({ text }) => text.length));
+  const confidenceSum = computeSum(
+    readings.map(({ text, confidence }) => text.length * confidence),
+  );
   return confidenceSum / Math.max(1, characterCount);
 }
 

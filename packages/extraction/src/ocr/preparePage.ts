@@ -1,6 +1,7 @@
 import { straightenPage, type Page } from './geometry/straightenPage.ts';
 import { findTextDirection } from './geometry/textDirection.ts';
 import { normalizeIllumination, removeBackground } from './image/background.ts';
+import { eraseBrokenRules } from './image/brokenRules.ts';
 import { darkenFaintText, stretchContrast } from './image/contrast.ts';
 import { invertDarkBands, isDarkTheme } from './image/darkBands.ts';
 import type { DecodedImage } from './image/decodeImage.ts';
@@ -28,6 +29,7 @@ async function isolateText({ image, textHeight }: Page): Promise<GrayImage> {
     await sharpenImage(removeBackground(image, textHeight), textHeight),
   );
   darkenFaintText(textImage);
+  eraseBrokenRules(textImage);
   return textImage;
 }
 

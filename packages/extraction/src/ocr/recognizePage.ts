@@ -1,6 +1,6 @@
 import type { TextToken } from '../textToken.ts';
-import { alignRows, getAnchor } from './geometry/alignRows.ts';
-import { getStraightY, type RowField } from './geometry/rowField.ts';
+import { buildToken } from './buildToken.ts';
+import { alignRows } from './geometry/alignRows.ts';
 import { decodeImage } from './image/decodeImage.ts';
 import {
   assertConfidence,
@@ -13,24 +13,8 @@ import { preparePage } from './preparePage.ts';
 import { orientPage } from './recognition/orientPage.ts';
 import { FIRST_READER, SECOND_READER } from './recognition/readers.ts';
 import { readPageWords } from './recognition/readPageWords.ts';
-import type { VerifiedWord } from './recognition/verifyWord.ts';
+
 import { startWorkers } from './recognition/workerPool.ts';
-
-/** A token's box is that of its font, as in a PDF's text layer. In text heights from the baseline. */
-const ASCENT = 1.1;
-const DESCENT = 0.3;
-
-function buildToken({ segment, ...reading }: VerifiedWord, rowField: RowField): TextToken {
-  const { left, right, textHeight } = segment;
-  const baseline = getStraightY(rowField, getAnchor(segment));
-  return {
-    ...reading,
-    left,
-    right,
-    top: baseline - ASCENT * textHeight,
-    bottom: baseline + DESCENT * textHeight,
-  };
-}
 
 /** Starts the workers that every page needs. Optional: `recognizePage` starts them on demand. */
 export async function warmUpOcr(): Promise<void> {

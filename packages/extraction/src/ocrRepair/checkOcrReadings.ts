@@ -3,7 +3,7 @@ import { matchResult } from '../candidates/matchResult.ts';
 import { getExcessFactor } from '../candidates/parsePrintedNumber.ts';
 import type { Reading } from '../candidates/reading.ts';
 import { isOcrCell, type Cell, type Line } from '../cells/cell.ts';
-import { getNumberKey } from '../ocr/numbers/voteOnNumber.ts';
+import { getNumberKey } from '../ocr/numbers/numberText.ts';
 
 const MIN_NUMBER_CONFIDENCE = 0.5;
 

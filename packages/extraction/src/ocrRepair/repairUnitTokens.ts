@@ -8,6 +8,9 @@ const MAX_COST = 0.9;
 /** A clearly read word without a slash or a percent sign could be prose, so it has to be nearer to a unit. */
 const MAX_WORD_COST = 0.62;
 const MIN_CLEAR_CONFIDENCE = 0.7;
+const MAX_EXTRA_COST = 0.4;
+/** Two wrong characters turn anything into "fl" or "pg". */
+const MAX_COST_PER_CHARACTER = 0.3;
 const FLAG_OR_CONNECTOR = /^(?:[HLNAax*+↑↓-]{1,2}|bis|to|de|ab)$/;
 const ATTACHED_UNIT = /^([<>]?\d+(?:[.,]\d+)*)(\p{L}{1,4}\/.+)$/u;
 
@@ -21,7 +24,10 @@ function findUnit(token: TextToken): UnitOption | undefined {
   const isClearWord =
     !/[/%]/.test(readings.join('')) && (token.confidence ?? 1) >= MIN_CLEAR_CONFIDENCE;
   const maxCost = isClearWord ? MAX_WORD_COST : MAX_COST;
-  return option !== undefined && option.cost <= maxCost ? option : undefined;
+  if (option === undefined) return undefined;
+  return option.cost <= Math.min(maxCost, MAX_COST_PER_CHARACTER * option.unit.length)
+    ? option
+    : undefined;
 }
 
 /** A unit follows a number, or fills a cell in a row that has one. */
@@ -85,10 +91,26 @@ function getSpelling(token: TextToken, unit: string): string {
 /** A token whose text is the unit that is nearest to what OCR read. */
 export interface UnitToken extends TextToken {
   unitReadings: string[];
+  unitCost: number;
 }
 
 export function isUnitToken(token: TextToken): token is UnitToken {
   return 'unitReadings' in token;
+}
+
+/** Returns `token` as the nearest unit, with its brackets and punctuation kept. */
+function repairToken(token: TextToken): UnitToken | undefined {
+  const [, opening = '', closing = ''] = /^([([]?).*?([)\]]?[,;]?)$/.exec(token.text) ?? [];
+  // A "]" without its "[" is a misread "l".
+  const suffix = opening === '' && closing === ']' ? '' : closing;
+  const bareToken = {
+    ...token,
+    text: token.text.slice(opening.length, token.text.length - suffix.length),
+  };
+  const option = findUnit(bareToken);
+  if (option === undefined) return undefined;
+  const text = opening + getSpelling(bareToken, option.unit) + suffix;
+  return { ...token, text, unitReadings: listReadings(bareToken), unitCost: option.cost };
 }
 
 /**
@@ -97,16 +119,15 @@ export function isUnitToken(token: TextToken): token is UnitToken {
  */
 export function repairUnitTokens(lineTokens: TextToken[]): TextToken[] {
   const tokens = joinUnitPieces(lineTokens).flatMap(splitAttachedUnit);
-  return tokens.map((token, index): TextToken | UnitToken => {
-    const [, opening = '', , closing = ''] = /^([([]?)(.*?)([)\]]?[,;]?)$/.exec(token.text) ?? [];
-    const isBracketed = opening !== '' || /^[,;]$|\)/.test(closing);
-    const bareToken = isBracketed
-      ? { ...token, text: token.text.slice(opening.length, token.text.length - closing.length) }
-      : token;
-    const option = isUnitPosition(tokens, index) ? findUnit(bareToken) : undefined;
-    if (option === undefined) return token;
-    const spelling = getSpelling(bareToken, option.unit);
-    const text = isBracketed ? opening + spelling + closing : spelling;
-    return { ...token, text, unitReadings: listReadings(bareToken) };
+  const repairs = tokens.map((token, index) =>
+    isUnitPosition(tokens, index) ? repairToken(token) : undefined,
+  );
+  // Beside a legible unit, a word that faintly resembles one is a speck or a piece of a gauge.
+  const lowestCost = Math.min(...repairs.map((repair) => repair?.unitCost ?? Infinity));
+  return tokens.map((token, index) => {
+    const repair = repairs[index];
+    const isSpeck =
+      !token.text.includes('/') && (repair?.unitCost ?? 0) > lowestCost + MAX_EXTRA_COST;
+    return repair === undefined || isSpeck ? token : repair;
   });
 }

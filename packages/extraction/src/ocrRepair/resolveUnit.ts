@@ -13,6 +13,7 @@ export type Reinterpret = (result: PrintedResult) => Reading | null;
 // Costs on the scale of `getConfusionCost`.
 const UNFITTING_UNIT_COST = 1.4;
 const IMPLAUSIBLE_VALUE_COST = 0.6;
+const THREE_DECIMALS_COST = 0.4;
 const COST_PER_DECADE = 0.5;
 const MAX_MAGNITUDE_COST = 1;
 /** A unit is certain if it costs at most this, and every other unit costs the margin more. */
@@ -60,7 +61,13 @@ function getFitCost(reading: Reading): number {
   const plausibilityCost = isPlausibleValue(match.labValue, value, unit)
     ? 0
     : IMPLAUSIBLE_VALUE_COST;
-  return plausibilityCost + getMagnitudeCost(reading, match.labValue);
+  // "6.800" is far more often 6800 /µl than 6.8 /nl.
+  const hasThreeDecimals = /[.,]\d{3}$/.test(reading.result.valueCell.text) && value < 1000;
+  return (
+    plausibilityCost +
+    (hasThreeDecimals ? THREE_DECIMALS_COST : 0) +
+    getMagnitudeCost(reading, match.labValue)
+  );
 }
 
 /** Returns what OCR read where the unit is printed. Without a unit, that is the text after the number. */

@@ -1,5 +1,5 @@
 import type { Point } from '../image/grayImage.ts';
-import { findBest, getQuantile, listSteps } from '../statistics.ts';
+import { findBest, computeQuantile, listSteps } from '../numerics.ts';
 
 /** Perspective makes a page's columns lean and converge. They remain straight lines. */
 export interface ColumnSlant {
@@ -60,8 +60,8 @@ function measureAlignment(edges: Point[], slant: ColumnSlant, textHeight: number
 export function findColumnSlant(centers: Point[], textHeight: number): ColumnSlant {
   const edges = findCellEdges(centers, textHeight);
   const [xs, ys] = [centers.map(({ x }) => x), centers.map(({ y }) => y)];
-  const origin = { x: getQuantile(xs, 0.5), y: getQuantile(ys, 0.5) };
-  const height = Math.max(60 * textHeight, getQuantile(ys, 1) - getQuantile(ys, 0));
+  const origin = { x: computeQuantile(xs, 0.5), y: computeQuantile(ys, 0.5) };
+  const height = Math.max(60 * textHeight, computeQuantile(ys, 1) - computeQuantile(ys, 0));
 
   function refineSlant(start: ColumnSlant, range: number, step: number): ColumnSlant {
     const options = listSteps(range, step).flatMap((shearStep) =>

@@ -1,6 +1,7 @@
+import { computeSum } from '../../statistics.ts';
 import type { GrayImage, Point } from '../image/grayImage.ts';
 import { INK_THRESHOLD } from '../image/contrast.ts';
-import { findBest, getSum, listSteps } from '../statistics.ts';
+import { findBest, listSteps } from '../numerics.ts';
 import type { RowLink } from './rowField.ts';
 
 /** In text heights. */
@@ -73,9 +74,9 @@ function measureTile(tile: Tile, step: number): RowLink {
   );
   const slope = findBest(fineSlopes, scoreSlope)!;
 
-  const meanX = getSum(tile.xs) / tile.xs.length;
-  const meanY = getSum(tile.ys) / tile.ys.length;
-  const spread = Math.sqrt(getSum(tile.xs.map((x) => (x - meanX) ** 2)) / tile.xs.length);
+  const meanX = computeSum(tile.xs) / tile.xs.length;
+  const meanY = computeSum(tile.ys) / tile.ys.length;
+  const spread = Math.sqrt(computeSum(tile.xs.map((x) => (x - meanX) ** 2)) / tile.xs.length);
   const getPoint = (offset: number): Point => ({
     x: tile.center.x + (meanX + offset) * step,
     y: tile.center.y + (meanY + offset * slope) * step,

@@ -1,6 +1,7 @@
+import { getHeight } from '../../layout/geometry.ts';
 import type { Box } from '../../textToken.ts';
-import { getHeight, getWidth, type Point } from '../image/grayImage.ts';
-import { clampNumber } from '../statistics.ts';
+import { getWidth, type Point } from '../image/grayImage.ts';
+import { clampNumber } from '../numerics.ts';
 import { solveLeastSquares, type Equation } from './leastSquares.ts';
 
 /** Two points of one printed row. */
@@ -23,7 +24,7 @@ const ITERATION_COUNT = 6;
 /** Finite differences of the offsets that are kept small. Rotation and perspective cost nothing. */
 const SMOOTHNESS_STENCILS = [
   // Curl: the slope changes along a row.
-  { alongX: [1, -2, 1], alongY: [1], weight: 0.03 },
+  { alongX: [1, -2, 1], alongY: [1], weight: 0.15 },
   // The curl differs between rows.
   { alongX: [1, -2, 1], alongY: [1, -1], weight: 1 },
   // The slope changes unevenly down the page.

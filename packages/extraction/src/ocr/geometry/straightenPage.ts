@@ -1,9 +1,8 @@
+import { getHeight, uniteBoxes } from '../../layout/geometry.ts';
 import type { Box } from '../../textToken.ts';
 import {
   createImage,
-  getHeight,
   getWidth,
-  mergeBoxes,
   sampleImage,
   type GrayImage,
   type Point,
@@ -32,7 +31,7 @@ function rotatePoint({ x, y }: Point, angle: number): Point {
 }
 
 function getBounds(points: Point[], margin: number): Box {
-  return mergeBoxes(
+  return uniteBoxes(
     points.map(({ x, y }) => ({
       left: x - margin,
       top: y - margin,

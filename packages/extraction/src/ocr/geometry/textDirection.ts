@@ -1,6 +1,8 @@
+import { getHeight } from '../../layout/geometry.ts';
+import { computeMedian, computeSum } from '../../statistics.ts';
 import { findComponents, type Component } from '../image/components.ts';
-import { getCenter, getHeight, getWidth, type GrayImage, type Point } from '../image/grayImage.ts';
-import { findBest, getMedian, getQuantile, getSum, listSteps } from '../statistics.ts';
+import { getCenter, getWidth, type GrayImage, type Point } from '../image/grayImage.ts';
+import { findBest, computeQuantile, listSteps } from '../numerics.ts';
 
 /** Stricter than the ink threshold, so that blurred glyphs stay apart. */
 const GLYPH_THRESHOLD = 115;
@@ -11,7 +13,8 @@ const MIN_GLYPH_COUNT = 12;
 /** In glyph sizes. */
 const CLUSTER_SIZE = 8;
 const MIN_CLUSTER_GLYPH_COUNT = 4;
-/** Bounds the time spent on an image of a textured surface. */
+/** A dense page has 6000 glyphs. These limits bound the time spent on noise or a textured surface. */
+const MAX_GLYPH_COUNT = 25_000;
 const MAX_NEIGHBOR_SEARCH_COUNT = 400;
 const DEGREE = Math.PI / 180;
 
@@ -62,7 +65,7 @@ function findNeighbor(glyphs: Glyph[], glyphIndex: number): Glyph | undefined {
 
 /** Text comes in clusters. The specks of a surface that resemble glyphs are scattered. */
 function removeIsolatedGlyphs(glyphs: Glyph[]): Glyph[] {
-  const cellSize = CLUSTER_SIZE * getMedian(glyphs.map((glyph) => glyph.size));
+  const cellSize = CLUSTER_SIZE * computeMedian(glyphs.map((glyph) => glyph.size));
   const clusters = Map.groupBy(
     glyphs,
     ({ x, y }) => `${Math.floor(x / cellSize)},${Math.floor(y / cellSize)}`,
@@ -80,6 +83,7 @@ function getAgreement(firstAngle: number, secondAngle: number): number {
 /** Finds the lines' direction from each glyph's nearest neighbour. Null if the image has no text. */
 export function findTextDirection(image: GrayImage): TextDirection | null {
   const glyphs = findGlyphs(image);
+  if (glyphs.length > MAX_GLYPH_COUNT) return null;
   const pairs = glyphs.flatMap((glyph, index) => {
     const neighbor = findNeighbor(glyphs, index);
     if (neighbor === undefined) return [];
@@ -88,7 +92,7 @@ export function findTextDirection(image: GrayImage): TextDirection | null {
 
   const angles = listSteps(90 * DEGREE, 2 * DEGREE);
   const angle = findBest(angles, (option) =>
-    getSum(pairs.map((pair) => getAgreement(pair.angle, option))),
+    computeSum(pairs.map((pair) => getAgreement(pair.angle, option))),
   )!;
   const alignedPairs = pairs.filter((pair) => getAgreement(pair.angle, angle) > 0.1);
   const lineGlyphs = removeIsolatedGlyphs(alignedPairs.map((pair) => pair.glyph));
@@ -97,8 +101,11 @@ export function findTextDirection(image: GrayImage): TextDirection | null {
   const getExtent = Math.abs(angle) < Math.PI / 4 ? getHeight : getWidth;
   const extents = lineGlyphs.map((glyph) => getExtent(glyph.component));
   // Dot leaders and dashed rules can outnumber the letters.
-  const minLetterExtent = getQuantile(extents, 0.9) / 2;
+  const minLetterExtent = computeQuantile(extents, 0.9) / 2;
   const letterExtents = extents.filter((extent) => extent >= minLetterExtent);
-  const textHeight = Math.min(getQuantile(letterExtents, 0.7), 1.4 * getMedian(letterExtents));
+  const textHeight = Math.min(
+    computeQuantile(letterExtents, 0.7),
+    1.4 * computeMedian(letterExtents),
+  );
   return { angle, textHeight, glyphCenters: lineGlyphs, allCenters: glyphs };
 }

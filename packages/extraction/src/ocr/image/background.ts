@@ -12,6 +12,8 @@ const MIN_BACKGROUND_SHARE = 0.4;
 const RULE_BLOCK_LENGTH = 8;
 /** In text heights. No stroke of a glyph is this long, even in a heading. */
 const MIN_RULE_LENGTH = 3;
+const MAX_RULE_THICKNESS = 0.5;
+const MAX_WORD_THICKNESS = 1.3;
 
 /**
  * Fills every dark shape that the window does not fit into. The remaining shapes grow by one
@@ -48,6 +50,17 @@ function divideByBackground(image: GrayImage, background: Background): GrayImage
   return output;
 }
 
+/** A blurred word is long and dark too, but thicker than a rule and thinner than a band. Changes `rows`. */
+function removeBlurredWords(rows: GrayImage, textHeight: number): void {
+  const [withoutRules, withoutWords] = [MAX_RULE_THICKNESS, MAX_WORD_THICKNESS].map((thickness) => {
+    const radius = Math.round((thickness * textHeight) / 2);
+    return erodeImage(dilateImage(rows, 0, radius), 0, radius).pixels;
+  }) as [Uint8Array, Uint8Array];
+  for (let index = 0; index < rows.pixels.length; index++) {
+    rows.pixels[index]! += withoutWords[index]! - withoutRules[index]!;
+  }
+}
+
 /** Turns paper, shadows and the surface around the page white. Keeps text and rules at any angle. */
 export function normalizeIllumination(image: GrayImage): GrayImage {
   return divideByBackground(image, estimateBackground(image, { width: 4, height: 4 }, 3, 3));
@@ -60,6 +73,7 @@ export function normalizeIllumination(image: GrayImage): GrayImage {
 export function removeBackground(image: GrayImage, textHeight: number): GrayImage {
   const radius = Math.round((MIN_RULE_LENGTH * textHeight) / RULE_BLOCK_LENGTH / 2);
   const rows = estimateBackground(image, { width: RULE_BLOCK_LENGTH, height: 1 }, radius, 0);
+  removeBlurredWords(rows.image, textHeight);
   const withoutRows = divideByBackground(image, rows);
   // Where rules cross, the first division has cut the vertical one, so it is found in the original.
   const columns = estimateBackground(image, { width: 1, height: RULE_BLOCK_LENGTH }, 0, radius);

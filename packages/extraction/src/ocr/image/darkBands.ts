@@ -1,13 +1,7 @@
+import { getHeight } from '../../layout/geometry.ts';
 import type { Box } from '../../textToken.ts';
 import { findComponents } from './components.ts';
-import {
-  cropImage,
-  getHeight,
-  getLevelQuantile,
-  getWidth,
-  WHITE,
-  type GrayImage,
-} from './grayImage.ts';
+import { cropImage, getLevelQuantile, getWidth, WHITE, type GrayImage } from './grayImage.ts';
 import { dilateImage, erodeImage, reduceToMaximum } from './morphology.ts';
 
 /** Strokes and rules are thinner than two blocks, so they vanish from the reduced image. */

@@ -1,3 +1,4 @@
+import { getHeight } from '../../layout/geometry.ts';
 import type { Box } from '../../textToken.ts';
 
 export const WHITE = 255;
@@ -22,23 +23,8 @@ export function getWidth(box: Box): number {
   return box.right - box.left;
 }
 
-export function getHeight(box: Box): number {
-  return box.bottom - box.top;
-}
-
 export function getCenter(box: Box): Point {
   return { x: (box.left + box.right) / 2, y: (box.top + box.bottom) / 2 };
-}
-
-export function mergeBoxes(boxes: Box[]): Box {
-  const union = { left: Infinity, top: Infinity, right: -Infinity, bottom: -Infinity };
-  for (const box of boxes) {
-    union.left = Math.min(union.left, box.left);
-    union.top = Math.min(union.top, box.top);
-    union.right = Math.max(union.right, box.right);
-    union.bottom = Math.max(union.bottom, box.bottom);
-  }
-  return union;
 }
 
 /** Interpolates bilinearly. A position outside the image takes the level of the nearest edge. */

@@ -1,6 +1,7 @@
+import { getHeight } from '../../layout/geometry.ts';
 import { findComponents, type Component } from '../image/components.ts';
 import { INK_THRESHOLD } from '../image/contrast.ts';
-import { cropImage, getCenter, getHeight, getWidth, type GrayImage } from '../image/grayImage.ts';
+import { cropImage, getCenter, getWidth, type GrayImage } from '../image/grayImage.ts';
 import { isGlyphSized, type Segment } from '../segmentation/segments.ts';
 
 /** What the ink of a number shows, without any recognition. Indexes count the glyphs before. */

@@ -1,7 +1,9 @@
+import { getHeight } from '../../layout/geometry.ts';
 import type { Component } from '../image/components.ts';
-import { getCenter, getHeight, getWidth, type GrayImage } from '../image/grayImage.ts';
+import { getCenter, getWidth, type GrayImage } from '../image/grayImage.ts';
 import type { Word } from '../recognition/readSegment.ts';
 import { isGlyphSized, selectComponents, type Segment } from '../segmentation/segments.ts';
+import { DATE_PATTERN } from './numberText.ts';
 import { classifyArrow, classifyComparator } from './symbolShapes.ts';
 
 /** A number's ink, and the symbols around it that were recognised by their shape. */
@@ -23,6 +25,7 @@ const MIN_DESCENT = 0.16;
 const MIN_RAISE = 0.3;
 const MAX_RULE_WIDTH = 0.2;
 const MIN_SPACE_WIDTH = 0.3;
+const MIN_DASH_WIDTH = 0.25;
 
 /** A bracket or the remains of a rule: narrow, and longer than a digit. */
 function isTallStroke(glyph: Component, { baseline, textHeight }: Segment): boolean {
@@ -38,6 +41,14 @@ function isRaised(component: Component, { baseline, textHeight }: Segment): bool
   );
 }
 
+/** A minus sign, a flag or the start of an open range. The bar of "≤" lies lower. */
+function isDash(component: Component, { baseline, textHeight }: Segment): boolean {
+  const rise = (baseline - getCenter(component).y) / textHeight;
+  const isFlat =
+    getWidth(component) >= Math.max(MIN_DASH_WIDTH * textHeight, 1.4 * getHeight(component));
+  return isFlat && !isGlyphSized(component, textHeight) && rise > 0.25 && rise < 0.6;
+}
+
 /** Returns the text of a component that cannot be a digit: empty for a rule or a footnote mark. */
 function classifySymbol(
   image: GrayImage,
@@ -47,10 +58,12 @@ function classifySymbol(
 ): string | null {
   const { segment } = word;
   if (isRaised(component, segment)) return word.text.includes('*') ? '*' : '';
+  if (side === 'start' && isDash(component, segment)) return '-';
   if (!isGlyphSized(component, segment.textHeight)) return null;
   const arrow = classifyArrow(image, component);
   const character = word.text.at(side === 'start' ? 0 : -1) ?? '';
-  if (arrow !== null && !UNLIKE_ARROW.test(character)) return arrow;
+  if (arrow !== null && !UNLIKE_ARROW.test(character) && !DATE_PATTERN.test(word.text))
+    return arrow;
   if (!isTallStroke(component, segment)) return null;
   if (getWidth(component) <= MAX_RULE_WIDTH * segment.textHeight) return '';
   if ('[]'.includes(character)) return character;

@@ -1,7 +1,9 @@
+import { getHeight } from '../../layout/geometry.ts';
+import { computeMedian, computeSum } from '../../statistics.ts';
 import type { Box } from '../../textToken.ts';
 import { INK_THRESHOLD } from '../image/contrast.ts';
-import { getHeight, getWidth, type GrayImage } from '../image/grayImage.ts';
-import { findBest, getMedian, getSum } from '../statistics.ts';
+import { getWidth, type GrayImage } from '../image/grayImage.ts';
+import { findBest } from '../numerics.ts';
 
 /** Ink this dark belongs to the core of a stroke, whose outline survives blur best. */
 const CORE_THRESHOLD = INK_THRESHOLD - 25;
@@ -37,7 +39,7 @@ function getSpanWidth({ left, right }: Span): number {
 }
 
 function getMeanCenter(spans: Span[]): number {
-  return getSum(spans.map(({ left, right }) => (left + right) / 2)) / spans.length;
+  return computeSum(spans.map(({ left, right }) => (left + right) / 2)) / spans.length;
 }
 
 /** A narrow tip and a head that juts out evenly on both sides of a stem, unlike "1", "4" and "T". */
@@ -47,8 +49,8 @@ function isArrowUp(spans: Span[]): boolean {
     spans.findIndex((span) => getSpanWidth(span) >= 0.8 * getSpanWidth(head)) / spans.length;
   const tip = sliceSpans(spans, 0, 0.06);
   const stem = sliceSpans(spans, 0.58, 1);
-  const stemLeft = getMedian(stem.map(({ left }) => left));
-  const stemRight = getMedian(stem.map(({ right }) => right));
+  const stemLeft = computeMedian(stem.map(({ left }) => left));
+  const stemRight = computeMedian(stem.map(({ right }) => right));
   const isStraight = sliceSpans(spans, 0.48, 1).every(
     ({ left, right }) => left > stemLeft - 0.21 && right < stemRight + 0.21,
   );
@@ -71,7 +73,7 @@ function isTriangleUp(spans: Span[]): boolean {
     const inset = 0.5 * (1 - (index + 1) / spans.length);
     return Math.abs(left - inset) + Math.abs(1 - right - inset);
   });
-  return spans.every((span) => span.isSolid) && getSum(deviations) / spans.length < 0.14;
+  return spans.every((span) => span.isSolid) && computeSum(deviations) / spans.length < 0.14;
 }
 
 function isPointingUp(spans: Span[]): boolean {

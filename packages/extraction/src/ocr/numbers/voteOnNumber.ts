@@ -1,38 +1,23 @@
+import { computeSum } from '../../statistics.ts';
 import type { Reading } from '../recognition/readSegment.ts';
-import { findBest, getSum } from '../statistics.ts';
+import { findBest } from '../numerics.ts';
 import type { InkEvidence } from './inkEvidence.ts';
+import {
+  countGlyphs,
+  DATE_PATTERN,
+  getDigits,
+  getNumberKey,
+  listSeparatorIndexes,
+  NUMBER_PATTERN,
+} from './numberText.ts';
 
 export interface Vote extends Reading {
   /** A reading that the evidence does not rule out. Equal to `text` if there is none. */
   secondReading: string;
 }
 
-/** Digits with separators, a range or a date, with a sign, a comparator, a flag or a unit attached. */
-const NUMBER_PATTERN =
-  /^[([*+<>=-]*(?!0\d\d)\d+(?:[.,:/-]\d+)*(?:[-)\]*+%HL]|[a-z]*\/[a-z/\d]+|[fp][lLg])*[.,:;]?$/;
-
-const DATE_PATTERN = /^\(?(?:[0-3]?\d([./-])[0-3]?\d\1(?:19|20)?\d\d|20\d\d-[01]\d-[0-3]\d)[),.]*$/;
-
-function getDigits(text: string): string {
-  return text.replace(/\D/g, '');
-}
-
-/** Equal for two readings that differ at most in comma against point, or in letters. */
-export function getNumberKey(text: string): string {
-  return (text.match(/[<>]|^-|(?<!\p{L}{2})\d+(?:[.,:/-]\d+)*/gu) ?? [])
-    .join(' ')
-    .replaceAll(',', '.');
-}
-
-function countGlyphs(text: string): number {
-  return text.replace(/[.,:;=*-]/g, '').length;
-}
-
-function listSeparatorIndexes(text: string): number[] {
-  return [...text.matchAll(/(?<=\d)[.,:](?=\d)/g)].map(({ index }) =>
-    countGlyphs(text.slice(0, index)),
-  );
-}
+/** What speaks for a reading, where each supporting reading counts from 1 to 1.5. */
+const SCORES = { numberForm: 0.6, dateForm: 1.5, glyphCount: 1.2 };
 
 /** Replaces "O" and "l" where every glyph has the height of a digit. A unit or a flag has no such letter. */
 function replaceLookalikes(text: string, { glyphCount }: InkEvidence): string {
@@ -70,10 +55,12 @@ function scoreReading(
   ink: InkEvidence,
 ): number {
   const supporters = readings.filter((other) => isSupportedBy(text, other.text));
-  const formScore = (NUMBER_PATTERN.test(text) ? 0.6 : 0) + (DATE_PATTERN.test(text) ? 1.5 : 0);
-  const inkScore = fitsGlyphCount(text, ink) ? 1.2 : 0;
+  const formScore =
+    (NUMBER_PATTERN.test(text) ? SCORES.numberForm : 0) +
+    (DATE_PATTERN.test(text) ? SCORES.dateForm : 0);
+  const inkScore = fitsGlyphCount(text, ink) ? SCORES.glyphCount : 0;
   return (
-    getSum(supporters.map((supporter) => 1 + supporter.confidence / 2)) +
+    computeSum(supporters.map((supporter) => 1 + supporter.confidence / 2)) +
     formScore +
     inkScore +
     confidence / 4
@@ -102,6 +89,15 @@ function findRival(text: string, readings: Reading[], ink: InkEvidence): string 
   );
 }
 
+function contradictsInk(text: string, ink: InkEvidence): boolean {
+  const hasUnreadSeparator = ink.separatorIndexes.length > listSeparatorIndexes(text).length;
+  const hasUnreadGlyph = (ink.glyphCount ?? 0) > countGlyphs(text);
+  const hasUnexplainedGap = ink.gapIndexes.some(
+    (index) => !listSeparatorIndexes(text).includes(index),
+  );
+  return /^[\d.,]+$/.test(text) && (hasUnreadSeparator || hasUnreadGlyph || hasUnexplainedGap);
+}
+
 /** Chooses among readings of one number by agreement, form and ink. */
 export function voteOnNumber(rawReadings: Reading[], ink: InkEvidence): Vote {
   const readings = rawReadings.map(({ text, confidence }) => ({
@@ -117,16 +113,9 @@ export function voteOnNumber(rawReadings: Reading[], ink: InkEvidence): Vote {
   const isSeparatorRead = rawReadings.some(
     (reading) => listSeparatorIndexes(reading.text).length >= listSeparatorIndexes(text).length,
   );
-  const hasUnreadSeparator = ink.separatorIndexes.length > listSeparatorIndexes(text).length;
-  const hasUnreadGlyph = (ink.glyphCount ?? 0) > countGlyphs(text);
-  const hasUnexplainedGap = ink.gapIndexes.some(
-    (index) => !listSeparatorIndexes(text).includes(index),
-  );
-  const contradictsInk =
-    /^[\d.,]+$/.test(text) && (hasUnreadSeparator || hasUnreadGlyph || hasUnexplainedGap);
   return {
     text,
-    confidence: contradictsInk ? 0 : confidence,
+    confidence: contradictsInk(text, ink) ? 0 : confidence,
     secondReading:
       findRival(text, readings, ink) ?? (isSeparatorRead ? text : rawReadings[0]!.text),
   };

@@ -1,6 +1,7 @@
 import { joinNumberPieces } from './joinNumberPieces.ts';
 import { mapConcurrently } from './mapConcurrently.ts';
 import type { SegmentedPage } from './orientPage.ts';
+import { isSpanishPage } from './pageLanguage.ts';
 import { FIRST_READER } from './readers.ts';
 import { readWords } from './readSegment.ts';
 import { removeClutter } from './removeClutter.ts';
@@ -18,6 +19,9 @@ export async function readPageWords({
   );
   const textWords = removeClutter(segmentWords.flatMap(joinNumberPieces), textHeight);
   const splitWords = await mapConcurrently(textWords, (word) => splitMergedWords(image, word));
-  const words = await mapConcurrently(splitWords.flat(), (word) => verifyWord(image, word));
+  const isSpanish = isSpanishPage(textWords);
+  const words = await mapConcurrently(splitWords.flat(), (word) =>
+    verifyWord(image, word, isSpanish),
+  );
   return words.filter((word) => word.text !== '');
 }

@@ -1,6 +1,6 @@
 import { encodePgm, type GrayImage } from '../image/grayImage.ts';
 import { selectComponents, type Segment } from '../segmentation/segments.ts';
-import { findBest } from '../statistics.ts';
+import { findBest } from '../numerics.ts';
 import { cleanReading } from './cleanReading.ts';
 import { drawLineImage, type LineStyle } from './lineImage.ts';
 import { runOnWorker, type Model } from './workerPool.ts';

@@ -1,4 +1,5 @@
-import { getCenter, mergeBoxes } from '../image/grayImage.ts';
+import { uniteBoxes } from '../../layout/geometry.ts';
+import { getCenter } from '../image/grayImage.ts';
 import type { Word } from './readSegment.ts';
 
 const MIN_CLEAR_CONFIDENCE = 0.8;
@@ -11,7 +12,7 @@ export function removeClutter(words: Word[], textHeight: number): Word[] {
   const clearWords = words.filter(
     ({ text, confidence }) => confidence >= MIN_CLEAR_CONFIDENCE && text.length >= MIN_CLEAR_LENGTH,
   );
-  const { left, top, right, bottom } = mergeBoxes(clearWords.map((word) => word.segment));
+  const { left, top, right, bottom } = uniteBoxes(clearWords.map((word) => word.segment));
   const margin = MARGIN * textHeight;
   return words.filter(({ segment, text, confidence }) => {
     const { y } = getCenter(segment);

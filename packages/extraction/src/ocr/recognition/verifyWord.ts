@@ -1,11 +1,11 @@
 import type { GrayImage } from '../image/grayImage.ts';
 import { findInkEvidence } from '../numbers/inkEvidence.ts';
+import { getNumberKey } from '../numbers/numberText.ts';
 import { splitSymbols } from '../numbers/splitSymbols.ts';
-
-import { getNumberKey, voteOnNumber, type Vote } from '../numbers/voteOnNumber.ts';
+import { voteOnNumber, type Vote } from '../numbers/voteOnNumber.ts';
 import { classifyByShape } from './classifyByShape.ts';
 import { FIRST_READER, SECOND_READER, THIRD_READER } from './readers.ts';
-import { readText, type Reading, type Word } from './readSegment.ts';
+import { readText, type Word } from './readSegment.ts';
 
 export interface VerifiedWord extends Word {
   secondReading?: string;
@@ -15,6 +15,8 @@ export interface VerifiedWord extends Word {
 const CERTAIN_WORD_CONFIDENCE = 0.6;
 /** The second model is the more confident one, so it replaces a word only with this lead. */
 const CONFIDENCE_LEAD = 0.3;
+/** One wrong character makes these another lab value: GOT and GPT, fT3 and fT4. */
+const ABBREVIATION_PATTERN = /\d|^\p{Lu}{1,4}$/u;
 /** A number with at most a flag attached, or a short word of letters that resemble digits. */
 const NUMBER_LIKE_PATTERN =
   /^(?![A-Z]\d+[a-z]?$)\P{L}*\p{L}?\P{L}*\d\P{L}*\p{L}?\P{L}*$|^[<>]?[BDOSZlIosz|][.,]?[BDOSZlIosz|]?$/u;
@@ -41,22 +43,32 @@ async function verifyNumber(image: GrayImage, word: Word): Promise<Vote> {
   };
 }
 
-async function verifyText(
-  image: GrayImage,
-  word: Word,
-): Promise<Reading & { secondReading?: string }> {
-  if (word.confidence >= CERTAIN_WORD_CONFIDENCE && !/\d/.test(word.text)) return word;
+async function verifyText(image: GrayImage, word: Word, isSpanish: boolean): Promise<Vote | Word> {
+  // The first model has only German letters, and the second only Spanish ones.
+  const hasForeignLetter = isSpanish && /[äöü]/i.test(word.text);
+  const isClear = word.confidence >= CERTAIN_WORD_CONFIDENCE && !hasForeignLetter;
+  if (isClear && !ABBREVIATION_PATTERN.test(word.text)) return word;
+
   const second = await readText(image, word.segment, SECOND_READER);
   const isSecondClearer =
     second.confidence >= Math.max(CERTAIN_WORD_CONFIDENCE, word.confidence + CONFIDENCE_LEAD);
-  const [best, other] = isSecondClearer ? [second, word] : [word, second];
+  const wouldLoseUmlaut = !isSpanish && /[äöüß]/i.test(word.text);
+  const prefersSecond = hasForeignLetter || (isSecondClearer && !wouldLoseUmlaut);
+  const [best, other] = prefersSecond ? [second, word] : [word, second];
   return { text: best.text, confidence: best.confidence, secondReading: other.text };
 }
 
 /** Checks the first reading of `word` against its ink and against other models. */
-export async function verifyWord(image: GrayImage, word: Word): Promise<VerifiedWord> {
+export async function verifyWord(
+  image: GrayImage,
+  word: Word,
+  isSpanish: boolean,
+): Promise<VerifiedWord> {
   const symbol = classifyByShape(image, word);
   if (symbol !== null) return { ...word, text: symbol, confidence: 1 };
   const isNumber = NUMBER_LIKE_PATTERN.test(word.text) && !UNIT_LIKE_PATTERN.test(word.text);
-  return { ...word, ...(await (isNumber ? verifyNumber(image, word) : verifyText(image, word))) };
+  return {
+    ...word,
+    ...(await (isNumber ? verifyNumber(image, word) : verifyText(image, word, isSpanish))),
+  };
 }

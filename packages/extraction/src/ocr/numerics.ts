@@ -1,15 +1,7 @@
 /** Returns the value at `fraction` (0 to 1) of the sorted `values`, or 0 if there are none. */
-export function getQuantile(values: number[], fraction: number): number {
+export function computeQuantile(values: number[], fraction: number): number {
   const sortedValues = values.toSorted((first, second) => first - second);
   return sortedValues[Math.min(values.length - 1, Math.floor(values.length * fraction))] ?? 0;
-}
-
-export function getMedian(values: number[]): number {
-  return getQuantile(values, 0.5);
-}
-
-export function getSum(values: number[]): number {
-  return values.reduce((sum, value) => sum + value, 0);
 }
 
 export function clampNumber(value: number, minimum: number, maximum: number): number {
