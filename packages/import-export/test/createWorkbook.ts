@@ -1,19 +1,36 @@
 import { strToU8, zipSync } from 'fflate';
 
-type WorkbookCell = string | number | Date | null;
+interface FormattedNumber {
+  value: number;
+  format: keyof typeof STYLE_INDEXES;
+  formula?: string;
+}
+
+type WorkbookCell = string | number | Date | FormattedNumber | null;
 
 const RELATIONSHIPS = 'http://schemas.openxmlformats.org/officeDocument/2006/relationships';
 const SERIAL_NUMBER_OF_1970 = 25_569;
 const MS_PER_DAY = 86_400_000;
-/** Style 1 has the built-in date format 14. */
-const STYLES = '<styleSheet><cellXfs><xf numFmtId="0"/><xf numFmtId="14"/></cellXfs></styleSheet>';
+const STYLE_INDEXES = { date: 1, '0.00%': 2, '0.0 %': 3, '0.0"%"': 4 };
+/** The formats 14 (a date) and 10 (`0.00%`) are built in. */
+const STYLES = `<styleSheet>
+  <numFmts>
+    <numFmt numFmtId="164" formatCode="0.0\\ %"/><numFmt numFmtId="165" formatCode="0.0&quot;%&quot;"/>
+  </numFmts>
+  <cellStyleXfs><xf numFmtId="0"/></cellStyleXfs>
+  <cellXfs>${[0, 14, 10, 164, 165].map((id) => `<xf numFmtId="${id}"/>`).join('')}</cellXfs>
+</styleSheet>`;
 
 function createCellXml(cell: WorkbookCell, address: string): string {
   if (cell === null) return '';
   if (typeof cell === 'number') return `<c r="${address}"><v>${cell}</v></c>`;
   if (cell instanceof Date) {
     const serialNumber = cell.getTime() / MS_PER_DAY + SERIAL_NUMBER_OF_1970;
-    return `<c r="${address}" s="1"><v>${serialNumber}</v></c>`;
+    return createCellXml({ value: serialNumber, format: 'date' }, address);
+  }
+  if (typeof cell === 'object') {
+    const formulaXml = cell.formula === undefined ? '' : `<f>${cell.formula}</f>`;
+    return `<c r="${address}" s="${STYLE_INDEXES[cell.format]}" t="n">${formulaXml}<v>${cell.value}</v></c>`;
   }
   const text = cell.replaceAll('&', '&amp;').replaceAll('<', '&lt;');
   return `<c r="${address}" t="inlineStr"><is><t>${text}</t></is></c>`;

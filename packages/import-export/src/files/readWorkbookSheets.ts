@@ -1,13 +1,15 @@
 import { removeFloatError } from '@venula/domain';
-import { strFromU8, zipSync } from 'fflate';
+import { strFromU8, strToU8, zipSync, type Unzipped } from 'fflate';
 import readXlsxFile from 'read-excel-file/universal';
 import { ImportFileError } from '../ImportFileError.ts';
 import { assertSheetRowCount } from '../limits.ts';
 import type { Cell } from '../records/sourceRecord.ts';
 import { cleanText, hasContent, type Sheet } from '../tables/sheet.ts';
+import { findPercentageStyles, spellOutPercentages } from './percentageCells.ts';
 import { unzipEntries } from './unzipEntries.ts';
 
 const WORKBOOK_PATH = 'xl/workbook.xml';
+const STYLES_PATH = 'xl/styles.xml';
 const WORKBOOK_PART_PATH = /^xl\/(?:_rels\/|worksheets\/)?[^/]+\.xml(?:\.rels)?$/;
 /** The address of a row or a cell. A tag that closes itself has no value. */
 const ADDRESSED_TAG = /<(?:\w+:)?(?:c|row)\s[^<>]*?\br\s*=\s*["']([^"'<>]*)["'][^<>]*>/g;
@@ -51,9 +53,21 @@ function convertCell(value: unknown): Cell {
   return Number.isNaN(value.getTime()) ? '#DATE' : value.toISOString().slice(0, 10);
 }
 
-export async function readWorkbookSheets(bytes: Uint8Array): Promise<Sheet[]> {
+/** Unzips the XML parts, checks their size and rewrites what the reader would misread. */
+function prepareParts(bytes: Uint8Array): Unzipped {
   const parts = unzipEntries(bytes, (path) => WORKBOOK_PART_PATH.test(path));
-  for (const part of Object.values(parts)) assertSheetSize(strFromU8(part));
+  const percentageStyles = findPercentageStyles(strFromU8(parts[STYLES_PATH] ?? new Uint8Array()));
+  for (const [path, part] of Object.entries(parts)) {
+    const xml = strFromU8(part);
+    assertSheetSize(xml);
+    if (percentageStyles.size > 0)
+      parts[path] = strToU8(spellOutPercentages(xml, percentageStyles));
+  }
+  return parts;
+}
+
+export async function readWorkbookSheets(bytes: Uint8Array): Promise<Sheet[]> {
+  const parts = prepareParts(bytes);
 
   // The reader inflates a large entry in a Worker, which Hermes lacks. A stored entry needs none.
   const sheets = await readXlsxFile(zipSync(parts, { level: 0 })).catch(() => {

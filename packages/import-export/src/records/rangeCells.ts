@@ -7,7 +7,7 @@ import {
 } from '@venula/domain';
 import { NUMBER_PATTERN, readNumberCell } from './numberCells.ts';
 import type { Cell, SourceRange } from './sourceRecord.ts';
-import { looksLikeUnit } from './valueCells.ts';
+import { looksLikeUnit, splitValueCell } from './valueCells.ts';
 
 export interface RangeParts {
   low: Cell;
@@ -26,11 +26,18 @@ const RANGE_PATTERNS = [
 ].map((pattern) => new RegExp(`^${pattern} ?(?<unit>.*)$`, 'i'));
 const MAX_RANGE_TEXT_LENGTH = 80;
 
+function removePercentSign(bound: Cell, unit: string): Cell {
+  const isPercentage = unit === '%' && String(bound).endsWith('%');
+  return isPercentage ? (splitValueCell(bound, unit)?.number ?? bound) : bound;
+}
+
 /** Returns the bounds of `range`, from its text if it has no separate ones. */
 export function splitRange(range: SourceRange, resultUnit: string): RangeParts | null {
   const { text = '', low = '', high = '' } = range;
   const unit = range.unit || resultUnit;
-  if (low !== '' || high !== '') return { low, high, unit };
+  if (low !== '' || high !== '') {
+    return { low: removePercentSign(low, unit), high: removePercentSign(high, unit), unit };
+  }
   if (text === '' || text.length > MAX_RANGE_TEXT_LENGTH) return null;
 
   const bareText = text.replace(/^[([]|[)\]]$/g, '');

@@ -1,4 +1,10 @@
-import { areUnitsEquivalent, isKnownUnit, splitComparator, type Comparator } from '@venula/domain';
+import {
+  areUnitsEquivalent,
+  isKnownUnit,
+  parseTypedNumber,
+  splitComparator,
+  type Comparator,
+} from '@venula/domain';
 import { NUMBER_PATTERN, readNumberCell } from './numberCells.ts';
 import type { Cell } from './sourceRecord.ts';
 
@@ -24,6 +30,13 @@ export function looksLikeUnit(text: string): boolean {
   return isKnownUnit(text) || /^[a-zµμ]{1,5}\/[dmµμu]?l$/i.test(text);
 }
 
+/** Returns a number where the spelling decides it, and otherwise `digits` for the file to decide. */
+function readLeadingNumber(digits: string, exponent: string | undefined, suffix: string): Cell {
+  if (exponent !== undefined) return Number(digits.replace(',', '.') + exponent);
+  // A percentage has no thousands separator. From a workbook it has a point in every language.
+  return suffix === '%' ? (parseTypedNumber(digits) ?? digits) : digits;
+}
+
 /**
  * Splits a result such as "< 0,5 mg/l" or "5.4 H". A unit in the cell overrides a different
  * `columnUnit`. Returns null for anything else, such as "negative", "1:160" or "2-5".
@@ -36,7 +49,7 @@ export function splitValueCell(cell: Cell, columnUnit: string): ValueParts | nul
   if (match === null) return null;
 
   const [, digits = '', exponent, suffix = ''] = match;
-  const number = exponent === undefined ? digits : Number(digits.replace(',', '.') + exponent);
+  const number = readLeadingNumber(digits, exponent, suffix);
   const repeatsUnit = columnUnit !== '' && areUnitsEquivalent(suffix, columnUnit);
   if (suffix === '' || repeatsUnit) return { comparator, number, unit: columnUnit };
   // "5k" and "2 Mio" are multiples of the column's unit, not results in a unit of their own.

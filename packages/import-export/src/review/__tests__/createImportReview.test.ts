@@ -1,6 +1,7 @@
-import { expect, it } from 'vitest';
+import { describe, expect, it } from 'vitest';
 import { LONG_HEADER, parseLines, readFixture } from '../../../test/parseText.ts';
 import { createImportReview, parseImportFile } from '../../index.ts';
+import { MAX_SIMILARITY_SEARCH_COUNT } from '../createMatcher.ts';
 
 async function reviewLines(lines, header = LONG_HEADER) {
   return createImportReview(await parseLines([header, ...lines])).candidates;
@@ -81,4 +82,23 @@ it('skips a repeated row', async () => {
   const candidates = await reviewLines(['2024-03-04;CRP;5;mg/L', '2024-03-04;CRP;5;mg/L']);
 
   expect(candidates.map((candidate) => candidate.decision)).toEqual(['accept', 'skip']);
+});
+
+describe('after too many unknown names', () => {
+  async function findLastProposal(name) {
+    const unknownLines = Array.from(
+      { length: MAX_SIMILARITY_SEARCH_COUNT },
+      (_, index) => `2024-03-04;Shoe size ${index};38;`,
+    );
+    const candidates = await reviewLines([...unknownLines, `2024-03-04;${name};38;ng/mL`]);
+    return candidates.at(-1).proposedLabValueId;
+  }
+
+  it('searches for no similar name', async () => {
+    expect(await findLastProposal('Ferritim')).toBeNull();
+  });
+
+  it('still proposes a catalogue name', async () => {
+    expect(await findLastProposal('Ferritin')).toBe('ferritin');
+  });
 });
