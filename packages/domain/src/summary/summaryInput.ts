@@ -79,13 +79,12 @@ function buildSummaryValue(
 
 /** Omits the validity dates: a lifelong condition starts on the birth date. */
 function buildSummaryContext(entries: ContextEntry[], drawDate: IsoDate): SummaryContextEntry[] {
-  // Of two weights that start on one day the later entry is selected, so they need a fixed order.
-  const entriesByWeight = [...entries].sort(
-    (first, second) => Number(first.numberValue) - Number(second.numberValue),
-  );
-  return selectContextForDate(entriesByWeight, drawDate).map(
-    ({ kind, text, numberValue, drugCode }) => ({ kind, text, weightKg: numberValue, drugCode }),
-  );
+  return selectContextForDate(entries, drawDate).map(({ kind, text, numberValue, drugCode }) => ({
+    kind,
+    text,
+    weightKg: numberValue,
+    drugCode,
+  }));
 }
 
 /**

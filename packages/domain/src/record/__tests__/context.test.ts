@@ -29,6 +29,17 @@ describe('selectContextForDate', () => {
     expect(selectContextForDate(weights, '2023-01-01')).toEqual([weights[1]]);
   });
 
+  it.each([
+    [64, 65],
+    [65, 64],
+  ])('selects the same of two weights of one day, stored as %d and %d', (...weightsKg) => {
+    const weights = weightsKg.map((numberValue) =>
+      buildContextEntry({ kind: 'weight', validFrom: '2022-01-01', numberValue }),
+    );
+
+    expect(selectContextForDate(weights, '2023-01-01')).toMatchObject([{ numberValue: 65 }]);
+  });
+
   it('keeps a weight beside later entries of other kinds', () => {
     const entries = [
       buildContextEntry({ kind: 'weight', validFrom: '2020-01-01' }),
