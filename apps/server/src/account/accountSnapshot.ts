@@ -24,18 +24,13 @@ const PROFILE = `
     ${formatTimestamp('ai_consent_at')} AS "aiConsentAt",
     pinned_lab_value_ids AS "pinnedLabValueIds"`;
 
-const PRINTED_RANGE = `SELECT printed_low AS low, printed_high AS high, printed_unit AS unit`;
-
-const RESULTS = `
-  SELECT id, lab_value_id AS "labValueId", custom_lab_value_id AS "customLabValueId", value, unit,
-    comparator, raw_text AS "rawText",
-    CASE WHEN printed_unit IS NOT NULL THEN ${selectObject(PRINTED_RANGE)} END AS "printedRange",
-    original_value AS "originalValue", original_unit AS "originalUnit"
-  FROM results WHERE user_id = draws.user_id AND draw_id = draws.id ORDER BY sort_index`;
+const RESULTS = `to_json(ARRAY(
+  SELECT result_json FROM results
+  WHERE user_id = draws.user_id AND draw_id = draws.id ORDER BY sort_index))`;
 
 const DRAWS = `
   SELECT id, revision_id AS "revisionId", date, reason, fasting, source,
-    ${formatTimestamp('created_at')} AS "createdAt", ${selectArray(RESULTS)} AS results
+    ${formatTimestamp('created_at')} AS "createdAt", ${RESULTS} AS results
   FROM draws WHERE user_id = users.id ORDER BY date DESC, created_at DESC, id`;
 
 const CUSTOM_VALUES = `

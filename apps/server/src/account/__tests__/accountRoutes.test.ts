@@ -5,6 +5,7 @@ import {
   buildCustomLabValue,
   buildDraw,
   buildRangeOverride,
+  buildResult,
 } from '@venula/domain/testing';
 import { describe, expect, it } from 'vitest';
 import { fillAccount } from '../../../test/fillAccount.ts';
@@ -75,6 +76,23 @@ describe('GET /account', () => {
     });
 
     expect((await user.readAccount())[field]).toEqual((await user.get(path)).body);
+  });
+
+  it('has every field of a result after PUT /results has replaced it', async () => {
+    const { user, result } = await createFullAccount();
+    const replacement = buildResult({
+      id: result.id,
+      value: 0.005,
+      comparator: '<',
+      rawText: 'Ferritin "<0,5" \\ µg/dl',
+      printedRange: { low: null, high: 15.5, unit: 'µg/dl' },
+      originalValue: 0.5,
+      originalUnit: 'µg/dl',
+    });
+
+    await user.put(`/results/${result.id}`, buildUpdate({ ...result, ...replacement }));
+
+    expect((await user.readAccount()).draws[0].results).toEqual([replacement]);
   });
 
   it('keeps the summary of an edited draw', async () => {
