@@ -3,6 +3,7 @@ import ipaddr from 'ipaddr.js';
 import { z } from 'zod';
 import { DEFAULT_ATTEMPT_LIMITS, type AttemptLimits } from './attempts/attemptLimits.ts';
 import type { SmtpSettings } from './mail/smtpMailer.ts';
+import { parseEnvironment } from './parseEnvironment.ts';
 
 const roleSchema = z.enum(['all', 'api', 'worker']);
 const logLevelSchema = z.enum(['debug', 'info', 'warn', 'error', 'silent']);
@@ -63,15 +64,8 @@ interface EnvironmentConfiguration {
   logLevel: z.infer<typeof logLevelSchema>;
 }
 
-/** Throws a one-line error that names each invalid variable. An empty variable counts as unset. */
 export function readConfiguration(environment: NodeJS.ProcessEnv): EnvironmentConfiguration {
-  const setVariables = Object.entries(environment).filter(([, value]) => value !== '');
-  const parsed = environmentSchema.safeParse(Object.fromEntries(setVariables));
-  if (!parsed.success) {
-    const faults = parsed.error.issues.map(({ path, message }) => `${path.join('.')}: ${message}`);
-    throw new Error(faults.join('; '));
-  }
-  const variables = parsed.data;
+  const variables = parseEnvironment(environmentSchema, environment);
   return {
     server: {
       databaseUrl: variables.DATABASE_URL,

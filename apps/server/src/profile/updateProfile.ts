@@ -21,10 +21,10 @@ async function assertValidBirthDate(account: LockedAccount, birthDate: IsoDate):
   if (errorCode) throw new ApiError(errorCode, 'birthDate: must not be after today or a draw');
 }
 
-async function assertKnownPins(account: LockedAccount, pinnedIds: string[]): Promise<void> {
+/** Another device may have deleted a pinned custom value, which must not cost the other pins. */
+async function removeUnknownPins(account: LockedAccount, pinnedIds: string[]): Promise<string[]> {
   const customValueIds = new Set((await listCustomValues(account)).map(({ id }) => id));
-  const unknownId = pinnedIds.find((id) => !findLabValue(id) && !customValueIds.has(id));
-  if (unknownId) throw new ApiError('unknown_lab_value', `pinnedLabValueIds: ${unknownId}`);
+  return pinnedIds.filter((id) => findLabValue(id) !== null || customValueIds.has(id));
 }
 
 export async function updateProfile(
@@ -36,12 +36,13 @@ export async function updateProfile(
   if (isReplay || Object.keys(changes).length === 0) return profile;
 
   if (changes.birthDate) await assertValidBirthDate(account, changes.birthDate);
-  if (changes.pinnedLabValueIds) await assertKnownPins(account, changes.pinnedLabValueIds);
+  const pinnedLabValueIds =
+    changes.pinnedLabValueIds && (await removeUnknownPins(account, changes.pinnedLabValueIds));
 
   const aiConsentAt = changes.aiConsent === undefined ? undefined : getDatabaseTime();
   await database
     .updateTable('users')
-    .set({ ...changes, aiConsentAt })
+    .set({ ...changes, pinnedLabValueIds, aiConsentAt })
     .where('id', '=', userId)
     .execute();
   return getProfile(database, userId);

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { parseEnvironment } from '../../parseEnvironment.ts';
 
 export interface LanguageModelSettings {
   /** The root of an OpenAI-compatible API, such as `https://llm.example.org/v1`. */
@@ -18,17 +19,9 @@ const variablesSchema = z.object({
 export function readLanguageModelSettings(
   environment: NodeJS.ProcessEnv,
 ): LanguageModelSettings | null {
-  const setVariables = Object.entries(environment).filter(
-    ([name, value]) => name in variablesSchema.shape && value,
-  );
-  if (setVariables.length === 0) return null;
+  if (!Object.keys(variablesSchema.shape).some((name) => environment[name])) return null;
 
-  const parsed = variablesSchema.safeParse(Object.fromEntries(setVariables));
-  if (!parsed.success) {
-    const faults = parsed.error.issues.map(({ path, message }) => `${path.join('.')}: ${message}`);
-    throw new Error(faults.join('; '));
-  }
-  const variables = parsed.data;
+  const variables = parseEnvironment(variablesSchema, environment);
   return {
     baseUrl: variables.LLM_BASE_URL,
     model: variables.LLM_MODEL,
