@@ -11,7 +11,9 @@ export interface AttemptLimit {
 export const DEFAULT_ATTEMPT_LIMITS = {
   registrationByIp: { maxCount: 20, windowMs: HOUR_MS },
   loginByIp: { maxCount: 100, windowMs: 15 * MINUTE_MS },
-  loginByEmail: { maxCount: 10, windowMs: 15 * MINUTE_MS },
+  loginByEmailAndIp: { maxCount: 10, windowMs: 15 * MINUTE_MS },
+  /** Stops guessing from many IP addresses. A single stranger cannot reach it to block the owner. */
+  loginByEmail: { maxCount: 200, windowMs: 15 * MINUTE_MS },
   verificationMailByUser: { maxCount: 5, windowMs: HOUR_MS },
   passwordResetByIp: { maxCount: 40, windowMs: HOUR_MS },
   passwordResetMailByEmail: { maxCount: 5, windowMs: HOUR_MS },

@@ -34,9 +34,12 @@ export function registerAuthRoutes(server: HttpServer, dependencies: ServerDepen
   });
 
   server.post('/auth/login', { schema: schemas.login }, async ({ ip, body }) => {
-    await enforceAttemptLimit(dependencies, 'loginByIp', getIpSubject(ip));
+    const ipSubject = getIpSubject(ip);
+    // In this order, so that an attempt refused for its IP address does not count against the owner.
+    await enforceAttemptLimit(dependencies, 'loginByIp', ipSubject);
+    await enforceAttemptLimit(dependencies, 'loginByEmailAndIp', body.email, ipSubject);
     await enforceAttemptLimit(dependencies, 'loginByEmail', body.email);
-    return logInUser(database, body);
+    return logInUser(database, body, ipSubject);
   });
 
   server.post('/auth/logout', { schema: schemas.logout }, async (request, reply) => {

@@ -44,6 +44,7 @@ function createCredentialsError(): ApiError {
 export async function logInUser(
   database: Database,
   { email, password }: Credentials,
+  ipSubject: string,
 ): Promise<Session> {
   const user = await database
     .selectFrom('users')
@@ -62,7 +63,11 @@ export async function logInUser(
       .where('passwordHash', '=', user.passwordHash)
       .forShare()
       .executeTakeFirstOrThrow(createCredentialsError);
-    await resetAttemptCounter(transaction, { action: 'loginByEmail', subject: email });
+    await resetAttemptCounter(transaction, {
+      action: 'loginByEmailAndIp',
+      subject: email,
+      ipSubject,
+    });
     return createSession(transaction, user.id);
   });
 }

@@ -1,5 +1,5 @@
 import type { PasswordReset } from '@venula/domain';
-import { resetAttemptCounter } from '../attempts/attemptCounters.ts';
+import { deleteAttemptCounters, resetAttemptCounter } from '../attempts/attemptCounters.ts';
 import { hashPassword } from '../auth/passwords.ts';
 import { deleteUserSessions } from '../auth/sessions.ts';
 import type { Database } from '../database/database.ts';
@@ -33,7 +33,7 @@ export function requestPasswordReset(dependencies: ServerDependencies, email: st
   );
 }
 
-/** Sets the password and signs out every device. */
+/** Sets the password, signs out every device and lifts the login limits of the address. */
 export async function confirmPasswordReset(
   database: Database,
   { email, code, password }: PasswordReset,
@@ -44,6 +44,6 @@ export async function confirmPasswordReset(
   await database.transaction().execute(async (transaction) => {
     await transaction.updateTable('users').set({ passwordHash }).where('id', '=', userId).execute();
     await deleteUserSessions(transaction, userId);
-    await resetAttemptCounter(transaction, { action: 'loginByEmail', subject: email });
+    await deleteAttemptCounters(transaction, [email]);
   });
 }

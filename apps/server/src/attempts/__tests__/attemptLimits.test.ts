@@ -11,7 +11,8 @@ import { scaleAttemptLimits } from '../attemptLimits.ts';
 const windowMs = 60_000;
 const attemptLimits = {
   ...scaleAttemptLimits(1),
-  loginByEmail: { maxCount: 2, windowMs },
+  loginByEmailAndIp: { maxCount: 2, windowMs },
+  loginByEmail: { maxCount: 4, windowMs },
   loginByIp: { maxCount: 4, windowMs },
   registrationByIp: { maxCount: 1, windowMs },
   passwordResetMailByEmail: { maxCount: 1, windowMs },
@@ -37,7 +38,14 @@ async function failLogins(server, attemptCount, fields) {
   for (let index = 0; index < attemptCount; index++) await logIn(server, fields);
 }
 
-describe('the login limit by e-mail address', () => {
+describe('the login limit by e-mail and IP address', () => {
+  it("does not block the owner after a stranger's attempts", async () => {
+    const { email } = await proxiedServer.registerUser();
+    await failLogins(proxiedServer, 4, { email, forwardedFor: '192.0.2.2' });
+
+    expect((await logIn(proxiedServer, { email, password: PASSWORD })).status).toBe(200);
+  });
+
   it('refuses even the correct password, with the time to wait', async () => {
     const { email } = await directServer.registerUser();
     await failLogins(directServer, 2, { email });
@@ -77,6 +85,34 @@ describe('the login limit by e-mail address', () => {
     await directServer.query('UPDATE attempt_counters SET expires_at = now()');
 
     expect((await logIn(directServer, { email })).status).toBe(401);
+  });
+});
+
+describe('the login limit by e-mail address', () => {
+  async function registerBlockedUser() {
+    const user = await proxiedServer.registerUser();
+    const code = await proxiedServer.takeMailCode(user.email);
+    await user.post('/auth/email-verification/confirm', { code });
+    for (const forwardedFor of ['192.0.2.1', '192.0.2.2']) {
+      await failLogins(proxiedServer, 2, { email: user.email, forwardedFor });
+    }
+    return user;
+  }
+
+  it('counts the attempts of all IP addresses', async () => {
+    const { email } = await registerBlockedUser();
+
+    expect((await logIn(proxiedServer, { email, forwardedFor: '192.0.2.3' })).status).toBe(429);
+  });
+
+  it('is lifted by a password reset, also for an IP address that reached its own', async () => {
+    const { email } = await registerBlockedUser();
+    await proxiedServer.visitor.post('/auth/password-reset', { email });
+    const reset = { email, code: await proxiedServer.takeMailCode(email), password: PASSWORD };
+
+    await proxiedServer.visitor.post('/auth/password-reset/confirm', reset);
+
+    expect((await logIn(proxiedServer, { email, password: PASSWORD })).status).toBe(200);
   });
 });
 
