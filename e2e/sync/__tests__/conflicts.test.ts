@@ -162,6 +162,17 @@ describe('an offline edit of a draw after deleting its custom value', () => {
   });
 });
 
+it('keeps a new pin beside that of a custom value that another device deleted', async () => {
+  const { phone, tablet, customValue } = await shareDraw();
+  await phone.enqueue(buildDeletion({ resource: 'customValue', record: customValue }));
+  await phone.synchronize();
+  await tablet.enqueue(buildProfileUpdate({ pinnedLabValueIds: [customValue.id, 'ferritin'] }));
+
+  await tablet.goOnline();
+
+  expect(tablet.snapshot.profile.pinnedLabValueIds).toEqual(['ferritin']);
+});
+
 it('keeps the first of two overrides of one lab value', async () => {
   const { phone, tablet } = await shareDraw();
   await phone.enqueue(buildOverrideSave(buildRangeOverride({ low: 40 }), null));

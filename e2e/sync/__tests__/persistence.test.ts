@@ -1,4 +1,5 @@
 import { buildDraw, buildResult } from '@venula/domain/testing';
+import { buildProfileUpdate } from '@venula/mobile/data/core/buildMutations';
 import { saveDrawSet } from '@venula/mobile/data/core/directRequests';
 import { afterAll, afterEach, beforeAll, describe, expect, it, vi } from 'vitest';
 import { FAULTS } from './support/faultyNetwork.ts';
@@ -81,6 +82,23 @@ it('keeps the previous snapshot whole when the app crashes while it writes the n
   await tablet.restart();
 
   expect(tablet.snapshot).toEqual(previousSnapshot);
+});
+
+it('leaves no chunk of a snapshot that did not fit the storage', async () => {
+  const device = await registerDevice(server);
+  const otherDevice = await addDevice(server, device);
+  await otherDevice.enqueue(buildProfileUpdate({ theme: 'dark' }));
+  await otherDevice.createDraw();
+  await otherDevice.synchronize();
+  const entryNames = [...device.entries.keys()];
+  device.storage.onChange = ({ text }) => {
+    if (text !== null && device.entries.size > entryNames.length)
+      throw new Error('The disk is full');
+  };
+
+  await device.synchronize();
+
+  expect([...device.entries.keys()]).toEqual(entryNames);
 });
 
 it('refetches an unreadable cache and keeps the queue', async () => {

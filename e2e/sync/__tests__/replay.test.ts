@@ -89,6 +89,16 @@ it('retries after a 5xx without a new trigger', async () => {
   expect(listReasons(await device.fetchServerSnapshot())).toEqual(['retried']);
 });
 
+it('keeps an edit in the queue while a proxy answers 404', async () => {
+  const device = await registerDevice(server);
+  device.network.injectFault('POST /draws', FAULTS.answer404ByProxy);
+  await device.createDraw({ reason: 'created' });
+
+  await device.synchronize();
+
+  expect(listReasons(await device.fetchServerSnapshot())).toEqual(['created']);
+});
+
 it('loses and doubles no edit when the server is killed during replay', async () => {
   const device = await registerDevice(server);
   device.goOffline();
@@ -166,6 +176,17 @@ describe('a direct request', () => {
     await expect(grantAiConsent(device.account)).rejects.toMatchObject({ status: 500 });
 
     expect(device.network.requests).not.toContain('PUT /profile');
+  });
+
+  it('shows a draw set that was saved although a proxy answered 504', async () => {
+    const device = await registerDevice(server);
+    const drawSet = { draws: [buildDraw({ reason: 'imported' })] };
+    device.network.injectFault('POST /draw-sets', FAULTS.answer504AfterCommit);
+    await expect(saveDrawSet(device.account, drawSet)).rejects.toMatchObject({ status: 504 });
+
+    await device.account.sync.flushQueue();
+
+    expect(listReasons(device.snapshot)).toEqual(['imported']);
   });
 
   it('saves a draw set once when its response is lost and it is sent again', async () => {

@@ -6,6 +6,7 @@ export const FAULTS = {
   loseRequest: () => Promise.reject(new NetworkError()),
   loseResponse: (send) =>
     send().finally(() => Promise.reject(new NetworkError({ isTimeout: true }))),
+  answer404ByProxy: () => Promise.reject(new ApiError(404, 'internal_error')),
   answer429: () => Promise.reject(new ApiError(429, 'rate_limited')),
   answer500: () => Promise.reject(new ApiError(500, 'internal_error')),
   answer504AfterCommit: (send) =>

@@ -24,6 +24,8 @@ const RETRYABLE_CLIENT_STATUSES = [401, 408, 429];
 /** Whether the server refused the request itself, so that sending it again cannot succeed. */
 export function isRefusal(error: unknown): error is ApiError {
   if (!(error instanceof ApiError)) return false;
+  // A proxy answers 404 while it has no route to the API. The API's own 404 is `not_found`.
+  if (error.status === 404 && error.code === 'internal_error') return false;
   const isClientError = error.status >= 400 && error.status < 500;
   return isClientError && !RETRYABLE_CLIENT_STATUSES.includes(error.status);
 }

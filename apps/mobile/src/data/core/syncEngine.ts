@@ -1,4 +1,4 @@
-import { AbortError, NetworkError } from '../../ports/apiClient.ts';
+import { AbortError } from '../../ports/apiClient.ts';
 import type { AccountCache, SnapshotUpdate } from './accountCache.ts';
 import { createBackoff } from './backoff.ts';
 import { ignoreError, isServerUnreachable } from './errors.ts';
@@ -99,8 +99,8 @@ export function createSyncEngine(
     try {
       await runExclusively(() => replayQueue().then(task));
     } catch (error) {
-      // The server may have applied a write whose response was lost.
-      if (error instanceof NetworkError) isCacheStale = true;
+      // The server may have applied the write all the same, or refused it for a change unseen here.
+      isCacheStale = true;
       throw error;
     } finally {
       if (isCacheStale || getState().hasSyncFailed) void synchronize();

@@ -70,33 +70,37 @@ export function createSnapshotStorage(storage: AccountStorage): SnapshotStorage 
     return joinSnapshot(storedShards);
   }
 
-  async function writeShardIfChanged(key: string, items: unknown[]): Promise<StoredShard> {
-    const storedShard = storedShards.get(key);
-    if (storedShard !== undefined && haveSameItems(storedShard.items, items)) return storedShard;
-    return { items, location: await writeChunks(storage, SHARD_PREFIX + createUuid(), items) };
+  async function deleteChunks(isObsolete: (name: string) => boolean): Promise<void> {
+    await storage.deleteEntries((await storage.listEntryNames()).filter(isObsolete));
   }
 
-  async function deleteUnreferencedChunks(): Promise<void> {
-    const referencedNames = new Set(
-      [...storedShards.values()].flatMap((shard) => listChunkNames(shard.location)),
-    );
-    const names = await storage.listEntryNames();
-    await storage.deleteEntries(
-      names.filter((name) => name.startsWith(SHARD_PREFIX) && !referencedNames.has(name)),
-    );
+  async function writeChangedShards(snapshot: AccountSnapshot): Promise<Map<string, StoredShard>> {
+    const namePrefix = `${SHARD_PREFIX}${createUuid()}-`;
+    const shards = new Map<string, StoredShard>();
+    try {
+      for (const [key, items] of splitSnapshot(snapshot)) {
+        const storedShard = storedShards.get(key);
+        if (storedShard && haveSameItems(storedShard.items, items)) shards.set(key, storedShard);
+        else
+          shards.set(key, { items, location: await writeChunks(storage, namePrefix + key, items) });
+      }
+      return shards;
+    } catch (error) {
+      // On a full disk, the chunks of each failed attempt would take the space that edits need.
+      await deleteChunks((name) => name.startsWith(namePrefix));
+      throw error;
+    }
   }
 
   async function writeSnapshot(snapshot: AccountSnapshot): Promise<void> {
-    const shards = new Map<string, StoredShard>();
+    const shards = await writeChangedShards(snapshot);
     const header: SnapshotHeader = { shards: {} };
-    for (const [key, items] of splitSnapshot(snapshot)) {
-      const shard = await writeShardIfChanged(key, items);
-      shards.set(key, shard);
-      header.shards[key] = shard.location;
-    }
+    for (const [key, { location }] of shards) header.shards[key] = location;
     await writeHeader(storage, HEADER_NAME, header);
     storedShards = shards;
-    await deleteUnreferencedChunks();
+
+    const referencedNames = new Set(Object.values(header.shards).flatMap(listChunkNames));
+    await deleteChunks((name) => name.startsWith(SHARD_PREFIX) && !referencedNames.has(name));
   }
 
   return { readSnapshot, writeSnapshot };
