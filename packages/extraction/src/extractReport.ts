@@ -1,23 +1,22 @@
 import { isLabValueName } from '@venula/catalogue';
-import type { ExtractedReport, ImportProgress, IsoDate } from '@venula/domain';
+import type { ExtractedReport, IsoDate } from '@venula/domain';
 import { ExtractionError } from './ExtractionError.ts';
 import { warmUpOcr } from './ocr/index.ts';
-import { readPages } from './pages/readPages.ts';
+import { readPages, type PageListeners } from './pages/readPages.ts';
 import { parseReport } from './parseReport.ts';
 import { warmUpPdf } from './pdf/openPdf.ts';
 
-export interface ExtractionOptions {
+export interface ExtractionOptions extends PageListeners {
   /** The latest possible draw date. It also resolves two-digit years. */
   today: IsoDate;
-  onProgress?: (progress: ImportProgress) => void;
 }
 
 /** Reads `files` as the pages of one report. Throws an `ExtractionError` to refuse them. */
 export async function extractReport(
   files: Uint8Array[],
-  { today, onProgress }: ExtractionOptions,
+  { today, ...listeners }: ExtractionOptions,
 ): Promise<ExtractedReport> {
-  const { pages, failures } = await readPages(files, onProgress);
+  const { pages, failures } = await readPages(files, listeners);
   const { candidates, omittedLines } = parseReport(pages, today);
   if (candidates.length === 0) {
     throw failures[0]?.error ?? new ExtractionError('no_values_found');

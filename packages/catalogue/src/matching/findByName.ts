@@ -57,7 +57,7 @@ function buildTables(): NameTables {
 
 let tables: NameTables | undefined;
 
-export function getNameTables(): NameTables {
+function getNameTables(): NameTables {
   tables ??= buildTables();
   return tables;
 }

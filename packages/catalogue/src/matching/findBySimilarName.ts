@@ -2,8 +2,7 @@ import { distance } from 'fastest-levenshtein';
 import { labValues } from '../data.ts';
 import { getNameIndex, splitName } from '../nameIndex.ts';
 import type { LabValue } from '../schema.ts';
-import { findLabValuesByStems, isInVocabulary, listVocabulary } from './findByName.ts';
-import { findLabValuesByParts, splitRemarks } from './findByParts.ts';
+import { isInVocabulary, listVocabulary } from './findByName.ts';
 import { isDistinguishingStem, isOptionalStem, isTimeStem, listStems } from './nameWords.ts';
 
 const MIN_FUZZY_KEY_LENGTH = 5;
@@ -88,46 +87,4 @@ export function findLabValuesByVocabulary(name: string): LabValue[] {
   return labValues.filter((labValue) =>
     stems.every((stem) => isOwnWord(labValue, stem, abbreviations.includes(stem))),
   );
-}
-
-/** Whether some consecutive words of `name` are a complete name of `labValue`. */
-export function containsNameOf(name: string, labValue: LabValue): boolean {
-  const stems = listStems(name);
-  for (let start = 0; start < stems.length; start += 1) {
-    for (let end = start + 1; end <= stems.length; end += 1) {
-      if (findLabValuesByStems(stems.slice(start, end)).includes(labValue)) return true;
-    }
-  }
-  return false;
-}
-
-/** Returns the lab values that a remark in brackets names, if the rest implies no other analyte. */
-export function findLabValuesByRemark(name: string): LabValue[] {
-  const { head, remarks } = splitRemarks(name);
-  const qualifiers = listStems(head).filter(isDistinguishingStem);
-  return [...new Set(remarks.flatMap(findLabValuesByParts))].filter((labValue) =>
-    qualifiers.every((stem) => isInVocabulary(labValue, stem)),
-  );
-}
-
-/** Whether most words of `name` outside brackets occur in the names of `labValue`. */
-export function sharesWordsWith(name: string, labValue: LabValue): boolean {
-  const stems = listStems(splitRemarks(name).head);
-  const sharedStems = stems.filter((stem) => isInVocabulary(labValue, stem));
-  return (
-    sharedStems.length > 0 &&
-    sharedStems.length >= stems.length / 2 &&
-    findLabValuesByParts(splitRemarks(name).head).length === 0 &&
-    stems.length > 1
-  );
-}
-
-/** Returns the lab values that `name` denotes up to a comma or a dash, after which a method may follow. */
-export function findLabValuesByPrefix(name: string): LabValue[] {
-  const [prefix = '', ...suffixes] = name.split(/, | - /);
-  const changesAnalyte = listStems(suffixes.join(' ')).some(
-    (stem) =>
-      isDistinguishingStem(stem) || stem.length < 3 || findLabValuesByStems([stem]).length > 0,
-  );
-  return suffixes.length === 0 || changesAnalyte ? [] : findLabValuesByParts(prefix);
 }

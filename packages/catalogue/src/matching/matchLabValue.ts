@@ -2,11 +2,14 @@ import { convertValue, isDefinitionUnit, isKnownUnit, parseUnit } from '@venula/
 import type { LabValue } from '../schema.ts';
 import { findLabValuesByParts } from './findByParts.ts';
 import {
-  findLabValuesByAbbreviation,
   containsNameOf,
   findLabValuesByPrefix,
   findLabValuesByRemark,
+  findMentionedLabValues,
   sharesWordsWith,
+} from './findByFragment.ts';
+import {
+  findLabValuesByAbbreviation,
   findLabValuesByMisspelling,
   findLabValuesByVocabulary,
 } from './findBySimilarName.ts';
@@ -130,4 +133,15 @@ export function matchLabValue(query: MatchQuery): LabValueMatch | null {
   const candidates = findLabValuesByPrintedName(query.name);
   if (candidates.length > 0) return selectCandidate(candidates, specimenQuery);
   return matchApproximately(analyte, specimenQuery);
+}
+
+/** Returns the lab value that a name mentions among unknown words. It needs further evidence. */
+export function findMentionedLabValue(query: MatchQuery): LabValue | null {
+  if (query.name.length > MAX_NAME_LENGTH) return null;
+  const { analyte, specimen } = splitSpecimen(query.name);
+  const candidates = findMentionedLabValues(analyte).filter((labValue) =>
+    acceptsUnit(labValue, query.unit),
+  );
+  const match = selectCandidate(candidates, { ...query, specimen: specimen ?? query.specimen });
+  return match?.isCertain ? match.labValue : null;
 }

@@ -69,20 +69,21 @@ const NEUTRAL_STEMS = createStemSet(
    im in en de del la el los of the by por nach mit using with method methode método test
    level levels nivel wert spiegel determinación dosaje dosificación bestimmung measurement
    formel equation ecuación abbreviated observation unidades units est estimación estimation
-   count ct recuento rcto rec rto conteo cuenta zahl anzahl
+   lvl result estimate abschätzung estandarizado kompensiert compensado homogen mikr hämolysat
+   cómputo contaje número num count ct recuento rcto rec rto conteo cuenta zahl anzahl
    eclia clia cmia cia elisa elfa eia ria ia feia lia hplc lcms lc ms icp gc aas oes cleia eclia ecl clia ifa god pap chod bcg biuret ise ifcc jaffe idms dgkc
    enzymatisch enzymatic enzimático enz enzym kinetisch kinetic cinético hexokinase
    photometrisch turbidimetrisch nephelometrisch immunologisch quimioluminiscencia
    roche abbott siemens beckman clauss westergren friedewald
    berechnet ber errechnet rechnerisch calculated calc calculado estimated estimado geschätzt
-   quantitativ quant qn cuantitativo automated auto automatizado maschinell masch mikroskopisch
+   quantitativ quant qn cuantitativo automated auto automatizado semiautomatizado manual maschinell masch mikroskopisch
    standardised standardized generation gen generación opt optimiert reflex w
    direktmessung gemessen measured medido`,
 );
 
 /** Words that a name may add without changing the analyte, unless the catalogue says otherwise. */
 const OPTIONAL_STEMS = createCanonicalSet(
-  `total absolute relativ rel percent percentage porcentaje prozent valor value basal
+  `total absolute relativ rel percent percentage porcentaje prozent proz anteil típicos valor value basal
    fasting nüchtern nü ayunas ayuno concentration konzentration concentración conc aktivität activity
    ultrasensible ultrasensitiv sensitiv granulozyten parcial reciente aislada espontánea una micción`,
 );

@@ -5,6 +5,9 @@ const REWRITES: [RegExp, string][] = [
   // "n." is short for "nach", while the N of "Harnstoff-N" is nitrogen.
   [/\bn\. ?(?=[a-z])|\bi\. ?(?=[a-z]{4})|\bno\.? (?=de )/g, ''],
   [/^h\. ?(?=[a-z]{5})/, 'hormona '],
+  // Colombia's official test names: "Glucosa en suero u otro fluido diferente a orina".
+  [/\bu otros? fluidos?(?: diferentes? a orina)?/, ''],
+  [/\b(?:unido|ligado) a\b|\/ ?100 (?:leuko|wbc)\w*/g, ''],
   [/^se (?=[a-z]{3})/, ''],
   // The temperature of an enzyme assay, its generation, and the body surface of a filtration rate.
   [/\b(?:25|30|37) ?(?:°|o(?= ?c)) ?c?/g, ''],

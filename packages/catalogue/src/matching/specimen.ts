@@ -1,5 +1,5 @@
-import { foldText } from '@venula/domain';
 import type { LabValue } from '../schema.ts';
+import { normalizeName } from './normalizeName.ts';
 
 /** Serum, plasma and whole blood are one group, because reports rarely tell them apart. */
 export type SpecimenGroup = 'blood' | 'urine' | 'other';
@@ -19,7 +19,7 @@ export function getSpecimenGroup({ specimen }: LabValue): SpecimenGroup {
 
 /** Splits "Kalium im Urin" into the analyte's name and its specimen. */
 export function splitSpecimen(name: string): { analyte: string; specimen: SpecimenGroup | null } {
-  const foldedName = foldText(name);
+  const foldedName = normalizeName(name);
   for (const [specimen, pattern] of SPECIMEN_WORDS) {
     const analyte = foldedName.replace(pattern, ' ');
     if (analyte !== foldedName) return { analyte: specimen === 'blood' ? name : analyte, specimen };

@@ -5,6 +5,7 @@ import type { LabValue } from '../schema.ts';
 const VARIANT_IDS = [
   ['hba1c', 'hba1c-ifcc'],
   ['lipoprotein-a', 'lipoprotein-a-molar'],
+  ['mch', 'mchc'],
   ['rdw-cv', 'rdw-sd'],
   ['quick', 'prothrombin-time'],
   ['ck-mb', 'ck-mb-mass'],

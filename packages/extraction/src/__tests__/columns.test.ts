@@ -107,6 +107,32 @@ describe('column order', () => {
     ).toEqual(['sodium 140 mmol/L', 'glucose 121 mg/dL']);
   });
 
+  it('reads right-aligned results under the last word of their heading', () => {
+    expect(
+      listResults(`
+        Test      Current Result and Flag   Units
+        Sodium                        140   mmol/L
+        Chloride                      101   mmol/L`),
+    ).toEqual(['sodium 140 mmol/L', 'chloride 101 mmol/L']);
+  });
+
+  it('leaves the headings behind where a row contradicts them', () => {
+    expect(
+      listResults(`
+        Analyse    Referenz   Einheit   Ergebnis
+        Ferritin   30-400     ng/ml     63
+        TSH        1,9        mU/l      0,3-4,2
+        GPT        22         U/l       < 50`),
+    ).toEqual(['ferritin 63 ng/ml', 'tsh 1.9 mU/l', 'alt 22 U/l']);
+  });
+
+  it('gives one range after two results to the result that it fits', () => {
+    expect(listRanges('Linfocitos   32 %   2.304 /mm3   (20 - 45)')).toEqual([
+      [20, 45],
+      [undefined, undefined],
+    ]);
+  });
+
   it('ignores numeric codes beside a headed result column', () => {
     expect(
       listResults(`

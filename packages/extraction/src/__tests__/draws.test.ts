@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { listDatedResults, listWarnings } from '../../test/parseText.ts';
+import { listDatedResults, listWarnings, parseText } from '../../test/parseText.ts';
 
 describe('dates as columns', () => {
   it('assigns results by position where cells are empty', () => {
@@ -36,6 +36,17 @@ describe('dates as columns', () => {
         Uhrzeit               08:15      07:40
         Ferritin    ng/ml     41         63`),
     ).toEqual(['2023-10-05 ferritin 41', '2024-01-19 ferritin 63']);
+  });
+
+  it('gives each draw its own unit and range', () => {
+    const { candidates } = parseText(`
+                  19.01.2024              05.10.2023
+      Glucose     92   mg/dl   70-100     5,3   mmol/l   3,9-5,6`);
+
+    expect(candidates.map(({ printedRange }) => printedRange)).toEqual([
+      { low: 70, high: 100, unit: 'mg/dl' },
+      { low: 3.9, high: 5.6, unit: 'mmol/l' },
+    ]);
   });
 
   it('joins dates whose year wraps', () => {

@@ -97,6 +97,16 @@ describe('several pages', () => {
     expect(report).toMatchObject({ candidates: [{ value: 63 }], unreadPageNumbers: [2] });
   });
 
+  it('lets the caller stop before OCR starts', async () => {
+    const onOcrRequired = () => {
+      throw new Error('OCR is required');
+    };
+
+    await expect(extractReport([CORRUPT_JPEG], { today: TODAY, onOcrRequired })).rejects.toThrow(
+      'OCR is required',
+    );
+  });
+
   it('does not count blank pages as scans', async () => {
     const blankPages = Array(IMPORT_LIMITS.maxOcrPageCount + 1).fill(() => {});
 

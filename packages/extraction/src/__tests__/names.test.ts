@@ -25,6 +25,21 @@ describe('names', () => {
     ]);
   });
 
+  it('proposes with a warning a value that an unknown name mentions and whose range it has', () => {
+    expect(
+      parseText('Kalium Flammenphotometrie   4,2   mmol/l   3,5 - 5,1').candidates,
+    ).toMatchObject([
+      {
+        proposedLabValueId: 'potassium',
+        warnings: expect.arrayContaining([{ code: 'uncertain_match' }]),
+      },
+    ]);
+  });
+
+  it('proposes nothing for a mentioned value with another range', () => {
+    expect(listResults('IgE Birke   1,2   kU/l   < 0,35')).toEqual(['"IgE Birke" 1.2 kU/l']);
+  });
+
   it('does not take the code of a specimen for the name', () => {
     expect(
       listResults(`

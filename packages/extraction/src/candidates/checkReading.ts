@@ -7,6 +7,7 @@ import {
   type PrintedRange,
 } from '@venula/domain';
 import { isOcrCell } from '../cells/cell.ts';
+import { contradictsCatalogueRange } from './compareWithCatalogueRange.ts';
 import { getExcessFactor } from './parsePrintedNumber.ts';
 import { isTableResult, type Reading } from './reading.ts';
 
@@ -29,6 +30,14 @@ function hasUncertainPosition(reading: Reading, { isTabular }: ReportStyle): boo
 
 function getComparableRange({ printedRange, unit }: Reading): PrintedRange | null {
   return printedRange !== null && areUnitsEquivalent(printedRange.unit, unit) ? printedRange : null;
+}
+
+function hasUncertainMatch({ match, printedRange }: Reading): boolean {
+  if (match === null) return false;
+  return (
+    !match.isCertain ||
+    (printedRange !== null && contradictsCatalogueRange(match.labValue, printedRange))
+  );
 }
 
 function hasUncertainUnit({ match, unit }: Reading): boolean {
@@ -54,7 +63,7 @@ function contradictsFlag(reading: Reading): boolean {
 }
 
 const CHECKS: [ImportWarningCode, (reading: Reading, style: ReportStyle) => boolean][] = [
-  ['uncertain_match', ({ match }) => match?.isCertain === false],
+  ['uncertain_match', hasUncertainMatch],
   ['uncertain_value', hasUncertainPosition],
   ['uncertain_unit', hasUncertainUnit],
   [

@@ -22,7 +22,7 @@ function isDecoration(cell: Cell): boolean {
   return cell.kind === 'text' && !/[\p{L}\d]/u.test(cell.text);
 }
 
-export function readCells(tokens: TextToken[], fontSize: number, today: IsoDate): Cell[] {
+function readCells(tokens: TextToken[], fontSize: number, today: IsoDate): Cell[] {
   const lineText = createLineText(tokens, fontSize);
   const lexemes = mergeLexemes(lineText.text, scanLexemes(lineText.text, today));
   const cells = lexemes.map((lexeme) => createCell(lineText, lexeme));

@@ -18,7 +18,7 @@ export const TEXT_RESULT = createStickyPattern([
 
 const HIGH_FLAG = String.raw`\++|[↑▲⬆⇑↗]+|hh?|hi|high|hoch|erh[öo]ht|alt[oa]|elevad[oa]|above(?: high)?(?: reference)?(?: limit| range| normal)?`;
 const LOW_FLAG = String.raw`-+|[↓▼⬇⇓↘]+|ll?|lo|low|niedrig|erniedrigt|vermindert|baj[oa]|disminuid[oa]|below(?: low)?(?: reference)?(?: limit| range| normal)?`;
-const OTHER_FLAG = String.raw`[*#!]+|abnormal|borderline|critical|[\p{So}\p{Co}]+`;
+const OTHER_FLAG = String.raw`(?<=\s[(\[])[abn](?=[)\]] \d)|[*#!]+|abnormal|borderline|critical|[\p{So}\p{Co}]+`;
 
 /** A symbol may be joined to the number that follows it, as in "*244". */
 export const FLAG = new RegExp(

@@ -4,6 +4,12 @@ import { recognizePage } from '../ocr/index.ts';
 import type { TextToken, TokenPage } from '../textToken.ts';
 import { listPageSources, type PageSource } from './listPageSources.ts';
 
+export interface PageListeners {
+  onProgress?: (progress: ImportProgress) => void;
+  /** Called before any OCR starts. An error that it throws ends the extraction. */
+  onOcrRequired?: () => void;
+}
+
 export interface PageFailure {
   pageNumber: number;
   error: ExtractionError;
@@ -23,9 +29,10 @@ function createPageFailure(pageNumber: number, cause: unknown): PageFailure {
 /** Reads all pages concurrently. A page that fails is listed and does not stop the others. */
 export async function readPages(
   files: Uint8Array[],
-  onProgress?: (progress: ImportProgress) => void,
+  { onProgress, onOcrRequired }: PageListeners,
 ): Promise<{ pages: TokenPage[]; failures: PageFailure[] }> {
   const sources = await listPageSources(files);
+  if (sources.some((source) => source.kind === 'image')) onOcrRequired?.();
   let readPageCount = 0;
   onProgress?.({ readPageCount, pageCount: sources.length });
 

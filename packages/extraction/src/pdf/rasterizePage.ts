@@ -22,7 +22,8 @@ function renderPage(file: Uint8Array, pageNumber: number): Promise<Uint8Array> {
     const scale = Math.min(DOTS_PER_INCH / POINTS_PER_INCH, maxScale);
     const viewport = page.getViewport({ scale });
     const canvas = createCanvas(Math.ceil(viewport.width), Math.ceil(viewport.height));
-    await page.render({ canvas, viewport }).promise;
+    // pdf.js draws on this canvas in Node, but declares the parameter as the browser's element.
+    await page.render({ canvas: canvas as never, viewport }).promise;
     const raw = { width: canvas.width, height: canvas.height, channels: 4 } as const;
     const image = sharp(canvas.data(), { raw }).removeAlpha().toColourspace('b-w');
     return image.png({ compressionLevel: 1 }).toBuffer();

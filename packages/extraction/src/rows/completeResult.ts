@@ -4,7 +4,8 @@ import { splitSegments, type Cell } from '../cells/cell.ts';
 import { isRangeLabel } from '../cells/vocabulary.ts';
 import type { Columns } from '../tables/inferColumns.ts';
 import { findRanges } from './findRanges.ts';
-import { findRowUnit, type PrintedResult } from './readRowResults.ts';
+import { findRowUnit } from './findUnit.ts';
+import type { PrintedResult } from './readRowResults.ts';
 import type { NameContext } from './resolveName.ts';
 import type { Row } from './splitRows.ts';
 

@@ -10,9 +10,8 @@ export interface RangeText {
   unit: string;
   /** Whether it holds only for a sex, an age or a risk tier, which the report leaves open. */
   isConditional: boolean;
-  /** Whether it follows results in several units, and may be the range of any of them. */
+  /** Whether its row has results in several units, and may be the range of any of them. */
   isShared?: boolean;
-  left: number;
 }
 
 const NORMAL_TIER =
@@ -41,7 +40,7 @@ export function findRanges(cells: Cell[], resultCells: Cell[], columns: Columns)
   const otherCells = cells.filter((cell) => !resultCells.includes(cell));
   function createRangeText(cell: Cell, text: string): RangeText {
     const unit = getUnitText(findUnitAfter(cells, cell));
-    return { text, unit, isConditional: isConditional(findLabel(cells, cell)), left: cell.left };
+    return { text, unit, isConditional: isConditional(findLabel(cells, cell)) };
   }
 
   const [low, high] = findLimitPair(

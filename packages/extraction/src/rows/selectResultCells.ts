@@ -58,7 +58,7 @@ function isAdditionalResult({ cells }: Row, cell: Cell, headedNumbers: Cell[]): 
 
 /** Selects the numbers of a row that are results, current or previous, from left to right. */
 export function selectResultCells(row: Row, columns: Columns): Cell[] {
-  const numbers = listRowNumbers(row);
+  const numbers = listRowNumbers(row, columns);
   const currentNumbers = numbers.filter((cell) => columns.get(cell)?.role !== 'previous');
   const headedNumbers = numbers.filter((cell) => {
     const column = columns.get(cell);

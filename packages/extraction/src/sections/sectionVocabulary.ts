@@ -41,7 +41,7 @@ function readBloodGas(foldedTitle: string): Section['bloodGas'] {
 /** Returns the specimens that `text` names. */
 export function findSpecimens(text: string): SpecimenGroup[] {
   const foldedText = foldText(text).replace(
-    /(?:occult|okkultes) bl\w+|sangre (?:oculta|en)|blut im/,
+    /(?:occult|okkultes) bl\w+|sangre (?:oculta|en)|blut im|diferentes? a orina/,
     '',
   );
   return SPECIMEN_PATTERNS.filter(([, pattern]) => pattern.test(foldedText)).map(

@@ -43,7 +43,7 @@ const HEADING_PHRASES: [ColumnRole, string][] = [
   ],
   [
     'result',
-    String.raw`(?:(?:aktuell\w*|ihre?|current|your|observed|test|patient) )?(?:(?:mess)?ergebnis(?:se)?|erg\.|resultate?|(?:mess|ist)?werte?|befund|results?|values?|resultados?|valor(?:es)?)(?: (?:actual|hallados?|obtenidos?|aktuell|vom))?|aktuell|ist|current|actual|absolut[oe]?s?|relativ[oe]?s?`,
+    String.raw`(?:(?:aktuell\w*|ihre?|current|your|observed|test|patient) )?(?:(?:mess)?ergebnis(?:se)?|erg\.|resultate?|(?:mess|ist)?werte?|befund|results?|values?|resultados?|valor(?:es)?)(?: (?:actual|hallados?|obtenidos?|aktuell|vom|and flag))?|aktuell|ist|current|actual|absolut[oe]?s?|relativ[oe]?s?`,
   ],
   [
     'name',

@@ -1,4 +1,6 @@
 import { isPlainNumber, type Cell } from '../cells/cell.ts';
+import { getGap } from '../layout/geometry.ts';
+import { findMinimum } from '../statistics.ts';
 import type { ColumnRole } from './headingVocabulary.ts';
 import { inferLimitCells } from './inferLimitCells.ts';
 import { clusterCells, findHeadingAbove, matchHeadings, type Cluster } from './matchHeadings.ts';
@@ -31,6 +33,24 @@ function setInferredRole(columns: Columns, cells: Cell[], role: ColumnRole): voi
   for (const cell of cells) {
     columns.set(cell, { left: cell.left, right: cell.right, role, isInferred: true });
   }
+}
+
+/**
+ * Numbers that are aligned away from their heading can lie under its neighbour, as under the "Flag"
+ * of "Result Flag". A result heading with few numbers of its own takes the nearest such column.
+ */
+function claimResultColumn(clusters: Cluster[], headings: Heading[], columns: Columns): void {
+  const resultHeadings = headings.filter(({ role }) => role === 'result');
+  const [heading] = resultHeadings;
+  if (heading === undefined || resultHeadings.length > 1) return;
+  const headedCount = [...columns.values()].filter((other) => other === heading).length;
+  const numberClusters = clusters.filter(
+    (cluster) => inferRole(cluster) === 'result' && cluster.cells.length > headedCount,
+  );
+  const cells = findMinimum(numberClusters, (cluster) => getGap(cluster, heading))?.cells ?? [];
+  const misplacedCells = cells.filter((cell) => columns.get(cell)?.role === 'other');
+  if (misplacedCells.length <= 2 * headedCount) return;
+  for (const cell of misplacedCells) columns.set(cell, heading);
 }
 
 function inferOpenColumns(clusters: Cluster[], columns: Columns): void {
@@ -67,6 +87,7 @@ export function inferColumns(rows: Cell[][], headings: Heading[]): Columns {
     const heading = findHeadingAbove(cell, headings);
     if (heading !== undefined) columns.set(cell, heading);
   }
+  claimResultColumn(clusters, headings, columns);
   inferOpenColumns(clusters, columns);
   // Under several headings for results, three numbers a row are three results.
   if (headings.filter(isResultHeading).length <= 1) inferLimitColumns(rows, clusters, columns);

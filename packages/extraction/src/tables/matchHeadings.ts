@@ -1,4 +1,4 @@
-import type { Cell } from '../cells/cell.ts';
+import { isPlainNumber, type Cell } from '../cells/cell.ts';
 import { getCenterX, getGap, type Span } from '../layout/geometry.ts';
 import { computeSum, findMinimum } from '../statistics.ts';
 import type { ColumnRole } from './headingVocabulary.ts';
@@ -11,7 +11,7 @@ export interface Cluster extends Span {
 
 const NON_NUMERIC_ROLES: ColumnRole[] = ['name', 'unit', 'date'];
 
-export function canHeadNumbers(heading: Heading): boolean {
+function canHeadNumbers(heading: Heading): boolean {
   return !NON_NUMERIC_ROLES.includes(heading.role);
 }
 
@@ -80,7 +80,12 @@ export function matchHeadings(clusters: Cluster[], headings: Heading[]): Map<Cel
       if (heading !== undefined) columns.set(cell, heading);
     }
   }
-  const takenHeadings = new Set(columns.values());
+  // A range beside each result can lie under the heading that the results are shifted from.
+  const takenHeadings = new Set(
+    [...columns]
+      .filter(([cell, heading]) => heading.role !== 'result' || isPlainNumber(cell))
+      .map(([, heading]) => heading),
+  );
   for (const { cluster, heading } of matchShiftedClusters(
     shiftedClusters,
     headings,

@@ -1,7 +1,9 @@
-import { isOcrCell, type Line } from '../cells/cell.ts';
+import { isOcrCell, isPlainNumber, type Cell, type Line } from '../cells/cell.ts';
 import { isResultLine } from '../cells/lineContent.ts';
 import type { DatedLine } from '../dates/assignDrawDates.ts';
 import type { DateMentions } from '../dates/findDateMentions.ts';
+import type { ColumnRole } from './headingVocabulary.ts';
+import { findHeadingAbove } from './matchHeadings.ts';
 import { mergeStackedHeadings, readHeader } from './readHeader.ts';
 import { isResultHeading, type Heading } from './readHeadings.ts';
 
@@ -23,6 +25,19 @@ function getContinuedHeadings(table: Table | undefined, firstLine: Line | undefi
   if (table === undefined || lastLine === undefined || firstLine === undefined) return [];
   const hasOcrCells = [...lastLine.cells, ...firstLine.cells].some(isOcrCell);
   return lastLine.pageNumber === firstLine.pageNumber || !hasOcrCells ? table.headings : [];
+}
+
+/** A range under "Result" and a number under "Range" show that another table has begun. */
+function contradictsHeadings(line: Line | undefined, headings: Heading[]): boolean {
+  const cells = line?.cells.filter((cell) => cell.startsSegment) ?? [];
+  const hasCellUnder = (role: ColumnRole, test: (cell: Cell) => boolean) =>
+    cells.some((cell) => test(cell) && findHeadingAbove(cell, headings)?.role === role);
+  const hasResult = hasCellUnder('result', isPlainNumber);
+  return (
+    !hasResult &&
+    hasCellUnder('result', ({ kind }) => kind === 'range') &&
+    hasCellUnder('range', isPlainNumber)
+  );
 }
 
 /** Splits `lines` into runs that each end with a row of results, except possibly the last. */
@@ -50,6 +65,10 @@ export function splitTables(panels: DatedLine[][], mentions: DateMentions): Tabl
       table.lines.push(...run.slice(0, bodyStart));
       if (header !== null) {
         table = { headings: inheritDateHeadings(header.headings, table.headings), lines: [] };
+        tables.push(table);
+      }
+      if (header === null && contradictsHeadings(run.at(-1), table.headings)) {
+        table = { headings: [], lines: [] };
         tables.push(table);
       }
       table.lines.push(...run.slice(bodyStart));
