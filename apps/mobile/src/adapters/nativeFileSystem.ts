@@ -1,12 +1,15 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
+import { Platform } from 'react-native';
+import { v4 as createUuid } from 'uuid';
 import type { FileSystem } from '../ports';
 
 export const SHARING_DIRECTORY_NAME = 'Sharing';
+const DOCUMENT_DIRECTORY_NAME = 'DocumentPicker';
 
 /** Where the Expo modules and `nativeSharing` write, within the cache directory. */
 const TEMPORARY_DIRECTORY_NAMES = [
-  'DocumentPicker',
+  DOCUMENT_DIRECTORY_NAME,
   'ImagePicker',
   'ImageManipulator',
   'Print',
@@ -17,14 +20,27 @@ export function deleteIfPresent(entry: File | Directory): void {
   if (entry.exists) entry.delete();
 }
 
+async function moveToCache(file: File): Promise<void> {
+  const directory = new Directory(Paths.cache, DOCUMENT_DIRECTORY_NAME);
+  directory.create({ idempotent: true });
+  await file.move(new File(directory, createUuid() + file.extension));
+}
+
 export const nativeFileSystem: FileSystem = {
   async pickDocument(type) {
-    // Android providers report no reliable MIME type for CSV and JSON files.
-    const result = await getDocumentAsync({ type: type === 'pdf' ? 'application/pdf' : '*/*' });
+    // iOS puts a copy in the app's tmp directory, and `copyToCacheDirectory` would leave it there.
+    const isCopiedBySystem = Platform.OS === 'ios';
+    const result = await getDocumentAsync({
+      // Android providers report no reliable MIME type for CSV and JSON files.
+      type: type === 'pdf' ? 'application/pdf' : '*/*',
+      copyToCacheDirectory: !isCopiedBySystem,
+    });
     const asset = result.assets?.[0];
     if (asset === undefined) return null;
-    const { uri, name, mimeType = 'application/octet-stream' } = asset;
-    return { uri, name, mimeType, sizeBytes: new File(uri).size };
+    const { name, mimeType = 'application/octet-stream' } = asset;
+    const file = new File(asset.uri);
+    if (isCopiedBySystem) await moveToCache(file);
+    return { uri: file.uri, name, mimeType, sizeBytes: file.size };
   },
 
   readBytes: (file) => new File(file.uri).bytes(),

@@ -4,6 +4,7 @@ import { ImageManipulator } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
 import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
+import { Platform } from 'react-native';
 import { nativeFileSystem } from '../nativeFileSystem';
 import { nativePhotoPicker } from '../nativePhotoPicker';
 import { nativeSharing } from '../nativeSharing';
@@ -106,6 +107,20 @@ describe('the file system', () => {
       sizeBytes: 3,
     });
   });
+
+  if (Platform.OS === 'ios') {
+    it("leaves no copy of a picked document in the system's inbox", async () => {
+      const { uri } = await createCacheFile('Inbox', 'report.pdf');
+      getDocumentAsync.mockResolvedValue({
+        canceled: false,
+        assets: [{ uri, name: 'report.pdf' }],
+      });
+
+      await nativeFileSystem.pickDocument('pdf');
+
+      expect(new File(uri).exists).toBe(false);
+    });
+  }
 
   it('returns null for a cancelled picker', async () => {
     getDocumentAsync.mockResolvedValue({ canceled: true, assets: null });
