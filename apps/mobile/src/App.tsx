@@ -3,20 +3,19 @@ import { NavigationContainer } from '@react-navigation/native';
 import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
-import * as SystemUI from 'expo-system-ui';
 import { useEffect, useMemo, type ReactNode } from 'react';
-import { useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { ErrorBoundary } from './components/ErrorBoundary';
 import { DataProvider, usePreferences, useSession } from './data';
-import { DesignSystemProvider, FONT_ASSETS, PALETTES, type ColorScheme } from './design-system';
+import { DesignSystemProvider, FONT_ASSETS } from './design-system';
 import { getDeviceLanguage, I18nProvider, useI18n } from './i18n';
 import { createNavigationTheme } from './navigation/createNavigationTheme';
 import { RootNavigator } from './navigation/RootNavigator';
 import type { Services } from './ports';
 import { ServicesProvider } from './ports/ServicesProvider';
+import { useAppliedColorScheme } from './useAppliedColorScheme';
 
 void SplashScreen.preventAutoHideAsync();
 
@@ -57,20 +56,10 @@ function SplashGate(): ReactNode {
   );
 }
 
-function usePreferredColorScheme(): ColorScheme {
-  const { theme } = usePreferences();
-  const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
-  return theme === 'system' ? systemScheme : theme;
-}
-
 function ThemedApp(): ReactNode {
   const { t } = useI18n();
-  const colorScheme = usePreferredColorScheme();
+  const colorScheme = useAppliedColorScheme();
   const navigationTheme = useMemo(() => createNavigationTheme(colorScheme), [colorScheme]);
-
-  useEffect(() => {
-    void SystemUI.setBackgroundColorAsync(PALETTES[colorScheme].background);
-  }, [colorScheme]);
 
   return (
     <NavigationContainer

@@ -24,6 +24,7 @@ const browserConnectivity: Connectivity = {
 
 const browserDevice: Device = {
   openSystemSettings: () => Promise.resolve(alert('On a phone, this opens the system settings.')),
+  setTheme: () => {},
   playHaptic: () => {},
   keepAwake: () => () => {},
 };

@@ -80,6 +80,7 @@ export function createInMemoryDevice(): InMemoryDevice {
       device.hasOpenedSettings = true;
       return Promise.resolve();
     },
+    setTheme: () => {},
     playHaptic: (kind) => void device.haptics.push(kind),
     keepAwake() {
       device.isKeptAwake = true;

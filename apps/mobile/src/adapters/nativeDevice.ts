@@ -1,12 +1,11 @@
 import * as Haptics from 'expo-haptics';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
-import { Linking, Platform } from 'react-native';
+import { Appearance, Linking, Platform } from 'react-native';
 import { ignoreError } from '../data/core/errors';
 import type { Device, HapticKind } from '../ports';
 
 const IOS_NOTIFICATIONS = {
   success: Haptics.NotificationFeedbackType.Success,
-  warning: Haptics.NotificationFeedbackType.Warning,
   error: Haptics.NotificationFeedbackType.Error,
 };
 
@@ -14,7 +13,6 @@ const IOS_NOTIFICATIONS = {
 const ANDROID_HAPTICS = {
   selection: Haptics.AndroidHaptics.Clock_Tick,
   success: Haptics.AndroidHaptics.Confirm,
-  warning: Haptics.AndroidHaptics.Long_Press,
   error: Haptics.AndroidHaptics.Reject,
 };
 
@@ -28,6 +26,8 @@ let keepAwakeCount = 0;
 
 export const nativeDevice: Device = {
   openSystemSettings: () => Linking.openSettings(),
+
+  setTheme: (theme) => Appearance.setColorScheme(theme === 'system' ? 'auto' : theme),
 
   playHaptic(kind) {
     performHaptic(kind).catch(ignoreError);

@@ -15,7 +15,7 @@ export interface DatePickerProps {
   language: Language;
   /** `field` is the accessible name, and `value` the date as the field displays it. */
   labels: { field: string; value: string; confirm: string; cancel: string };
-  /** For the iOS sheet. Android's dialog follows the system theme. */
+  /** For the iOS sheet. Android's dialog follows `Device.setTheme`. */
   appearance: {
     colorScheme: 'light' | 'dark';
     backgroundColor: string;

@@ -1,6 +1,6 @@
 import * as Haptics from 'expo-haptics';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
-import { Platform } from 'react-native';
+import { Appearance, Platform } from 'react-native';
 import { nativeDevice } from '../nativeDevice';
 
 jest.mock('expo-keep-awake', () => ({
@@ -23,6 +23,17 @@ it("plays the platform's own success feedback", () => {
   expect(calls).toEqual(
     Platform.select({ ios: [[['success']], []], android: [[], [['confirm']]] }),
   );
+});
+
+it.each([
+  ['dark', 'dark'],
+  ['system', 'auto'],
+])('applies the theme %s as the colour scheme %s', (theme, expected) => {
+  const setColorScheme = jest.spyOn(Appearance, 'setColorScheme').mockImplementation(() => {});
+
+  nativeDevice.setTheme(theme);
+
+  expect(setColorScheme).toHaveBeenLastCalledWith(expected);
 });
 
 it('releases only the keep-awake lock of its caller', async () => {
