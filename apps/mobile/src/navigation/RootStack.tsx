@@ -1,5 +1,6 @@
-import { createStackNavigator } from '@react-navigation/stack';
+import { createStackNavigator, type StackNavigationOptions } from '@react-navigation/stack';
 import type { ReactNode } from 'react';
+import { Platform } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { EmailVerificationScreen } from '../screens/auth/EmailVerificationScreen';
 import { PasswordResetScreen } from '../screens/auth/PasswordResetScreen';
@@ -31,6 +32,12 @@ import { TabNavigator } from './TabNavigator';
 
 const Stack = createStackNavigator<RootParamList>();
 
+/** The stack turns off the swipe back together with the animation, so iOS gets a cross-fade. */
+const REDUCED_MOTION_OPTIONS: StackNavigationOptions =
+  Platform.OS === 'ios'
+    ? { animation: 'fade', gestureDirection: 'horizontal' }
+    : { animation: 'none' };
+
 type Audience = 'visitor' | 'newUser' | 'patient';
 
 /** The first screen that is rendered for `audience` is the one that opens. */
@@ -41,7 +48,7 @@ export function RootStack({ audience }: { audience: Audience }): ReactNode {
       screenOptions={{
         headerShown: false,
         cardStyle: { flex: 1 },
-        animation: isMotionReduced ? 'none' : undefined,
+        ...(isMotionReduced && REDUCED_MOTION_OPTIONS),
       }}
     >
       {audience === 'visitor' && (

@@ -22,13 +22,19 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
   const { hasSideRail, tabBarOffset } = useLayout();
   const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
 
+  function openTab(route: { key: string; name: string }): void {
+    // A tab that is already open scrolls to its top on this event.
+    navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
+    navigation.navigate(route.name);
+  }
+
   const buttons = state.routes.map((route, index) => (
     <TabButton
       key={route.key}
       name={route.name as keyof TabParamList}
       isSelected={index === state.index}
       isInRail={hasSideRail}
-      onPress={() => navigation.navigate(route.name)}
+      onPress={() => openTab(route)}
     />
   ));
 

@@ -34,6 +34,9 @@ export function TabButton({ name, isSelected, isInRail, onPress }: TabButtonProp
       role="tab"
       aria-label={label}
       aria-selected={isSelected}
+      // The label does not grow with the text size, so iOS magnifies it on a long press.
+      accessibilityShowsLargeContentViewer
+      accessibilityLargeContentTitle={label}
       onPress={onPress}
       style={{ flexGrow: isInRail ? 0 : 1 }}
     >

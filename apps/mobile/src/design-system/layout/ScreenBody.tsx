@@ -1,7 +1,10 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
-import { useState, type ReactNode } from 'react';
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import { useImperativeHandle, useRef, useState, type ReactNode, type Ref } from 'react';
 import { RefreshControl, type ScrollViewProps } from 'react-native';
-import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import {
+  KeyboardAwareScrollView,
+  type KeyboardAwareScrollViewRef,
+} from 'react-native-keyboard-controller';
 import { YStack } from 'tamagui';
 import { SCREEN_GAP } from '../theme/metrics';
 import { useColors } from '../theme/useColors';
@@ -21,9 +24,6 @@ export interface ScreenContentProps<Item> {
     | 'renderItem'
     | 'keyExtractor'
     | 'getItemType'
-    | 'extraData'
-    | 'numColumns'
-    | 'ItemSeparatorComponent'
     | 'ListEmptyComponent'
     | 'ListFooterComponent'
   >;
@@ -31,15 +31,21 @@ export interface ScreenContentProps<Item> {
   onRefresh?: () => Promise<unknown>;
 }
 
+export interface ScreenBodyHandle {
+  scrollToTop: () => void;
+}
+
 interface ScreenBodyProps<Item> extends ScreenContentProps<Item> {
+  ref?: Ref<ScreenBodyHandle>;
   padding: { top: number; bottom: number; side: number };
   /** The height of a footer that rides on the keyboard. */
   footerHeight?: number;
   onScrolledChange: (isScrolled: boolean) => void;
 }
 
-/** The scrolling part of `TabScreen` and `StackScreen`. */
+/** The scrolling part of every screen. */
 export function ScreenBody<Item>({
+  ref,
   children,
   list,
   onRefresh,
@@ -49,6 +55,15 @@ export function ScreenBody<Item>({
 }: ScreenBodyProps<Item>): ReactNode {
   const colors = useColors();
   const [isRefreshing, setIsRefreshing] = useState(false);
+  const listRef = useRef<FlashListRef<Item>>(null);
+  const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
+
+  useImperativeHandle(ref, () => ({
+    scrollToTop() {
+      listRef.current?.scrollToOffset({ offset: 0, animated: true });
+      scrollViewRef.current?.scrollTo({ y: 0 });
+    },
+  }));
 
   function startRefresh(): void {
     setIsRefreshing(true);
@@ -82,7 +97,10 @@ export function ScreenBody<Item>({
       <FlashList
         {...scrollProps}
         {...list}
+        ref={listRef}
         automaticallyAdjustKeyboardInsets
+        // Android has no keyboard insets, so the last rows would stay behind the keyboard.
+        keyboardDismissMode="on-drag"
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={contentPadding}
         ListHeaderComponent={<YStack gap={SCREEN_GAP}>{children}</YStack>}
@@ -93,6 +111,7 @@ export function ScreenBody<Item>({
   return (
     <KeyboardAwareScrollView
       {...scrollProps}
+      ref={scrollViewRef}
       bottomOffset={footerHeight + FIELD_CLEARANCE}
       contentContainerStyle={{ ...contentPadding, flexGrow: 1 }}
     >

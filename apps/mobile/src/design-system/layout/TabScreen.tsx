@@ -1,11 +1,12 @@
-import { use, useState, type ReactNode } from 'react';
+import { useScrollToTop } from '@react-navigation/native';
+import { use, useRef, useState, type ReactNode } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { View, YStack } from 'tamagui';
 import { Text } from '../primitives/Text';
 import { MIN_TOUCH_SIZE, SCREEN_GAP, SCREEN_MARGIN } from '../theme/metrics';
 import { HEADER_HEIGHT, HeaderBar } from './HeaderBar';
 import { HeaderGradient } from './HeaderGradient';
-import { ScreenBody, type ScreenContentProps } from './ScreenBody';
+import { ScreenBody, type ScreenBodyHandle, type ScreenContentProps } from './ScreenBody';
 import { TabNoticeContext } from './tabNoticeContext';
 import { TAB_BAR_HEIGHT, useLayout, useSidePadding } from './useLayout';
 
@@ -37,6 +38,8 @@ export function TabScreen<Item>({
   const { hasSideRail, tabBarOffset } = useLayout();
   const side = useSidePadding({ isWide, hasTabs: true });
   const [isScrolled, setIsScrolled] = useState(false);
+  const bodyRef = useRef<ScreenBodyHandle>(null);
+  useScrollToTop(bodyRef);
   const bottomInset = hasSideRail ? insets.bottom : tabBarOffset + TAB_BAR_HEIGHT;
 
   return (
@@ -54,6 +57,7 @@ export function TabScreen<Item>({
       </HeaderBar>
       <ScreenBody
         {...contentProps}
+        ref={bodyRef}
         padding={{ top: insets.top, bottom: bottomInset + SCREEN_MARGIN, side }}
         onScrolledChange={setIsScrolled}
       >

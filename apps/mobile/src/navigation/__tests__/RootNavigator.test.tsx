@@ -1,5 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { buildAccountSnapshot, buildProfile } from '@venula/domain/testing';
+import { ScrollView } from 'react-native';
 import { openTab } from '../../../test/openTab';
 import { renderApp } from '../../../test/renderApp';
 
@@ -21,6 +22,14 @@ it('selects the pressed tab', async () => {
   await openTab('Context');
 
   expect(screen.getByRole('tab', { name: 'Context' })).toBeSelected();
+});
+
+it('scrolls the open tab to its top when it is pressed again', async () => {
+  await renderApp(buildAccountSnapshot());
+
+  await openTab('Dashboard');
+
+  await waitFor(() => expect(ScrollView.prototype.scrollTo).toHaveBeenCalledWith({ y: 0 }));
 });
 
 it("uses the profile's language", async () => {
