@@ -1,9 +1,11 @@
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { TamaguiProvider } from 'tamagui';
-import { ConfirmContext, ConfirmDialog, useConfirmState } from './overlays/ConfirmDialog';
-import { Toast, ToastContext, useToastState } from './overlays/Toast';
-import { OpenSheetCountContext } from './overlays/useModalBehavior';
+import { ConfirmDialog } from './overlays/ConfirmDialog';
+import { Toast } from './overlays/Toast';
+import { ConfirmContext, useConfirmState } from './overlays/useConfirm';
+import { SheetStackContext } from './overlays/useSheetStack';
+import { ToastContext, useToastState } from './overlays/useToast';
 import type { ColorScheme } from './theme/colors';
 import { tamaguiConfig } from './theme/tamaguiConfig';
 
@@ -17,17 +19,18 @@ export function DesignSystemProvider({
   colorScheme,
   children,
 }: DesignSystemProviderProps): ReactNode {
-  const [openSheetCount, setOpenSheetCount] = useState(0);
+  const sheetStack = useState<string[]>([]);
+  const [openSheetIds] = sheetStack;
   const confirmState = useConfirmState();
   const { toast, showToast } = useToastState();
 
   return (
-    <OpenSheetCountContext value={setOpenSheetCount}>
+    <SheetStackContext value={sheetStack}>
       <ConfirmContext value={confirmState.requestConfirmation}>
         <ToastContext value={showToast}>
           <TamaguiProvider config={tamaguiConfig} defaultTheme={colorScheme}>
             {/* Without `collapsable`, each change of `aria-hidden` would re-parent the native views. */}
-            <View style={{ flex: 1 }} collapsable={false} aria-hidden={openSheetCount > 0}>
+            <View style={{ flex: 1 }} collapsable={false} aria-hidden={openSheetIds.length > 0}>
               {children}
             </View>
             <ConfirmDialog state={confirmState} />
@@ -35,6 +38,6 @@ export function DesignSystemProvider({
           </TamaguiProvider>
         </ToastContext>
       </ConfirmContext>
-    </OpenSheetCountContext>
+    </SheetStackContext>
   );
 }

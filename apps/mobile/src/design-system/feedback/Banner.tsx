@@ -1,10 +1,11 @@
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { XStack, YStack } from 'tamagui';
 import { TextButton } from '../controls/TextButton';
 import { Icon, type IconName } from '../primitives/Icon';
 import { Text } from '../primitives/Text';
 import { TONES } from '../theme/colors';
 import { RADII } from '../theme/metrics';
+import { announceMessage } from './announceMessage';
 
 const VARIANTS = {
   info: { ...TONES.accent, icon: 'information-circle' },
@@ -25,10 +26,15 @@ interface BannerProps {
 
 export function Banner({ message, variant = 'info', title, icon, action }: BannerProps): ReactNode {
   const { color, surface, icon: defaultIcon } = VARIANTS[variant];
+  const isError = variant === 'error';
+
+  useEffect(() => {
+    if (isError) announceMessage(message);
+  }, [isError, message]);
+
   return (
     <XStack
-      role={variant === 'error' ? 'alert' : undefined}
-      aria-live="polite"
+      role={isError ? 'alert' : undefined}
       px="3"
       py={10}
       gap={10}

@@ -1,5 +1,6 @@
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { XStack, YStack } from 'tamagui';
+import { announceMessage } from '../feedback/announceMessage';
 import { Text } from '../primitives/Text';
 import { FIELD_HEIGHT, RADII } from '../theme/metrics';
 
@@ -13,8 +14,9 @@ export interface FieldProps {
 }
 
 export function FieldError({ message }: { message: string }): ReactNode {
+  useEffect(() => announceMessage(message), [message]);
   return (
-    <Text variant="notice" color="high" role="alert" aria-live="polite">
+    <Text variant="notice" color="high" role="alert">
       {message}
     </Text>
   );

@@ -5,7 +5,8 @@ import { Icon } from '../primitives/Icon';
 import { Text } from '../primitives/Text';
 import { MIN_TOUCH_SIZE } from '../theme/metrics';
 import { FieldBox, FieldFrame, type FieldProps } from './FieldFrame';
-import { OptionPicker, type OptionPickerProps } from './OptionPicker';
+import { OptionPicker } from './OptionPicker';
+import type { OptionPickerProps } from './optionPickerProps';
 
 export interface SelectFieldProps<Value extends string>
   extends FieldProps, Omit<OptionPickerProps<Value>, 'children'> {

@@ -1,32 +1,17 @@
 import { useEffect, useState, type ReactNode } from 'react';
-import { Keyboard, useWindowDimensions } from 'react-native';
-import { useKeyboardState } from 'react-native-keyboard-controller';
+import { Keyboard } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Sheet as TamaguiSheet, View, XStack, YStack } from 'tamagui';
-import { useI18n } from '../../i18n';
-import { IconButton } from '../controls/IconButton';
+import { Sheet as TamaguiSheet, View } from 'tamagui';
 import { READABLE_WIDTH } from '../layout/useLayout';
-import { Text } from '../primitives/Text';
-import { MOTION_DURATION_MS, RADII, SCREEN_GAP } from '../theme/metrics';
-import { useModalBehavior } from './useModalBehavior';
+import { MOTION_DURATION_MS, RADII } from '../theme/metrics';
+import { SheetContent, type SheetContentProps } from './SheetContent';
+import { useAndroidBack } from './useAndroidBack';
+import { useSheetStack } from './useSheetStack';
 
-const SHEET_PADDING = 20;
-/** Keeps a strip of the screen behind a tall sheet visible. */
-const TOP_CLEARANCE = 24;
-
-interface SheetProps {
+interface SheetProps extends SheetContentProps {
   isOpen: boolean;
-  /** Called for the close button, a press outside, a drag downwards and Android's back button. */
-  onClose: () => void;
-  title: string;
-  /** Fills the screen's height and leaves scrolling to `children`, for a search with its list. */
-  isTall?: boolean;
   /** For content that handles vertical drags itself. The default is `isTall`. */
   isDragDisabled?: boolean;
-  /** Stays visible beneath the scrolling content. */
-  footer?: ReactNode;
-  children?: ReactNode;
 }
 
 /** A bottom sheet. `children` are mounted only while it is visible, so each opening starts afresh. */
@@ -45,25 +30,11 @@ export function Sheet(props: SheetProps): ReactNode {
   return isMounted && <MountedSheet {...props} />;
 }
 
-function MountedSheet({
-  isOpen,
-  onClose,
-  title,
-  isTall = false,
-  isDragDisabled = isTall,
-  footer,
-  children,
-}: SheetProps): ReactNode {
-  const { t } = useI18n();
-  const insets = useSafeAreaInsets();
-  const windowHeight = useWindowDimensions().height;
-  const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
+function MountedSheet({ isOpen, isDragDisabled, ...contentProps }: SheetProps): ReactNode {
+  const { onClose, title, isTall = false } = contentProps;
   const duration = useReducedMotion() ? 0 : MOTION_DURATION_MS;
-  useModalBehavior(isOpen, onClose);
-
-  const maxHeight = windowHeight - insets.top - TOP_CLEARANCE;
-  // The padding lifts the content above the keyboard, and a scrolling body shrinks to make room.
-  const bottomPadding = Math.max(keyboardHeight, insets.bottom) + SCREEN_GAP;
+  const { isCovered } = useSheetStack(isOpen);
+  useAndroidBack(isOpen, onClose);
 
   return (
     <TamaguiSheet
@@ -73,7 +44,7 @@ function MountedSheet({
       aria-label={title}
       snapPointsMode="fit"
       dismissOnSnapToBottom
-      disableDrag={isDragDisabled}
+      disableDrag={isDragDisabled ?? isTall}
       transitionConfig={{ type: 'timing', duration }}
     >
       <TamaguiSheet.Overlay bg="scrim" opacity={1} />
@@ -83,38 +54,13 @@ function MountedSheet({
           borderTopLeftRadius={RADII.sheet}
           borderTopRightRadius={RADII.sheet}
         />
-        <YStack
-          aria-hidden={!isOpen}
+        <View
+          aria-hidden={!isOpen || isCovered}
           pointerEvents={isOpen ? 'auto' : 'none'}
           onAccessibilityEscape={onClose}
-          height={isTall ? maxHeight : undefined}
-          maxH={maxHeight}
-          pb={bottomPadding}
         >
-          <View width={38} height={5} mt={10} self="center" rounded={RADII.pill} bg="border" />
-          <XStack pl={SHEET_PADDING} pr="2" py={2} items="center">
-            <Text variant="title" headingLevel={1} flex={1} py="2">
-              {title}
-            </Text>
-            <IconButton icon="close" label={t('common.close')} variant="plain" onPress={onClose} />
-          </XStack>
-          {isTall ? (
-            <YStack flex={1} px={SHEET_PADDING} gap={SCREEN_GAP}>
-              {children}
-            </YStack>
-          ) : (
-            <TamaguiSheet.ScrollView shrink={1} px={0} keyboardShouldPersistTaps="handled">
-              <YStack px={SHEET_PADDING} gap={SCREEN_GAP}>
-                {children}
-              </YStack>
-            </TamaguiSheet.ScrollView>
-          )}
-          {footer && (
-            <YStack px={SHEET_PADDING} pt="4" gap="2">
-              {footer}
-            </YStack>
-          )}
-        </YStack>
+          <SheetContent {...contentProps} />
+        </View>
       </TamaguiSheet.Container>
     </TamaguiSheet>
   );

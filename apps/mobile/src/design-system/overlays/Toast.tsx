@@ -1,51 +1,19 @@
-import { createContext, use, useCallback, useEffect, useState, type ReactNode } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import type { ReactNode } from 'react';
 import Animated, { FadeInUp } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Portal, View, XStack } from 'tamagui';
 import { Icon } from '../primitives/Icon';
 import { Text } from '../primitives/Text';
 import { MOTION_DURATION_MS, RADII, SHADOWS } from '../theme/metrics';
+import type { ToastContent } from './useToast';
 
 const VARIANTS = {
-  success: { icon: 'checkmark-circle', color: 'inRange', durationMs: 2500 },
-  error: { icon: 'alert-circle', color: 'high', durationMs: 6000 },
+  success: { icon: 'checkmark-circle', color: 'inRange' },
+  error: { icon: 'alert-circle', color: 'high' },
 } as const;
 
 /** Above every sheet, so that the result of an action inside one is visible. */
 const TOAST_Z_INDEX = 1_000_000;
-
-interface ToastContent {
-  message: string;
-  variant: keyof typeof VARIANTS;
-}
-
-type ShowToast = (message: string, variant?: ToastContent['variant']) => void;
-
-export const ToastContext = createContext<ShowToast | null>(null);
-
-export function useToast(): ShowToast {
-  const showToast = use(ToastContext);
-  if (showToast === null) throw new Error('useToast needs a DesignSystemProvider');
-  return showToast;
-}
-
-export function useToastState(): { toast: ToastContent | null; showToast: ShowToast } {
-  const [toast, setToast] = useState<ToastContent | null>(null);
-
-  useEffect(() => {
-    if (toast === null) return;
-    AccessibilityInfo.announceForAccessibility(toast.message);
-    const timer = setTimeout(() => setToast(null), VARIANTS[toast.variant].durationMs);
-    return () => clearTimeout(timer);
-  }, [toast]);
-
-  const showToast = useCallback<ShowToast>(
-    (message, variant = 'success') => setToast({ message, variant }),
-    [],
-  );
-  return { toast, showToast };
-}
 
 /** Appears at the top, where neither the keyboard nor the tab bar covers it. */
 export function Toast({ message, variant }: ToastContent): ReactNode {

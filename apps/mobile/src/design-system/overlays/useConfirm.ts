@@ -1,0 +1,50 @@
+import { createContext, use, useCallback, useRef, useState } from 'react';
+
+interface ConfirmRequest {
+  title: string;
+  message: string;
+  confirmLabel: string;
+  cancelLabel?: string;
+  isDestructive?: boolean;
+}
+
+/** Resolves to true if the user confirms, and to false if they cancel or dismiss the dialog. */
+type RequestConfirmation = (request: ConfirmRequest) => Promise<boolean>;
+
+export interface ConfirmState {
+  /** Outlives `isOpen`, so that the texts stay while the dialog closes. */
+  request: ConfirmRequest | null;
+  isOpen: boolean;
+  requestConfirmation: RequestConfirmation;
+  submitAnswer: (isConfirmed: boolean) => void;
+}
+
+export const ConfirmContext = createContext<RequestConfirmation | null>(null);
+
+export function useConfirm(): RequestConfirmation {
+  const requestConfirmation = use(ConfirmContext);
+  if (requestConfirmation === null) throw new Error('useConfirm needs a DesignSystemProvider');
+  return requestConfirmation;
+}
+
+export function useConfirmState(): ConfirmState {
+  const [request, setRequest] = useState<ConfirmRequest | null>(null);
+  const [isOpen, setIsOpen] = useState(false);
+  const resolveRef = useRef<(isConfirmed: boolean) => void>(null);
+
+  const requestConfirmation = useCallback((nextRequest: ConfirmRequest) => {
+    resolveRef.current?.(false);
+    setRequest(nextRequest);
+    setIsOpen(true);
+    return new Promise<boolean>((resolve) => {
+      resolveRef.current = resolve;
+    });
+  }, []);
+
+  function submitAnswer(isConfirmed: boolean): void {
+    setIsOpen(false);
+    resolveRef.current?.(isConfirmed);
+  }
+
+  return { request, isOpen, requestConfirmation, submitAnswer };
+}
