@@ -1,5 +1,5 @@
 import { Picker } from '@react-native-picker/picker';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { View } from 'tamagui';
 import { useI18n } from '../../i18n';
@@ -21,9 +21,11 @@ export function DialogPicker<Value extends string>({
   children,
 }: OptionPickerProps<Value>): ReactNode {
   const { t } = useI18n();
-  // Without this item the first option counts as selected, and choosing it sends no event.
+  // Without a placeholder the first option shows as selected. It stays after a choice, because the
+  // native view keeps its selected index and would then show the option after the chosen one.
+  const [hasPlaceholder] = useState(value === null);
   const placeholder = { value: NO_SELECTION, label: t('common.field.choose'), enabled: false };
-  const items = value === null ? [placeholder, ...options] : options;
+  const items = hasPlaceholder ? [placeholder, ...options] : options;
 
   function selectOption(selectedValue: string): void {
     const option = options.find((candidate) => candidate.value === selectedValue);
