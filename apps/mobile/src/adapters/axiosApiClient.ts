@@ -30,7 +30,10 @@ function convertError(error: unknown): unknown {
 export function createAxiosApiClient({ apiUrl, createFilePart }: AxiosApiClientOptions): ApiClient {
   const http = create({ baseURL: apiUrl, transitional: { clarifyTimeoutError: true } });
 
-  async function send(config: AxiosRequestConfig, token: string | undefined): Promise<unknown> {
+  async function performRequest(
+    config: AxiosRequestConfig,
+    token: string | undefined,
+  ): Promise<unknown> {
     const hasJsonBody = config.data !== undefined && !(config.data instanceof FormData);
     const headers = {
       Authorization: token === undefined ? undefined : `Bearer ${token}`,
@@ -48,7 +51,10 @@ export function createAxiosApiClient({ apiUrl, createFilePart }: AxiosApiClientO
 
   return {
     sendRequest: ({ method, path, token, query, body, timeoutMs = REQUEST_TIMEOUT_MS, signal }) =>
-      send({ method, url: path, params: query, data: body, timeout: timeoutMs, signal }, token),
+      performRequest(
+        { method, url: path, params: query, data: body, timeout: timeoutMs, signal },
+        token,
+      ),
 
     async uploadFiles({ path, token, files, onProgress, signal }) {
       const form = new FormData();
@@ -61,7 +67,7 @@ export function createAxiosApiClient({ apiUrl, createFilePart }: AxiosApiClientO
         signal,
         onUploadProgress: ({ progress = 0 }) => onProgress(Math.min(progress, 1)),
       };
-      return send(config, token);
+      return performRequest(config, token);
     },
   };
 }

@@ -13,7 +13,6 @@ export { EmptyState } from './feedback/EmptyState';
 export { ErrorState } from './feedback/ErrorState';
 export { Footnote } from './feedback/Footnote';
 export { Skeleton, SkeletonList } from './feedback/Skeleton';
-export { DateField } from './fields/DateField';
 export { DatePicker } from './fields/DatePicker';
 export { FieldError } from './fields/FieldFrame';
 export { NumberField } from './fields/NumberField';
@@ -21,7 +20,7 @@ export { NumberKeys } from './fields/NumberKeys';
 export { OptionPicker } from './fields/OptionPicker';
 export { SearchField } from './fields/SearchField';
 export { SelectField } from './fields/SelectField';
-export { TextField, type TextFieldHandle } from './fields/TextField';
+export { TextField } from './fields/TextField';
 export { FormDateField, FormNumberField, FormSelectField, FormTextField } from './forms/FormFields';
 export { numberTextSchema, quantityTextSchema } from './forms/numberSchemas';
 export { useFormField } from './forms/useFormField';
@@ -48,14 +47,7 @@ export { Logo } from './primitives/Logo';
 export { Text } from './primitives/Text';
 export { Touchable } from './primitives/Touchable';
 export { TranslucentSurface } from './primitives/TranslucentSurface';
-export {
-  PALETTES,
-  TONES,
-  type ColorName,
-  type ColorScheme,
-  type Palette,
-  type Tone,
-} from './theme/colors';
+export { PALETTES, TONES, type ColorScheme, type Palette, type Tone } from './theme/colors';
 export {
   MIN_TOUCH_SIZE,
   MOTION_DURATION_MS,

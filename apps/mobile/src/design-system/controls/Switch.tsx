@@ -14,11 +14,10 @@ interface SwitchProps {
   label: string;
   isOn: boolean;
   onChange: (isOn: boolean) => void;
-  isDisabled?: boolean;
 }
 
 /** Follows `isOn` only, so it does not flip while a consent dialog is still unanswered. */
-export function Switch({ label, isOn, onChange, isDisabled = false }: SwitchProps): ReactNode {
+export function Switch({ label, isOn, onChange }: SwitchProps): ReactNode {
   const thumbStyle = useAnimatedStyle(() => ({
     transform: [
       { translateX: withTiming(isOn ? THUMB_TRAVEL : 0, { duration: MOTION_DURATION_MS }) },
@@ -29,7 +28,6 @@ export function Switch({ label, isOn, onChange, isDisabled = false }: SwitchProp
       role="switch"
       aria-label={label}
       aria-checked={isOn}
-      disabled={isDisabled}
       onPress={() => onChange(!isOn)}
       style={{ minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' }}
     >
@@ -38,7 +36,6 @@ export function Switch({ label, isOn, onChange, isDisabled = false }: SwitchProp
         p={TRACK_PADDING}
         rounded={RADII.pill}
         bg={isOn ? 'accent' : 'switchTrack'}
-        opacity={isDisabled ? 0.4 : 1}
       >
         <Animated.View style={[{ width: THUMB_SIZE }, thumbStyle]}>
           <View

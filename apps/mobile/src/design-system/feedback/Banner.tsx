@@ -10,7 +10,6 @@ import { announceMessage } from './announceMessage';
 const VARIANTS = {
   info: { ...TONES.accent, icon: 'information-circle' },
   neutral: { ...TONES.neutral, icon: 'information-circle' },
-  success: { ...TONES.inRange, icon: 'checkmark-circle' },
   warning: { ...TONES.warning, icon: 'alert-circle' },
   error: { ...TONES.high, icon: 'alert-circle' },
 } as const;

@@ -4,10 +4,7 @@ import { TextField, type TextFieldProps } from './TextField';
 
 const MAX_QUERY_LENGTH = 100;
 
-type SearchFieldProps = Pick<
-  TextFieldProps,
-  'label' | 'value' | 'onChangeText' | 'autoFocus' | 'ref'
->;
+type SearchFieldProps = Pick<TextFieldProps, 'label' | 'value' | 'onChangeText' | 'autoFocus'>;
 
 /** `label` is also the placeholder. */
 export function SearchField(props: SearchFieldProps): ReactNode {

@@ -10,12 +10,10 @@ import { FONT_FAMILIES } from '../theme/typography';
 import { useActiveColorScheme, useColors } from '../theme/useColors';
 import { FieldBox, FieldFrame, type FieldProps } from './FieldFrame';
 
-export type TextFieldHandle = ComponentRef<typeof TextInput>;
-
 export interface TextFieldProps extends FieldProps, Omit<TextInputProps, 'secureTextEntry'> {
   value: string;
   onChangeText: (text: string) => void;
-  ref?: Ref<TextFieldHandle>;
+  ref?: Ref<ComponentRef<typeof TextInput>>;
   icon?: IconName;
   /** A unit, shown after the text. */
   suffix?: string;

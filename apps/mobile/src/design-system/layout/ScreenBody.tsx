@@ -9,10 +9,12 @@ import { YStack } from 'tamagui';
 import { SCREEN_GAP } from '../theme/metrics';
 import { useColors } from '../theme/useColors';
 
-/** A finger's width of scrolling collapses the header. */
+/** The header collapses beyond this scroll offset. */
 const COLLAPSE_OFFSET = 24;
 /** Leaves room for a field's error text above the keyboard. */
 const FIELD_CLEARANCE = 72;
+/** How far beyond the viewport a list mounts rows. */
+const DRAW_DISTANCE = 250;
 
 export interface ScreenContentProps<Item> {
   /** Stacked with the standard gap. With `list`, they scroll above its items. */
@@ -98,6 +100,7 @@ export function ScreenBody<Item>({
         {...scrollProps}
         {...list}
         ref={listRef}
+        drawDistance={DRAW_DISTANCE}
         automaticallyAdjustKeyboardInsets
         // Android has no keyboard insets, so the last rows would stay behind the keyboard.
         keyboardDismissMode="on-drag"

@@ -12,8 +12,6 @@ interface ListRowProps {
   subtitle?: string;
   icon?: IconName;
   iconTone?: Tone;
-  /** Replaces the icon tile. */
-  leading?: ReactNode;
   /** The current setting, shown before the chevron. */
   value?: string;
   /** Replaces the chevron. */
@@ -30,7 +28,6 @@ export function ListRow({
   subtitle,
   icon,
   iconTone,
-  leading,
   value,
   trailing,
   children,
@@ -39,7 +36,7 @@ export function ListRow({
 }: ListRowProps): ReactNode {
   const row = (
     <XStack minH={BUTTON_HEIGHT} py="3" gap="3" items="center">
-      {leading ?? (icon && <IconTile icon={icon} tone={iconTone} />)}
+      {icon && <IconTile icon={icon} tone={iconTone} />}
       <YStack flex={1} gap={1}>
         <Text variant="heading">{title}</Text>
         {subtitle !== undefined && (
