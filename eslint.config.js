@@ -61,5 +61,15 @@ export default defineConfig(
   },
   Object.entries(ALLOWED_WORKSPACES).map(restrictImports),
   { files: ['packages/domain/src/**'], rules: { 'no-restricted-globals': ['error', 'Intl'] } },
+  {
+    files: ['apps/mobile/src/**', 'packages/{domain,catalogue,import-export}/src/**'],
+    ignores: UNTYPED_FILES,
+    rules: {
+      'no-restricted-properties': [
+        'error',
+        { property: 'toSorted', message: 'Hermes lacks it. Sort a copy.' },
+      ],
+    },
+  },
   prettierConfig,
 );
