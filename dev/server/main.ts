@@ -5,7 +5,8 @@ import {
   readLanguageModelSettings,
   type RunningServer,
 } from '@venula/server';
-import { createDatabaseIfMissing, getDevDatabaseUrl } from '@venula/server/testing';
+import { createDatabaseIfMissing, getDevDatabaseUrl, queryDatabase } from '@venula/server/testing';
+import { DEMO_LOGIN } from '../demo/demoLogin.ts';
 import { seedDemoAccount } from '../demo/seedDemoAccount.ts';
 import { describeDatabaseError } from './describeDatabaseError.ts';
 import { startDevServer } from './startDevServer.ts';
@@ -43,4 +44,8 @@ closeOnSignal(server);
 export const apiPort = new URL(server.url).port;
 const apiUrl = `http://localhost:${apiPort}`;
 await seedDemoAccount(apiUrl);
+// The demo address has no mailbox, so its dashboard would always ask for the code.
+await queryDatabase(databaseUrl, 'UPDATE users SET is_email_verified = true WHERE email = $1', [
+  DEMO_LOGIN.email,
+]);
 console.log(`API ready at ${apiUrl}`);
