@@ -80,7 +80,7 @@ function listConfusions(printedPrefix: string): typeof CONFUSIONS {
 
 /** An edit distance in which OCR's typical errors on units are cheap: "UN" is near "U/l". */
 export function getConfusionCost(printedText: string, readText: string): number {
-  const [printed, read] = [printedText.toLowerCase(), readText.toLowerCase().replaceAll('ı', 'i')];
+  const [printed, read] = [printedText.toLowerCase(), readText.toLowerCase()];
   const costs: number[][] = [];
   const getCost = (printedEnd: number, readEnd: number): number =>
     costs[printedEnd]?.[readEnd] ?? Infinity;

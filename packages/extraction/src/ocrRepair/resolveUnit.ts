@@ -43,10 +43,13 @@ function getTypicalRange({ rangeRules, plausibleRange }: LabValue): Range {
 
 /** Grows with the distance of the printed range, or else of the value, from the catalogue's limits. */
 function getMagnitudeCost(
-  { value, comparator, unit, printedRange }: Reading,
+  { record, value, comparator, unit, printedRange }: Reading,
   labValue: LabValue,
 ): number {
-  const bound = printedRange?.high ?? printedRange?.low ?? null;
+  // In a row with results in two units, the range may be that of the other.
+  const range =
+    new Set(record.results.map((result) => result.unit)).size === 1 ? printedRange : null;
+  const bound = range?.high ?? range?.low ?? null;
   const convertedNumber = convertValue(bound ?? value, unit, labValue);
   // A limit of detection says little about the usual values.
   if (convertedNumber === null || (bound === null && comparator !== null)) return 0;

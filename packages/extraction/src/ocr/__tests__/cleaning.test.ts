@@ -124,10 +124,10 @@ describe('darkenFaintText', () => {
 describe('eraseOutsidePaper', () => {
   it('erases a textured surface beside the page', () => {
     const image = drawCell((context) => {
-      for (let x = 0; x < 100; x++) {
-        const level = Math.round(90 + 50 * Math.sin(x / 6));
+      for (let index = 0; index < 12 * 50; index++) {
+        const level = (index * 37) % 120;
         context.fillStyle = `rgb(${level}, ${level}, ${level})`;
-        context.fillRect(x, 0, 1, 400);
+        context.fillRect(8 * (index % 12), 8 * Math.floor(index / 12), 8, 8);
       }
     });
     const inkImage = structuredClone(image);

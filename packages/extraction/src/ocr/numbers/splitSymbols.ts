@@ -1,4 +1,5 @@
 import { getHeight } from '../../layout/geometry.ts';
+import type { Box } from '../../textToken.ts';
 import type { Component } from '../image/components.ts';
 import { getCenter, getWidth, type GrayImage } from '../image/grayImage.ts';
 import type { Word } from '../recognition/readSegment.ts';
@@ -70,6 +71,18 @@ function classifySymbol(
   return side === 'start' ? '(' : ')';
 }
 
+function hasSpaceBetween(first: Box, second: Box | undefined, textHeight: number): boolean {
+  return second === undefined || second.left - first.right >= MIN_SPACE_WIDTH * textHeight;
+}
+
+/** Directly before a digit, a glyph that resembles an arrow is a blurred "1". */
+function classifyOpening(image: GrayImage, word: Word): string | null {
+  const { components, textHeight } = word.segment;
+  const symbol = classifySymbol(image, components[0]!, word, 'start');
+  const isArrow = symbol === '↑' || symbol === '↓';
+  return isArrow && !hasSpaceBetween(components[0]!, components[1], textHeight) ? null : symbol;
+}
+
 function splitComparator(image: GrayImage, { components }: Segment): [string, Component[]] {
   // The bar of "≤" can start left of the angle, so the angle is either of the first two components.
   for (const angle of components.slice(0, 2)) {
@@ -90,7 +103,7 @@ function splitComparator(image: GrayImage, { components }: Segment): [string, Co
 /** Separates brackets, flags, footnote marks and a comparator from a number. Each can read as a digit. */
 export function splitSymbols(image: GrayImage, word: Word): NumberParts {
   let { components } = word.segment;
-  const opening = classifySymbol(image, components[0]!, word, 'start');
+  const opening = classifyOpening(image, word);
   if (opening !== null) components = components.slice(1);
 
   const [comparator, rest] = splitComparator(image, { ...word.segment, components });
@@ -104,10 +117,8 @@ export function splitSymbols(image: GrayImage, word: Word): NumberParts {
     components = components.slice(0, -1);
   }
   const core = selectComponents(word.segment, components);
-  const isClose = (gap: number): boolean => gap < MIN_SPACE_WIDTH * core.textHeight;
-  const [first, next] = [word.segment.components[0]!, rest[components.length]];
+  const firstSymbol = rest[components.length];
   const hasCloseArrow =
-    (/[↑↓]/.test(opening ?? '') && isClose(core.left - first.right)) ||
-    (/^[↑↓]/.test(suffix) && isClose(next!.left - core.right));
+    /^[↑↓]/.test(suffix) && !hasSpaceBetween(core, firstSymbol, core.textHeight);
   return { prefix: (opening ?? '') + comparator, core, suffix, hasCloseArrow };
 }

@@ -9,7 +9,7 @@ export function cleanReading(text: string, { components, textHeight }: Segment):
   const [first, last] = [components[0], components.at(-1)];
   if (first === undefined || last === undefined) return '';
 
-  let cleanText = text.replace(STRAY_MARKS, '');
+  let cleanText = text.replace(STRAY_MARKS, '').replaceAll('ı', 'i');
   if (isGlyphSized(last, textHeight))
     cleanText = cleanText.replace(/(?<=[\p{L}\d)\]%])[.,:;-]+$/u, '');
   if (isGlyphSized(first, textHeight)) cleanText = cleanText.replace(/^[:;—-]+(?=\p{L})/u, '');

@@ -40,6 +40,12 @@ describe('units from OCR', () => {
     ]);
   });
 
+  it('does not judge a percentage by the range of the count beside it', () => {
+    const [percentage] = listOcrResults('Monocitos    7,7 %    712 /mm3    (200 - 900)');
+
+    expect(percentage).toBe('monocytes-percent 7.7 %');
+  });
+
   it('keeps a clearly read unit that differs from the usual one', () => {
     expect(listOcrResults('CRP    0,4    mg/dl    <0,5')).toEqual(['crp 0.4 mg/dl']);
   });
