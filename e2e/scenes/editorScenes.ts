@@ -64,7 +64,7 @@ export const editorScenes: Scene[] = [
       await openFilledEditor(app);
       await getValueField(app, 'haemoglobin').fill('114');
       await app.pressButton(app.t('common.save'));
-      await app.getButton(app.t('editor.doubt.confirm')).waitFor();
+      await app.getButton(app.t('editor.warning.confirm')).waitFor();
     },
   },
 ];

@@ -28,7 +28,7 @@ export const importScenes: Scene[] = [
     isMain: true,
     async open(app: AppDriver): Promise<void> {
       await app.openSignedIn();
-      await app.pressButton(app.t('dashboard.empty.importReport'));
+      await app.pressButton(app.t('addResults.reportTitle'));
       await app.getButton(app.t('consent.turnOn')).waitFor();
     },
   },
@@ -78,7 +78,7 @@ export const importScenes: Scene[] = [
       await app.openSignedIn();
       await openAddSheet(app);
       await selectEntryMethod(app, 'previousApp');
-      await app.getButton(app.t('import.previousApp.pick')).waitFor();
+      await app.getButton(app.t('previousApp.pick')).waitFor();
     },
   },
   {
@@ -87,7 +87,7 @@ export const importScenes: Scene[] = [
       await app.openSignedIn();
       const csv = 'Date,Test,Value,Unit\n3/4/2024,Ferritin,80,ng/mL';
       await choosePreviousAppFile(app, createTextFile('values.csv', csv));
-      await app.getText(app.t('import.previousApp.question')).waitFor();
+      await app.getText(app.t('previousApp.question')).waitFor();
     },
   },
 ];

@@ -6,7 +6,7 @@ import type { Scene } from './scene.ts';
 async function openLineMenu(app: AppDriver): Promise<void> {
   await openReviewOf(app, DOUBTFUL_REPORT);
   await app.getButton(/8[.,]2 mg\/dl$/).click();
-  await app.getButton(app.t('review.line.changeMatch')).waitFor();
+  await app.getButton(app.t('reviewLine.changeMatch')).waitFor();
 }
 
 export const reviewScenes: Scene[] = [
@@ -44,15 +44,15 @@ export const reviewScenes: Scene[] = [
     name: 'review-line-editor',
     async open(app: AppDriver): Promise<void> {
       await openLineMenu(app);
-      await app.pressButton(app.t('review.line.edit'));
-      await app.getField(app.t('review.line.unit')).waitFor();
+      await app.pressButton(app.t('reviewLine.edit'));
+      await app.getField(app.t('reviewLine.unit')).waitFor();
     },
   },
   {
     name: 'review-change-match',
     async open(app: AppDriver): Promise<void> {
       await openLineMenu(app);
-      await app.pressButton(app.t('review.line.changeMatch'));
+      await app.pressButton(app.t('reviewLine.changeMatch'));
       await app.page.getByRole('searchbox').fill('Kreatinin');
     },
   },

@@ -7,7 +7,7 @@ import type { Scene } from './scene.ts';
 
 async function openSummary(app: AppDriver): Promise<void> {
   await openLatestDraw(app);
-  await app.pressButton(app.t('draws.summarise'));
+  await app.pressButton(app.t('summary.open'));
   await app.page.getByRole('radio', { name: app.t('summary.depth.simple') }).waitFor();
 }
 

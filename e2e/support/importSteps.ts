@@ -71,7 +71,7 @@ export async function addPhotos(app: AppDriver, files: ChosenFiles): Promise<voi
 export async function choosePreviousAppFile(app: AppDriver, file: ChosenFiles): Promise<void> {
   await openAddSheet(app);
   await selectEntryMethod(app, 'previousApp');
-  await chooseFiles(app, file, () => app.pressButton(app.t('import.previousApp.pick')));
+  await chooseFiles(app, file, () => app.pressButton(app.t('previousApp.pick')));
 }
 
 export async function waitForReview(app: AppDriver): Promise<void> {

@@ -13,6 +13,7 @@ export * from './ranges/printedRange.ts';
 export * from './ranges/verdict.ts';
 export * from './record/change.ts';
 export * from './record/context.ts';
+export * from './record/editResult.ts';
 export * from './record/evaluateRecord.ts';
 export * from './record/formatResultValue.ts';
 export * from './record/revision.ts';

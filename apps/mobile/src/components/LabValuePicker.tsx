@@ -40,7 +40,7 @@ function LabValueList({
     const details = [
       formatUnit(option.unit),
       t(`common.specimen.${option.specimen}`),
-      option.categoryId === null && t('addResults.picker.custom'),
+      option.categoryId === null && t('common.customValue'),
       isAdded && t('addResults.picker.alreadyAdded'),
     ];
     return (

@@ -1,16 +1,16 @@
-import { formatUnit } from '@venula/domain';
 import type { ReactNode } from 'react';
 import { Text } from '../design-system';
+import { formatUnitSuffix } from './measurementText';
 
 interface ValueWithUnitProps {
-  /** From `formatResultValue`, `formatNumber` or `formatRange`. */
+  /** From `formatValue` or `formatRange`. */
   valueText: string;
   unit: string;
   isLarge?: boolean;
 }
 
 export function ValueWithUnit({ valueText, unit, isLarge = false }: ValueWithUnitProps): ReactNode {
-  const unitText = formatUnit(unit);
+  const unitText = formatUnitSuffix(unit);
   return (
     <Text variant={isLarge ? 'hero' : 'value'} shrink={1}>
       {valueText}

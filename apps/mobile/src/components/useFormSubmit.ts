@@ -1,3 +1,4 @@
+import { useRef } from 'react';
 import type { FieldValues, Path, UseFormReturn } from 'react-hook-form';
 import { getErrorCode, type ErrorCode } from '../data';
 import { useErrorMessage } from './useErrorMessage';
@@ -20,6 +21,7 @@ export function useFormSubmit<Input extends FieldValues, Output>(
 ): FormSubmission {
   const getErrorMessage = useErrorMessage();
   const { isSubmitting, errors } = form.formState;
+  const isSubmittingRef = useRef(false);
 
   async function submitValues(values: Output): Promise<void> {
     try {
@@ -31,8 +33,14 @@ export function useFormSubmit<Input extends FieldValues, Output>(
   }
 
   function submitForm(): void {
-    // The keyboard's return key stays active while the button is busy.
-    if (!isSubmitting) void form.handleSubmit(submitValues)();
+    // The keyboard's return key stays active, and a second tap can precede the busy button's render.
+    if (isSubmittingRef.current) return;
+    isSubmittingRef.current = true;
+    void form
+      .handleSubmit(submitValues)()
+      .finally(() => {
+        isSubmittingRef.current = false;
+      });
   }
 
   return { submitForm, isSubmitting, errorMessage: errors.root?.message };

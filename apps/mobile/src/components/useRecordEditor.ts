@@ -14,8 +14,12 @@ interface RecordEditorOptions<Input extends FieldValues, Content, Stored> {
   original: Stored | null;
   /** Whether the account still has `original`. */
   isStored: boolean;
-  saveRecord: (content: Content, original: Stored | null) => Promise<unknown>;
+  /** Asks about valid content. A result of false cancels the save. */
+  confirmContent?: (content: Content) => Promise<boolean>;
+  saveRecord: (content: Content, original: Stored | null) => Promise<Stored>;
   deleteRecord: (record: Stored) => Promise<void>;
+  /** Leaves the screen after a save. The default goes back. */
+  onSaved?: (record: Stored) => void;
   /** Leaves the screen after a delete. The default goes back. */
   onDeleted?: () => void;
 }
@@ -30,7 +34,7 @@ interface RecordEditor {
   submission: FormSubmission;
   /** Another device deleted the record during the edit. Saving then creates a new record. */
   isDeletedElsewhere: boolean;
-  confirmAndDelete: (texts: DeleteTexts) => Promise<void>;
+  requestDeletion: (texts: DeleteTexts) => Promise<void>;
 }
 
 /** Saves or deletes the record of an editor screen and closes it, with a prompt before a discard. */
@@ -38,8 +42,10 @@ export function useRecordEditor<Input extends FieldValues, Content, Stored>({
   form,
   original,
   isStored,
+  confirmContent,
   saveRecord,
   deleteRecord,
+  onSaved,
   onDeleted,
 }: RecordEditorOptions<Input, Content, Stored>): RecordEditor {
   const { t } = useI18n();
@@ -48,32 +54,48 @@ export function useRecordEditor<Input extends FieldValues, Content, Stored>({
   const showSuccess = useSuccessToast();
   const showError = useErrorToast();
   const { skipPrompt } = useDiscardPrompt(form.formState.isDirty);
-  const [isDeleting, setIsDeleting] = useState(false);
+  // It stays true after a write succeeds, so that a tap during the closing transition does nothing.
+  const [isWriting, setIsWriting] = useState(false);
 
-  const submission = useFormSubmit(form, async (content) => {
-    await saveRecord(content, isStored ? original : null);
-    showSuccess(t('common.saved'));
-    skipPrompt();
-    navigation.goBack();
-  });
-
-  async function confirmAndDelete({ successMessage, ...texts }: DeleteTexts): Promise<void> {
-    const request = { ...texts, confirmLabel: t('common.delete'), isDestructive: true };
-    if (original === null || !(await requestConfirmation(request))) return;
-    setIsDeleting(true);
+  async function runWrite<Outcome>(
+    writeRecord: () => Promise<Outcome>,
+    successMessage: string,
+  ): Promise<Outcome> {
+    setIsWriting(true);
     try {
-      await deleteRecord(original);
+      const outcome = await writeRecord();
+      showSuccess(successMessage);
+      skipPrompt();
+      return outcome;
     } catch (error) {
-      setIsDeleting(false);
-      showError(error);
-      return;
+      setIsWriting(false);
+      throw error;
     }
-    showSuccess(successMessage);
-    skipPrompt();
-    if (onDeleted) onDeleted();
-    else navigation.goBack();
   }
 
-  const isDeletedElsewhere = original !== null && !isStored && !isDeleting;
-  return { submission, isDeletedElsewhere, confirmAndDelete };
+  const formSubmission = useFormSubmit(form, async (content) => {
+    if (isWriting || (confirmContent && !(await confirmContent(content)))) return;
+    const storedOriginal = isStored ? original : null;
+    const record = await runWrite(() => saveRecord(content, storedOriginal), t('common.saved'));
+    if (onSaved) onSaved(record);
+    else navigation.goBack();
+  });
+
+  async function requestDeletion({ successMessage, ...texts }: DeleteTexts): Promise<void> {
+    const request = { ...texts, confirmLabel: t('common.delete'), isDestructive: true };
+    if (original === null || isWriting || !(await requestConfirmation(request))) return;
+    try {
+      await runWrite(() => deleteRecord(original), successMessage);
+      if (onDeleted) onDeleted();
+      else navigation.goBack();
+    } catch (error) {
+      showError(error);
+    }
+  }
+
+  return {
+    submission: { ...formSubmission, isSubmitting: formSubmission.isSubmitting || isWriting },
+    isDeletedElsewhere: original !== null && !isStored && !isWriting,
+    requestDeletion,
+  };
 }

@@ -1,21 +1,6 @@
-import type { IsoDate, Language } from '@venula/domain';
+import type { Language } from '@venula/domain';
 import { createContext, use, type ReactNode } from 'react';
-import { formatDate, type DateStyle } from './formatDate';
-import { createTranslate, type Translate } from './translate';
-
-export interface Localization {
-  language: Language;
-  t: Translate;
-  formatDate: (date: IsoDate, style?: DateStyle) => string;
-}
-
-function createLocalization(language: Language): Localization {
-  return {
-    language,
-    t: createTranslate(language),
-    formatDate: (date, style = 'long') => formatDate(date, style, language),
-  };
-}
+import { createLocalization, type Localization } from './localization';
 
 const LOCALIZATIONS = {
   de: createLocalization('de'),

@@ -10,8 +10,11 @@ import { dashboardTranslations } from './translations/dashboard';
 import { drawsTranslations } from './translations/draws';
 import { editorTranslations } from './translations/editor';
 import { importTranslations } from './translations/import';
+import { previousAppTranslations } from './translations/previousApp';
 import { privacyTranslations } from './translations/privacy';
+import { resultTranslations } from './translations/result';
 import { reviewTranslations } from './translations/review';
+import { reviewLineTranslations } from './translations/reviewLine';
 import { settingsTranslations } from './translations/settings';
 import { summaryTranslations } from './translations/summary';
 import { syncTranslations } from './translations/sync';
@@ -31,8 +34,11 @@ const FEATURES = {
   draws: drawsTranslations,
   editor: editorTranslations,
   import: importTranslations,
+  previousApp: previousAppTranslations,
   privacy: privacyTranslations,
+  result: resultTranslations,
   review: reviewTranslations,
+  reviewLine: reviewLineTranslations,
   settings: settingsTranslations,
   summary: summaryTranslations,
   sync: syncTranslations,

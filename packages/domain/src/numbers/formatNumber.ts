@@ -30,9 +30,17 @@ export function formatNumber(value: number, language: Language, minDecimals = 0)
   return text.replace(/\d+/, (digits) => digits.replace(/\B(?=(\d{3})+$)/g, NO_BREAK_SPACE));
 }
 
+function formatComparator({ comparator }: Quantity): string {
+  return comparator === null ? '' : COMPARATOR_SYMBOLS[comparator];
+}
+
 export function formatQuantity(quantity: Quantity, language: Language, minDecimals = 0): string {
-  const symbol = quantity.comparator === null ? '' : COMPARATOR_SYMBOLS[quantity.comparator];
-  return symbol + formatNumber(quantity.value, language, minDecimals);
+  return formatComparator(quantity) + formatNumber(quantity.value, language, minDecimals);
+}
+
+/** Formats `quantity` for a number field, as `formatTypedNumber` does. */
+export function formatTypedQuantity(quantity: Quantity, language: Language): string {
+  return formatComparator(quantity) + formatTypedNumber(quantity.value, language);
 }
 
 /** Formats a difference with its sign: "+1.2", "−0.4" or "±0". */

@@ -30,12 +30,12 @@ function mapCustomValues(
 ): { idsByBackupId: Map<string, string>; newCustomValues: NewCustomValue[] } {
   const idsByBackupId = new Map<string, string>();
   const newCustomValues: NewCustomValue[] = [];
-  let unclaimedValues = storedValues;
+  let unmatchedValues = storedValues;
   for (const backupValue of backupValues) {
-    const namesakes = unclaimedValues.filter((value) => hasSameNameAndUnit(value, backupValue));
+    const equalValues = unmatchedValues.filter((value) => hasSameNameAndUnit(value, backupValue));
     const match =
-      namesakes.find(({ specimen }) => specimen === backupValue.specimen) ?? namesakes[0];
-    unclaimedValues = unclaimedValues.filter((value) => value !== match);
+      equalValues.find(({ specimen }) => specimen === backupValue.specimen) ?? equalValues[0];
+    unmatchedValues = unmatchedValues.filter((value) => value !== match);
     const id = match?.id ?? createId();
     idsByBackupId.set(backupValue.id, id);
     if (match === undefined) newCustomValues.push({ ...backupValue, id, isRestored: true });

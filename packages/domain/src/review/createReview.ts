@@ -13,21 +13,21 @@ function isLineWarning(code: ImportWarningCode): code is LineWarningCode {
   return code !== 'uncertain_date' && code !== 'ambiguous_date' && code !== 'missing_date';
 }
 
-/** `namesakes` are the user's custom values that have the name of `candidate`. */
-function matchCandidate(candidate: ImportCandidate, namesakes: CustomLabValue[]): Match {
+/** `sameNameValues` are the user's custom values that have the name of `candidate`. */
+function matchCandidate(candidate: ImportCandidate, sameNameValues: CustomLabValue[]): Match {
   const { proposedLabValueId, unit } = candidate;
   const warningCodes = candidate.warnings.map(({ code }) => code).filter(isLineWarning);
   const otherCodes: LineWarningCode[] = warningCodes.filter((code) => code !== 'uncertain_match');
   const isProposalCertain =
     proposedLabValueId !== null && !warningCodes.includes('uncertain_match');
 
-  const sameUnitValue = namesakes.find((namesake) => areUnitsEquivalent(namesake.unit, unit));
+  const sameUnitValue = sameNameValues.find((value) => areUnitsEquivalent(value.unit, unit));
   if (sameUnitValue !== undefined) {
     // The name then fits the catalogue and the user's own value alike.
     if (isProposalCertain) otherCodes.push('uncertain_match');
     return { measuredId: sameUnitValue.id, warningCodes: otherCodes };
   }
-  const [otherUnitValue] = namesakes;
+  const [otherUnitValue] = sameNameValues;
   if (proposedLabValueId === null && otherUnitValue !== undefined) {
     return { measuredId: otherUnitValue.id, warningCodes: [...otherCodes, 'uncertain_match'] };
   }
@@ -100,8 +100,8 @@ export function createReview(
     if (candidate.warnings.some(({ code }) => !isLineWarning(code))) {
       group.dateWarningCode ??= 'uncertain_date';
     }
-    const namesakes = customValuesByName.get(getNameKey(candidate.rawName)) ?? [];
-    group.lines.push(createLine(candidate, index, matchCandidate(candidate, namesakes)));
+    const sameNameValues = customValuesByName.get(getNameKey(candidate.rawName)) ?? [];
+    group.lines.push(createLine(candidate, index, matchCandidate(candidate, sameNameValues)));
   }
   const groups = sortGroups([...groupsByDate.values()]);
   return { groups, newCustomValues: [], overrides: [], contextEntries: [] };

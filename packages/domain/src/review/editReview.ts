@@ -1,7 +1,7 @@
+import { editResult, type ResultEdit } from '../record/editResult.ts';
 import type { IsoDate } from '../schemas/common.ts';
 import type { EvaluatedLine } from './evaluateLine.ts';
-import { getOriginalResult } from './isSameResult.ts';
-import type { Review, ReviewedResult, ReviewGroup, ReviewLine } from './review.ts';
+import type { LineWarningCode, Review, ReviewGroup, ReviewLine } from './review.ts';
 
 export function mapLines(review: Review, mapLine: (line: ReviewLine) => ReviewLine): Review {
   const groups = review.groups.map((group) => ({ ...group, lines: group.lines.map(mapLine) }));
@@ -23,36 +23,35 @@ export function setGroupDate(review: Review, key: number, date: IsoDate): Review
   return updateGroup(review, key, { date, dateWarningCode: null });
 }
 
-/** Only a duplicate gets `keep`, so that a line which becomes one later is still skipped. */
+/** Overrules only the present status, so that a line which becomes a duplicate later is skipped. */
 export function includeLine(review: Review, { line, status }: EvaluatedLine): Review {
-  return updateLine(review, line.key, { decision: status === 'new' ? 'default' : 'keep' });
+  if (status === 'new') return updateLine(review, line.key, { decision: 'default' });
+  return updateLine(review, line.key, { decision: status === 'conflict' ? 'keepBoth' : 'keep' });
 }
 
 export function convertLines(review: Review, keys: Set<number>): Review {
   return mapLines(review, (line) => (keys.has(line.key) ? { ...line, isConverted: true } : line));
 }
 
-export function dismissValueWarnings(review: Review, line: ReviewLine): Review {
-  const warningCodes = line.warningCodes.filter((code) => code === 'uncertain_match');
-  return updateLine(review, line.key, { warningCodes });
+function listMatchWarnings(line: ReviewLine): LineWarningCode[] {
+  return line.warningCodes.filter((code) => code === 'uncertain_match');
 }
 
-/** Replaces what was read. The user has now checked the number, so its warnings go. */
+export function dismissValueWarnings(review: Review, line: ReviewLine): Review {
+  return updateLine(review, line.key, { warningCodes: listMatchWarnings(line) });
+}
+
+/** Replaces what was read. `warningCodes`, which concern the typed number, replace those of the read one. */
 export function editLineResult(
   review: Review,
   line: ReviewLine,
-  edit: Pick<ReviewedResult, 'value' | 'comparator' | 'unit'>,
+  edit: ResultEdit,
+  warningCodes: LineWarningCode[] = [],
 ): Review {
-  const { printedRange, value, unit } = line.result;
-  const isSameQuantity = edit.value === value && edit.unit === unit;
-  const result = { ...(isSameQuantity ? line.result : getOriginalResult(line.result)), ...edit };
-  // A corrected unit also applies to the range that was printed in it.
-  if (edit.value === value && printedRange?.unit === unit) {
-    result.printedRange = { ...printedRange, unit: edit.unit };
-  }
-  return updateLine(dismissValueWarnings(review, line), line.key, {
-    result,
-    isConverted: line.isConverted && edit.unit === unit,
+  return updateLine(review, line.key, {
+    result: editResult(line.result, edit),
+    isConverted: line.isConverted && edit.unit === line.result.unit,
     decision: line.decision === 'skip' ? 'default' : line.decision,
+    warningCodes: [...listMatchWarnings(line), ...warningCodes],
   });
 }

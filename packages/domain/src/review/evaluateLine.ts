@@ -16,6 +16,16 @@ export type LineStatus =
   | 'conflict'
   | 'repeated';
 
+/** The decisions under which a line of each status is saved. */
+const INCLUDING_DECISIONS: Record<LineStatus, ReviewLine['decision'][]> = {
+  new: ['default', 'keepBoth', 'keep'],
+  conflict: ['keepBoth', 'keep'],
+  already_saved: ['keep'],
+  repeated: ['keep'],
+  unmatched: [],
+  invalid: [],
+};
+
 export interface LineContext {
   /** Null if the line has no match, or its custom value was deleted. */
   definition: LabValueDefinition | null;
@@ -59,10 +69,7 @@ export function evaluateLine(line: ReviewLine, context: LineContext): EvaluatedL
   const result = (line.isConverted && convertedResult) || line.result;
   const status = getStatus(result, context);
 
-  const isDuplicate = status === 'already_saved' || status === 'repeated' || status === 'conflict';
-  const isIncluded = isDuplicate
-    ? line.decision === 'keep'
-    : status === 'new' && line.decision !== 'skip';
+  const isIncluded = INCLUDING_DECISIONS[status].includes(line.decision);
   const needsDecision = status === 'unmatched' || status === 'invalid' || status === 'conflict';
   return {
     line,

@@ -20,8 +20,11 @@ export interface ReviewLine {
   result: ReviewedResult;
   /** The id of a catalogue value, a stored custom value or one of `Review.newCustomValues`. */
   measuredId: string | null;
-  /** `default` saves the line unless it duplicates another result. `keep` saves it even then. */
-  decision: 'default' | 'keep' | 'skip';
+  /**
+   * `default` saves the line unless its lab value and date have a result. `keepBoth` saves it
+   * beside a different result, and `keep` even beside an equal one.
+   */
+  decision: 'default' | 'keepBoth' | 'keep' | 'skip';
   isConverted: boolean;
   warningCodes: LineWarningCode[];
 }

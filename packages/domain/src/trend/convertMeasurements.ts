@@ -9,6 +9,10 @@ export interface DrawConversion {
   results: Result[];
 }
 
+export function isConvertible({ result, definition, range }: Measurement): boolean {
+  return convertResult(result, definition, range) !== null;
+}
+
 /** Converts the `measurements` that have an exact conversion. Returns one entry per changed draw. */
 export function convertMeasurements(measurements: Measurement[]): DrawConversion[] {
   const resultsByDraw = new Map<Draw, Result[]>();

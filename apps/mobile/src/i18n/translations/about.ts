@@ -16,7 +16,7 @@ export const aboutTranslations = defineTranslations({
     sources: 'Katalog und Quellen',
     drugs: 'Wirkstoffnamen und ATC-Codes stammen aus Wikidata (CC0).',
     assets: 'Schrift und Symbole',
-    licence: 'Lizenz {{licence}}',
+    licence: '{{licence}}-Lizenz',
     libraries: 'Open-Source-Bibliotheken',
   },
   es: {

@@ -10,11 +10,11 @@ export const addResultsTranslations = defineTranslations({
     previousApp: { title: 'Import from previous app', subtitle: 'CSV, Excel or JSON export' },
     picker: {
       search: 'Search lab values',
-      custom: 'Custom value',
       alreadyAdded: 'Already added',
       create: 'Add “{{name}}” as a custom value',
       noMatch: 'No lab value found. Check the spelling or try an abbreviation.',
     },
+    addDraw: 'Add draw',
   },
   de: {
     title: 'Werte hinzufügen',
@@ -28,11 +28,12 @@ export const addResultsTranslations = defineTranslations({
     },
     picker: {
       search: 'Laborwerte suchen',
-      custom: 'Eigener Wert',
       alreadyAdded: 'Bereits hinzugefügt',
       create: '„{{name}}“ als eigenen Wert anlegen',
-      noMatch: 'Kein Laborwert gefunden. Prüfen Sie die Schreibweise oder suchen Sie das Kürzel.',
+      noMatch:
+        'Kein Laborwert gefunden. Prüfen Sie die Schreibweise oder versuchen Sie eine Abkürzung.',
     },
+    addDraw: 'Blutabnahme hinzufügen',
   },
   es: {
     title: 'Añadir resultados',
@@ -43,10 +44,10 @@ export const addResultsTranslations = defineTranslations({
     previousApp: { title: 'Importar de otra app', subtitle: 'Archivo CSV, Excel o JSON' },
     picker: {
       search: 'Buscar valores de laboratorio',
-      custom: 'Valor propio',
       alreadyAdded: 'Ya añadido',
       create: 'Añadir «{{name}}» como valor propio',
       noMatch: 'No se ha encontrado ningún valor. Revise la ortografía o pruebe una abreviatura.',
     },
+    addDraw: 'Añadir análisis',
   },
 });

@@ -76,12 +76,12 @@ export const authTranslations = defineTranslations({
       title: 'Ihre Blutwerte verstehen',
       message: 'Befund scannen, sehen, was im Bereich liegt, und jeden Wert über Jahre verfolgen.',
       browse: 'Laborwerte nachschlagen',
-      exampleCaption: 'Trägt Sauerstoff',
+      exampleCaption: 'Transportiert Sauerstoff',
     },
     login: {
       subtitle: 'Willkommen zurück. Ihre Werte liegen bereit.',
       expiredSubtitle:
-        'Ihre Sitzung ist abgelaufen. Ihre Werte und Änderungen sind weiter auf diesem Gerät.',
+        'Ihre Sitzung ist abgelaufen. Ihre Werte und Änderungen sind noch auf diesem Gerät.',
       forgotPassword: 'Passwort vergessen?',
     },
     register: {
@@ -103,7 +103,7 @@ export const authTranslations = defineTranslations({
       addressSubtitle:
         'Geben Sie die Adresse Ihres Kontos ein, um einen Code per E-Mail zu erhalten.',
       verifiedOnly:
-        'Nur eine bestätigte Adresse erhält einen Code. So kann ein Tippfehler Ihre Daten nicht an Fremde geben.',
+        'Nur eine bestätigte Adresse erhält einen Code. So gelangen Ihre Daten nicht durch einen Tippfehler an Fremde.',
       codeSubtitle:
         'Falls {{email}} die bestätigte Adresse eines Kontos ist, ist ein Code unterwegs.',
       codeRequested: 'Neuer Code angefordert',
@@ -140,7 +140,7 @@ export const authTranslations = defineTranslations({
       message:
         'Escanee un informe, vea qué está en rango y siga cada valor a lo largo de los años.',
       browse: 'Consultar valores',
-      exampleCaption: 'Lleva el oxígeno',
+      exampleCaption: 'Transporta oxígeno',
     },
     login: {
       subtitle: 'Hola de nuevo. Sus resultados le esperan.',
@@ -166,7 +166,7 @@ export const authTranslations = defineTranslations({
       title: 'Restablecer contraseña',
       addressSubtitle: 'Introduzca la dirección de su cuenta para recibir un código por correo.',
       verifiedOnly:
-        'Solo una dirección confirmada recibe un código, para que una errata no entregue sus datos a un desconocido.',
+        'Solo una dirección confirmada recibe un código, para que sus datos no lleguen a un desconocido por una errata.',
       codeSubtitle: 'Si {{email}} es la dirección confirmada de una cuenta, recibirá un código.',
       codeRequested: 'Se ha solicitado un código nuevo',
       newPassword: 'Contraseña nueva',

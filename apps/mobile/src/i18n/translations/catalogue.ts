@@ -9,7 +9,6 @@ export const catalogueTranslations = defineTranslations({
         'Nothing matches “{{query}}”. Try the abbreviation on your report, or another spelling.',
       add: 'Add as a custom value',
     },
-    noUnit: 'No unit',
     loincCode: 'LOINC code {{code}}',
     openTrend: 'Show my trend',
     meaning: { low: 'When it is low', high: 'When it is high' },
@@ -64,7 +63,6 @@ export const catalogueTranslations = defineTranslations({
     },
     custom: {
       title: 'Your custom values',
-      label: 'Custom value',
       add: 'Add a custom value',
       emptyTitle: 'No custom values',
       emptyMessage: 'Add a value from your report that the catalogue does not have.',
@@ -103,7 +101,6 @@ export const catalogueTranslations = defineTranslations({
         'Zu „{{query}}“ gibt es keinen Treffer. Versuchen Sie die Abkürzung auf Ihrem Befund oder eine andere Schreibweise.',
       add: 'Als eigenen Wert anlegen',
     },
-    noUnit: 'Ohne Einheit',
     loincCode: 'LOINC-Code {{code}}',
     openTrend: 'Meinen Verlauf anzeigen',
     meaning: { low: 'Wenn der Wert niedrig ist', high: 'Wenn der Wert hoch ist' },
@@ -158,7 +155,6 @@ export const catalogueTranslations = defineTranslations({
     },
     custom: {
       title: 'Ihre eigenen Werte',
-      label: 'Eigener Wert',
       add: 'Eigenen Wert anlegen',
       emptyTitle: 'Keine eigenen Werte',
       emptyMessage: 'Legen Sie einen Wert aus Ihrem Befund an, der im Katalog fehlt.',
@@ -179,8 +175,9 @@ export const catalogueTranslations = defineTranslations({
       deleteWithoutResults:
         'Zu diesem Wert gibt es keine Ergebnisse. Das Löschen lässt sich nicht rückgängig machen.',
       deleteWithResults: {
-        one: '{{count}} Ergebnis wird mit gelöscht. Das lässt sich nicht rückgängig machen.',
-        other: '{{count}} Ergebnisse werden mit gelöscht. Das lässt sich nicht rückgängig machen.',
+        one: '{{count}} Ergebnis wird ebenfalls gelöscht. Das lässt sich nicht rückgängig machen.',
+        other:
+          '{{count}} Ergebnisse werden ebenfalls gelöscht. Das lässt sich nicht rückgängig machen.',
       },
       deleted: 'Eigener Wert gelöscht',
     },
@@ -194,22 +191,21 @@ export const catalogueTranslations = defineTranslations({
   es: {
     search: 'Buscar entre {{count}} valores',
     noMatch: {
-      title: 'No se encontró ningún valor',
+      title: 'No se ha encontrado ningún valor',
       message:
         'Nada coincide con «{{query}}». Pruebe con la abreviatura de su informe o escríbalo de otra forma.',
       add: 'Añadir como valor propio',
     },
-    noUnit: 'Sin unidad',
     loincCode: 'Código LOINC {{code}}',
     openTrend: 'Ver mi evolución',
     meaning: { low: 'Cuando está bajo', high: 'Cuando está alto' },
     unknown: {
       title: 'Valor no encontrado',
-      message: 'Se eliminó o no figura en esta versión del catálogo.',
+      message: 'Se ha eliminado o no figura en esta versión del catálogo.',
     },
     range: {
       title: 'Su rango',
-      ownTitle: 'Su propio rango',
+      ownTitle: 'Su rango propio',
       default: 'Predeterminado: {{range}}',
       noDefault: 'No hay un rango predeterminado para usted.',
       source: 'Fuente: {{source}}',
@@ -228,14 +224,14 @@ export const catalogueTranslations = defineTranslations({
       action: 'Definir un rango propio',
       edit: 'Editar su rango',
       explanation:
-        'Su propio rango se aplica a todos sus resultados de {{name}}, pasados y futuros. Deje un campo vacío si no hay límite por ese lado.',
+        'Su rango propio se aplica a todos sus resultados de {{name}}, pasados y futuros. Deje un campo vacío si no hay límite por ese lado.',
       unit: 'Límites en {{unit}}',
-      saved: 'Se guardó su propio rango',
+      saved: 'Su rango propio se ha guardado',
       restore: 'Restaurar el predeterminado',
       restoreTitle: '¿Restaurar el rango predeterminado?',
       restoreMessage:
-        'Se eliminará su propio rango {{range}} y se volverán a valorar todos sus resultados de {{name}}.',
-      restored: 'Se restauró el rango predeterminado',
+        'Se eliminará su rango propio {{range}} y se volverán a evaluar todos sus resultados de {{name}}.',
+      restored: 'Se ha restaurado el rango predeterminado',
     },
     rules: {
       title: 'Rangos por sexo y edad',
@@ -249,12 +245,11 @@ export const catalogueTranslations = defineTranslations({
       all: 'Todas las edades',
       from: '{{age}} o más',
       under: 'Menos de {{age}}',
-      between: '{{minAge}} a menos de {{maxAge}}',
+      between: 'De {{minAge}} a menos de {{maxAge}}',
       yearSpan: '{{first}}–{{last}} años',
     },
     custom: {
       title: 'Sus valores propios',
-      label: 'Valor propio',
       add: 'Añadir un valor propio',
       emptyTitle: 'No hay valores propios',
       emptyMessage: 'Añada un valor de su informe que no figure en el catálogo.',
@@ -267,9 +262,9 @@ export const catalogueTranslations = defineTranslations({
       specimen: 'Muestra',
       range: 'Rango (opcional)',
       rangeHint:
-        'Deje un campo vacío si no hay límite por ese lado. Sin rango, los resultados no se valoran.',
+        'Deje un campo vacío si no hay límite por ese lado. Sin rango, los resultados no se evalúan.',
       deletedElsewhere:
-        'Este valor se eliminó en otro dispositivo. Al guardar se añadirá de nuevo.',
+        'Este valor se ha eliminado en otro dispositivo. Al guardar se añadirá de nuevo.',
       delete: 'Eliminar valor propio',
       deleteTitle: '¿Eliminar «{{name}}»?',
       deleteWithoutResults: 'No tiene resultados. Esta acción no se puede deshacer.',
@@ -281,7 +276,7 @@ export const catalogueTranslations = defineTranslations({
     },
     credits: {
       review:
-        'El catálogo fue redactado por un modelo de lenguaje y no ha tenido revisión clínica. Los rangos varían de un laboratorio a otro.',
+        'El catálogo lo ha redactado un modelo de lenguaje y no ha pasado una revisión clínica. Los rangos varían de un laboratorio a otro.',
       ranges:
         'Algunos rangos proceden de «{{work}}», con licencia CC BY 4.0 (creativecommons.org/licenses/by/4.0); las unidades se han convertido. Rangos de Canterbury: Crown copyright, Health New Zealand.',
     },

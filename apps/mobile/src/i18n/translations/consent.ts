@@ -4,7 +4,7 @@ export const consentTranslations = defineTranslations({
   en: {
     title: 'AI features are off',
     introduction: 'Turn them on to import photos and PDFs and to get summaries in plain words.',
-    offMessage: 'Importing photos or PDFs and writing summaries need them. Nothing has been sent.',
+    offMessage: 'Photo import, PDF import and summaries need AI features. Nothing has been sent.',
     sent: {
       title: 'What is sent',
       text: 'For an import, the photo or PDF that you choose. For a summary, the values of that draw with your age, sex and context.',
@@ -23,7 +23,7 @@ export const consentTranslations = defineTranslations({
     introduction:
       'Schalten Sie sie ein, um Fotos und PDFs zu importieren und verständliche Zusammenfassungen zu erhalten.',
     offMessage:
-      'Der Import von Fotos oder PDFs und Zusammenfassungen benötigen sie. Es wurde nichts gesendet.',
+      'Für den Import von Fotos und PDFs und für Zusammenfassungen sind KI-Funktionen nötig. Es wurde nichts gesendet.',
     sent: {
       title: 'Was gesendet wird',
       text: 'Beim Import das Foto oder PDF, das Sie auswählen. Für eine Zusammenfassung die Werte der Blutabnahme mit Alter, Geschlecht und Kontext.',

@@ -52,6 +52,7 @@ export const contextTranslations = defineTranslations({
         'It also disappears from earlier draws. If it only stopped applying, give it an end date instead.',
       deleted: 'Entry deleted',
     },
+    onDate: 'Context on this date',
   },
   de: {
     subtitle: 'Was bei jeder Blutabnahme galt.',
@@ -93,7 +94,7 @@ export const contextTranslations = defineTranslations({
       period: 'Zeitraum',
       validFrom: 'Von',
       validTo: 'Bis (optional)',
-      ongoing: 'Andauernd',
+      ongoing: 'Ohne Enddatum',
       periodHint: 'Der Eintrag erscheint bei jeder Blutabnahme in diesem Zeitraum.',
       weightPeriodHint: 'Ein Gewicht gilt, bis Sie ein neueres eintragen.',
       endToday: 'Heute beenden',
@@ -105,6 +106,7 @@ export const contextTranslations = defineTranslations({
         'Der Eintrag verschwindet auch bei früheren Blutabnahmen. Wenn er nur nicht mehr gilt, geben Sie stattdessen ein Enddatum an.',
       deleted: 'Eintrag gelöscht',
     },
+    onDate: 'Kontext an diesem Tag',
   },
   es: {
     subtitle: 'Su situación en la fecha de cada análisis.',
@@ -151,12 +153,13 @@ export const contextTranslations = defineTranslations({
       weightPeriodHint: 'Un peso se aplica hasta que anote otro más reciente.',
       endToday: 'Finalizar hoy',
       deletedElsewhere:
-        'Esta entrada se eliminó en otro dispositivo. Al guardar se añadirá de nuevo.',
+        'Esta entrada se ha eliminado en otro dispositivo. Al guardar se añadirá de nuevo.',
       delete: 'Eliminar entrada',
       deleteTitle: '¿Eliminar «{{name}}»?',
       deleteMessage:
         'También desaparecerá de los análisis anteriores. Si solo ha dejado de aplicarse, indique mejor una fecha de fin.',
       deleted: 'Entrada eliminada',
     },
+    onDate: 'Contexto en esta fecha',
   },
 });

@@ -25,8 +25,8 @@ export const errorTranslations = defineTranslations({
     internal_error: 'Something went wrong. Try again.',
   },
   de: {
-    needs_connection: 'Benötigt eine Verbindung',
-    timeout: 'Der Server hat zu lange nicht geantwortet. Versuchen Sie es erneut.',
+    needs_connection: 'Verbindung erforderlich',
+    timeout: 'Der Server hat nicht rechtzeitig geantwortet. Versuchen Sie es erneut.',
     invalid_input: 'Einige Angaben sind ungültig. Bitte prüfen Sie sie.',
     unauthorized: 'Ihre Sitzung ist abgelaufen. Bitte melden Sie sich erneut an.',
     invalid_credentials: 'E-Mail-Adresse oder Passwort ist falsch.',
@@ -48,7 +48,7 @@ export const errorTranslations = defineTranslations({
     internal_error: 'Etwas ist schiefgelaufen. Versuchen Sie es erneut.',
   },
   es: {
-    needs_connection: 'Necesita conexión',
+    needs_connection: 'Se necesita conexión',
     timeout: 'El servidor ha tardado demasiado en responder. Inténtelo de nuevo.',
     invalid_input: 'Algunos datos no son válidos. Revíselos e inténtelo de nuevo.',
     unauthorized: 'Su sesión ha caducado. Vuelva a iniciar sesión.',

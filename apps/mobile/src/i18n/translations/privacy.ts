@@ -59,7 +59,7 @@ export const privacyTranslations = defineTranslations({
     },
     device: {
       title: 'Auf diesem Gerät',
-      text: 'Eine verschlüsselte Kopie Ihrer Daten, damit sie sich ohne Verbindung öffnen. Sie gelangt nicht in Geräte-Backups und wird beim Abmelden entfernt.',
+      text: 'Eine verschlüsselte Kopie Ihrer Daten, damit Sie sie auch ohne Verbindung lesen können. Sie gelangt nicht in Geräte-Backups und wird beim Abmelden entfernt.',
     },
     logs: {
       title: 'In Protokollen',
@@ -83,7 +83,7 @@ export const privacyTranslations = defineTranslations({
     },
     local: {
       title: 'Wird nie gesendet',
-      text: 'Was Sie im Katalog nachschlagen, und Dateien aus einer anderen App: Gespeichert werden nur die Einträge, die Sie bestätigen. Exporte und das PDF für die Praxis gehen nur dorthin, wohin Sie sie teilen.',
+      text: 'Was Sie im Katalog nachschlagen, und Dateien aus einer früheren App: Gespeichert werden nur die Einträge, die Sie bestätigen. Exporte und das PDF für die Praxis gehen nur dorthin, wohin Sie sie teilen.',
     },
     export: {
       title: 'Daten mitnehmen',
@@ -129,7 +129,7 @@ export const privacyTranslations = defineTranslations({
     },
     local: {
       title: 'Nunca se envía',
-      text: 'Lo que consulta en el catálogo ni los archivos de otra app: solo se guardan las entradas que confirme. Las exportaciones y el PDF para su médico van solo adonde usted los comparta.',
+      text: 'Ni lo que consulta en el catálogo ni los archivos de otra app: solo se guardan las entradas que confirme. Las exportaciones y el PDF para su médico van solo adonde usted los comparta.',
     },
     export: {
       title: 'Llévese sus datos',

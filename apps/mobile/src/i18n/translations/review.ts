@@ -20,11 +20,6 @@ export const reviewTranslations = defineTranslations({
       one: 'Page {{pages}} could not be read. Its values are not imported.',
       other: 'Pages {{pages}} could not be read. Their values are not imported.',
     },
-    convertible: {
-      one: '{{count}} value needs another unit to get a verdict.',
-      other: '{{count}} values need another unit to get a verdict.',
-    },
-    convertAll: 'Convert all',
     restored: {
       title: 'Also saved',
       customValues: { one: '{{count}} custom value', other: '{{count}} custom values' },
@@ -52,49 +47,6 @@ export const reviewTranslations = defineTranslations({
       saveSeparately: 'Save as a separate draw',
       append: 'Add to the existing draw',
     },
-    line: {
-      noMatch: 'No match',
-      uncertainName: '{{name}}?',
-      options: 'Options for {{name}}, {{result}}',
-      actionLabel: '{{action}}: {{name}}',
-      changeMatch: 'Change match',
-      confirmMatch: 'The match is right',
-      addAsCustom: 'Add as custom',
-      skip: 'Skip',
-      include: 'Include',
-      keepBoth: 'Keep both',
-      edit: 'Edit value',
-      confirmValue: 'Looks right',
-      showPhoto: 'Photo',
-      convert: 'Convert to {{result}}',
-      undoConversion: 'Undo conversion',
-      converted: 'Converted from {{result}}',
-      alreadySaved: 'Already saved',
-      repeated: 'Repeated in this file',
-      custom: 'Custom value',
-      conflict: 'You already saved {{results}} for this date. It stays as it is.',
-      invalid: 'This number or unit is too long to save. Edit it, or skip the line.',
-      matchedLines: 'Changed on all {{total}} dates',
-      value: 'Value',
-      unit: 'Unit',
-      apply: 'Apply',
-    },
-    warning: {
-      uncertain_match: 'This match is a guess. Check that the name on your report means the same.',
-      uncertain_value: 'The number was hard to read. Compare each digit with your report.',
-      uncertain_unit:
-        'The unit was hard to read or is unusual for this value. Compare with your report.',
-      ambiguous_number:
-        'The separator could mark decimals or thousands. Check the size of the number.',
-      implausible_value:
-        'This number is very unlikely for this value. Check the decimal point and the unit.',
-      far_from_printed_range:
-        'Far from the printed range, and the lab did not flag it. Compare with your report.',
-      flag_mismatch:
-        'The lab’s high or low flag does not fit this number. Compare with your report.',
-      conflicting_values:
-        'The document has another number for this value on this date. Check which one applies.',
-    },
     omitted: {
       title: 'Not imported',
       text_result: 'A result in words, not a number',
@@ -115,7 +67,6 @@ export const reviewTranslations = defineTranslations({
     unconfirmed:
       'We could not tell whether your values were saved. Try again: nothing is saved twice.',
     locked: 'Finish saving first. You can edit the draw afterwards.',
-    signIn: 'Sign in',
     saved: 'Import saved',
     discard: {
       title: 'Discard this import?',
@@ -140,18 +91,13 @@ export const reviewTranslations = defineTranslations({
       },
       unsaved: 'Gespeichert wird erst, wenn Sie bestätigen.',
       nothingNew: 'Es gibt nichts Neues zu speichern.',
-      filter: 'Nur zu Prüfendes anzeigen',
+      filter: 'Nur offene Punkte anzeigen',
       showAll: 'Alle Werte anzeigen',
     },
     unreadPages: {
-      one: 'Seite {{pages}} war nicht lesbar. Ihre Werte werden nicht importiert.',
-      other: 'Die Seiten {{pages}} waren nicht lesbar. Ihre Werte werden nicht importiert.',
+      one: 'Seite {{pages}} war nicht lesbar. Die Werte darauf werden nicht importiert.',
+      other: 'Die Seiten {{pages}} waren nicht lesbar. Die Werte darauf werden nicht importiert.',
     },
-    convertible: {
-      one: '{{count}} Wert hat eine andere Einheit und wird so nicht bewertet.',
-      other: '{{count}} Werte haben eine andere Einheit und werden so nicht bewertet.',
-    },
-    convertAll: 'Alle umrechnen',
     restored: {
       title: 'Außerdem gespeichert',
       customValues: { one: '{{count}} eigener Wert', other: '{{count}} eigene Werte' },
@@ -174,55 +120,11 @@ export const reviewTranslations = defineTranslations({
       missing_date:
         'Für diese Werte wurde kein Datum gefunden. Wählen Sie den Tag der Blutabnahme.',
       too_many_results:
-        'Eine Blutabnahme fasst höchstens {{limit}} Werte. Lassen Sie einige aus oder speichern Sie sie getrennt.',
+        'Eine Blutabnahme fasst höchstens {{limit}} Werte. Lassen Sie einige aus oder speichern Sie eine separate Blutabnahme.',
       appended: 'Für dieses Datum gibt es schon eine Blutabnahme. Neue Werte werden dort ergänzt.',
-      separate: 'Diese Werte werden als eigene Blutabnahme an diesem Datum gespeichert.',
-      saveSeparately: 'Als eigene Blutabnahme speichern',
+      separate: 'Diese Werte werden als separate Blutabnahme an diesem Datum gespeichert.',
+      saveSeparately: 'Als separate Blutabnahme speichern',
       append: 'Zur vorhandenen Blutabnahme hinzufügen',
-    },
-    line: {
-      noMatch: 'Nicht zugeordnet',
-      uncertainName: '{{name}}?',
-      options: 'Optionen für {{name}}, {{result}}',
-      actionLabel: '{{action}}: {{name}}',
-      changeMatch: 'Zuordnung ändern',
-      confirmMatch: 'Zuordnung stimmt',
-      addAsCustom: 'Als eigenen Wert anlegen',
-      skip: 'Auslassen',
-      include: 'Übernehmen',
-      keepBoth: 'Beide behalten',
-      edit: 'Wert ändern',
-      confirmValue: 'Stimmt so',
-      showPhoto: 'Foto',
-      convert: 'In {{result}} umrechnen',
-      undoConversion: 'Umrechnung zurücknehmen',
-      converted: 'Umgerechnet aus {{result}}',
-      alreadySaved: 'Bereits gespeichert',
-      repeated: 'Doppelt in dieser Datei',
-      custom: 'Eigener Wert',
-      conflict: 'Für dieses Datum ist bereits {{results}} gespeichert. Das bleibt unverändert.',
-      invalid: 'Zahl oder Einheit ist zu lang. Ändern Sie sie oder lassen Sie die Zeile aus.',
-      matchedLines: 'An allen {{total}} Terminen geändert',
-      value: 'Wert',
-      unit: 'Einheit',
-      apply: 'Anwenden',
-    },
-    warning: {
-      uncertain_match:
-        'Die Zuordnung ist unsicher. Prüfen Sie, ob der Name im Befund dasselbe meint.',
-      uncertain_value: 'Die Zahl war schwer lesbar. Vergleichen Sie jede Ziffer mit Ihrem Befund.',
-      uncertain_unit:
-        'Die Einheit war schwer lesbar oder ist für diesen Wert unüblich. Vergleichen Sie mit Ihrem Befund.',
-      ambiguous_number:
-        'Das Trennzeichen kann Dezimalstellen oder Tausender abtrennen. Prüfen Sie die Größe der Zahl.',
-      implausible_value:
-        'Diese Zahl ist für diesen Wert sehr unwahrscheinlich. Prüfen Sie Komma und Einheit.',
-      far_from_printed_range:
-        'Weit außerhalb des gedruckten Bereichs, aber vom Labor nicht markiert. Vergleichen Sie mit Ihrem Befund.',
-      flag_mismatch:
-        'Die Markierung des Labors passt nicht zu dieser Zahl. Vergleichen Sie mit Ihrem Befund.',
-      conflicting_values:
-        'Das Dokument nennt für diesen Wert und dieses Datum noch eine andere Zahl. Prüfen Sie, welche gilt.',
     },
     omitted: {
       title: 'Nicht importiert',
@@ -244,7 +146,6 @@ export const reviewTranslations = defineTranslations({
     unconfirmed:
       'Es ist unklar, ob Ihre Werte gespeichert wurden. Versuchen Sie es erneut: Nichts wird doppelt gespeichert.',
     locked: 'Schließen Sie zuerst das Speichern ab. Danach können Sie die Werte ändern.',
-    signIn: 'Anmelden',
     saved: 'Import gespeichert',
     discard: {
       title: 'Import verwerfen?',
@@ -276,14 +177,10 @@ export const reviewTranslations = defineTranslations({
       showAll: 'Mostrar todos los valores',
     },
     unreadPages: {
-      one: 'No se ha podido leer la página {{pages}}. Sus valores no se importan.',
-      other: 'No se han podido leer las páginas {{pages}}. Sus valores no se importan.',
+      one: 'No se ha podido leer la página {{pages}}. Los valores que contiene no se importan.',
+      other:
+        'No se han podido leer las páginas {{pages}}. Los valores que contienen no se importan.',
     },
-    convertible: {
-      one: '{{count}} valor está en otra unidad y así no se puede evaluar.',
-      other: '{{count}} valores están en otra unidad y así no se pueden evaluar.',
-    },
-    convertAll: 'Convertir todos',
     restored: {
       title: 'También se guarda',
       customValues: { one: '{{count}} valor propio', other: '{{count}} valores propios' },
@@ -314,50 +211,6 @@ export const reviewTranslations = defineTranslations({
       saveSeparately: 'Guardar como otro análisis',
       append: 'Añadir al análisis existente',
     },
-    line: {
-      noMatch: 'Sin asignar',
-      uncertainName: '¿{{name}}?',
-      options: 'Opciones de {{name}}, {{result}}',
-      actionLabel: '{{action}}: {{name}}',
-      changeMatch: 'Cambiar asignación',
-      confirmMatch: 'Es correcta',
-      addAsCustom: 'Añadir como propio',
-      skip: 'Omitir',
-      include: 'Incluir',
-      keepBoth: 'Conservar ambos',
-      edit: 'Editar valor',
-      confirmValue: 'Está bien',
-      showPhoto: 'Foto',
-      convert: 'Convertir a {{result}}',
-      undoConversion: 'Deshacer la conversión',
-      converted: 'Convertido de {{result}}',
-      alreadySaved: 'Ya guardado',
-      repeated: 'Repetido en este archivo',
-      custom: 'Valor propio',
-      conflict: 'Ya guardó {{results}} con esta fecha. No se modifica.',
-      invalid: 'El número o la unidad son demasiado largos. Edítelos u omita la línea.',
-      matchedLines: 'Cambiado en las {{total}} fechas',
-      value: 'Valor',
-      unit: 'Unidad',
-      apply: 'Aplicar',
-    },
-    warning: {
-      uncertain_match:
-        'La asignación no es segura. Compruebe que el nombre de su informe significa lo mismo.',
-      uncertain_value: 'El número era difícil de leer. Compare cada cifra con su informe.',
-      uncertain_unit:
-        'La unidad era difícil de leer o no es habitual para este valor. Compárela con su informe.',
-      ambiguous_number:
-        'El separador puede indicar decimales o miles. Compruebe la magnitud del número.',
-      implausible_value:
-        'Este número es muy improbable para este valor. Compruebe la coma y la unidad.',
-      far_from_printed_range:
-        'Está lejos del rango impreso y el laboratorio no lo ha marcado. Compárelo con su informe.',
-      flag_mismatch:
-        'La marca de alto o bajo del laboratorio no encaja con este número. Compárelo con su informe.',
-      conflicting_values:
-        'El documento tiene otro número para este valor en esta fecha. Compruebe cuál es válido.',
-    },
     omitted: {
       title: 'No importado',
       text_result: 'Un resultado en palabras, no un número',
@@ -378,7 +231,6 @@ export const reviewTranslations = defineTranslations({
     unconfirmed:
       'No sabemos si sus valores se han guardado. Inténtelo de nuevo: nada se guarda dos veces.',
     locked: 'Termine primero de guardar. Después podrá editar el análisis.',
-    signIn: 'Iniciar sesión',
     saved: 'Importación guardada',
     discard: {
       title: '¿Descartar esta importación?',

@@ -9,7 +9,6 @@ export const settingsTranslations = defineTranslations({
     yourData: 'Your data',
     aiFeatures: 'AI features',
     aiFeaturesHint: 'Report import and summaries',
-    importPreviousApp: 'Import from previous app',
     privacy: 'Privacy',
     about: 'About Venula',
     profile: {
@@ -30,7 +29,7 @@ export const settingsTranslations = defineTranslations({
     },
     export: {
       title: 'Export my data',
-      subtitle: 'The file is made on this device, also without a connection.',
+      subtitle: 'The file is made on this device, even without a connection.',
       json: 'Complete record (JSON)',
       jsonHint: 'Everything in your account. Venula can import this file again.',
       csv: 'Results as a table (CSV)',
@@ -63,7 +62,6 @@ export const settingsTranslations = defineTranslations({
     yourData: 'Ihre Daten',
     aiFeatures: 'KI-Funktionen',
     aiFeaturesHint: 'Befundimport und Zusammenfassungen',
-    importPreviousApp: 'Aus anderer App importieren',
     privacy: 'Datenschutz',
     about: 'Über Venula',
     profile: {
@@ -119,7 +117,6 @@ export const settingsTranslations = defineTranslations({
     yourData: 'Sus datos',
     aiFeatures: 'Funciones de IA',
     aiFeaturesHint: 'Importación de informes y resúmenes',
-    importPreviousApp: 'Importar de otra app',
     privacy: 'Privacidad',
     about: 'Acerca de Venula',
     profile: {

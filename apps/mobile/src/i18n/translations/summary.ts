@@ -32,15 +32,16 @@ export const summaryTranslations = defineTranslations({
       message:
         'Results, ranges or context have changed since this was written. Generate it again to bring it up to date.',
     },
-    context: 'Context on that date',
     generator: {
       language_model: 'Written by a language model on {{date}}. It can make mistakes.',
       rules: 'Composed on {{date}} from Venula’s rules and catalogue, without a language model.',
     },
+    open: 'Summarise',
+    readSaved: 'Read the saved summary',
   },
   de: {
     title: 'Zusammenfassung · {{date}}',
-    depthLabel: 'Tiefe der Zusammenfassung',
+    depthLabel: 'Ausführlichkeit der Zusammenfassung',
     depth: { simple: 'Einfach', explanatory: 'Erklärend', clinical: 'Klinisch' },
     introduction: {
       simple: {
@@ -61,21 +62,22 @@ export const summaryTranslations = defineTranslations({
     generate: 'Zusammenfassung erstellen',
     generateAgain: 'Neu erstellen',
     generating: {
-      title: 'Ihr Text entsteht',
+      title: 'Zusammenfassung wird erstellt',
       message:
-        'Das kann bis zu einer Minute dauern. Er wird auch gespeichert, wenn Sie diese Ansicht verlassen.',
+        'Das kann bis zu einer Minute dauern. Der Text wird auch gespeichert, wenn Sie diese Ansicht verlassen.',
     },
     outdated: {
       title: 'Veraltet',
       message:
         'Ergebnisse, Bereiche oder Kontext haben sich seitdem geändert. Erstellen Sie die Zusammenfassung neu, um sie zu aktualisieren.',
     },
-    context: 'Kontext an diesem Tag',
     generator: {
       language_model: 'Am {{date}} von einem Sprachmodell verfasst. Es kann Fehler machen.',
       rules:
         'Am {{date}} aus den Regeln und dem Katalog von Venula zusammengestellt, ohne Sprachmodell.',
     },
+    open: 'Zusammenfassen',
+    readSaved: 'Gespeicherte Zusammenfassung lesen',
   },
   es: {
     title: 'Resumen · {{date}}',
@@ -108,11 +110,12 @@ export const summaryTranslations = defineTranslations({
       message:
         'Los resultados, los rangos o el contexto han cambiado desde que se redactó. Genérelo de nuevo para actualizarlo.',
     },
-    context: 'Contexto en esa fecha',
     generator: {
       language_model: 'Redactado por un modelo de lenguaje el {{date}}. Puede contener errores.',
       rules:
         'Elaborado el {{date}} con las reglas y el catálogo de Venula, sin modelo de lenguaje.',
     },
+    open: 'Resumir',
+    readSaved: 'Leer el resumen guardado',
   },
 });

@@ -61,14 +61,11 @@ export const syncTranslations = defineTranslations({
   },
   de: {
     offline: 'Keine Verbindung',
-    pending: {
-      one: '{{count}} Änderung ausstehend',
-      other: '{{count}} Änderungen ausstehend',
-    },
+    pending: { one: '{{count}} Änderung ausstehend', other: '{{count}} Änderungen ausstehend' },
     expired: {
       title: 'Ihre Sitzung ist abgelaufen',
       message:
-        'Ihre Werte sind weiter da. Änderungen warten auf diesem Gerät, bis Sie sich anmelden.',
+        'Ihre Werte sind noch da. Änderungen warten auf diesem Gerät, bis Sie sich anmelden.',
       action: 'Erneut anmelden',
     },
     unreadable: {
@@ -78,7 +75,7 @@ export const syncTranslations = defineTranslations({
           '{{count}} gespeicherte Änderungen waren nicht lesbar und wurden nicht gesendet. Prüfen Sie Ihre letzten Einträge.',
       },
       discard: 'Verwerfen',
-      discardTitle: 'Nicht Lesbares verwerfen?',
+      discardTitle: 'Unlesbare Änderungen verwerfen?',
       discardMessage:
         'Diese Änderungen werden vom Gerät entfernt. Ihre übrigen Daten bleiben, wie sie sind.',
     },
@@ -95,7 +92,7 @@ export const syncTranslations = defineTranslations({
         'Diese Änderungen fehlen in Ihrem Konto. Geben Sie erneut ein, was Sie noch brauchen.',
       action: { create: 'Nicht hinzugefügt', update: 'Nicht geändert', delete: 'Nicht gelöscht' },
       conflict:
-        'Dieser Eintrag wurde auf einem anderen Gerät geändert. Jene Fassung bleibt erhalten.',
+        'Dieser Eintrag wurde auf einem anderen Gerät geändert. Die dortige Fassung bleibt erhalten.',
       refused: 'Der Server hat diese Änderung nicht angenommen.',
       dismiss: 'Verwerfen',
       dismissTitle: 'Diese Änderung verwerfen?',
@@ -114,7 +111,7 @@ export const syncTranslations = defineTranslations({
       validFrom: 'Von',
       validTo: 'Bis',
       unit: 'Einheit',
-      specimen: 'Material',
+      specimen: 'Probenmaterial',
       range: 'Bereich',
       pinned: 'Angeheftete Werte',
       deletedValue: 'Gelöschter eigener Wert',
@@ -125,10 +122,7 @@ export const syncTranslations = defineTranslations({
   },
   es: {
     offline: 'Sin conexión',
-    pending: {
-      one: '{{count}} cambio pendiente',
-      other: '{{count}} cambios pendientes',
-    },
+    pending: { one: '{{count}} cambio pendiente', other: '{{count}} cambios pendientes' },
     expired: {
       title: 'Su sesión ha caducado',
       message:
@@ -157,7 +151,7 @@ export const syncTranslations = defineTranslations({
       title: 'Cambios no aplicados',
       subtitle: 'Estos cambios no están en su cuenta. Vuelva a introducir lo que aún necesite.',
       action: { create: 'Sin añadir', update: 'Sin modificar', delete: 'Sin eliminar' },
-      conflict: 'Esta entrada se modificó en otro dispositivo y se ha conservado esa versión.',
+      conflict: 'Esta entrada se ha modificado en otro dispositivo y se ha conservado esa versión.',
       refused: 'El servidor no ha aceptado este cambio.',
       dismiss: 'Descartar',
       dismissTitle: '¿Descartar este cambio?',

@@ -7,10 +7,6 @@ export const trendTranslations = defineTranslations({
     pinned: 'Pinned to Dashboard',
     about: 'About this value',
     editCustomValue: 'Edit this value',
-    range: 'Range {{range}}',
-    ownRange: 'Your own range {{range}}',
-    change: '{{difference}} since {{date}}',
-    original: 'Converted from {{quantity}}',
     period: 'Period',
     periods: { '1y': '1y', '3y': '3y', '5y': '5y', all: 'All' },
     chart: {
@@ -31,17 +27,12 @@ export const trendTranslations = defineTranslations({
     },
     otherUnit: 'The chart is in the unit of your results, to which the range does not apply.',
     noConversion: 'No exact conversion exists.',
-    convert: 'Convert to {{unit}}',
-    converted: 'Converted. The original values are kept.',
     emptyPeriod: {
       title: 'No results in this period',
       message: 'The latest result is from {{date}}.',
       showAll: 'Show all',
     },
-    empty: {
-      title: 'No results yet',
-      message: 'Add this value to a draw to see its trend.',
-    },
+    empty: { title: 'No results yet', message: 'Add this value to a draw to see its trend.' },
   },
   de: {
     pin: 'An die Übersicht heften',
@@ -49,10 +40,6 @@ export const trendTranslations = defineTranslations({
     pinned: 'An die Übersicht geheftet',
     about: 'Über diesen Wert',
     editCustomValue: 'Diesen Wert bearbeiten',
-    range: 'Bereich {{range}}',
-    ownRange: 'Ihr eigener Bereich {{range}}',
-    change: '{{difference}} seit {{date}}',
-    original: 'Umgerechnet aus {{quantity}}',
     period: 'Zeitraum',
     periods: { '1y': '1 J.', '3y': '3 J.', '5y': '5 J.', all: 'Alle' },
     chart: {
@@ -74,12 +61,10 @@ export const trendTranslations = defineTranslations({
     },
     otherUnit: 'Das Diagramm zeigt die Einheit Ihrer Ergebnisse, für die der Bereich nicht gilt.',
     noConversion: 'Es gibt keine exakte Umrechnung.',
-    convert: 'In {{unit}} umrechnen',
-    converted: 'Umgerechnet. Die Originalwerte bleiben erhalten.',
     emptyPeriod: {
       title: 'Keine Ergebnisse in diesem Zeitraum',
       message: 'Das letzte Ergebnis ist vom {{date}}.',
-      showAll: 'Alle zeigen',
+      showAll: 'Alle anzeigen',
     },
     empty: {
       title: 'Noch keine Ergebnisse',
@@ -87,15 +72,11 @@ export const trendTranslations = defineTranslations({
     },
   },
   es: {
-    pin: 'Fijar en el inicio',
-    unpin: 'Quitar del inicio',
-    pinned: 'Fijado en el inicio',
+    pin: 'Fijar en Inicio',
+    unpin: 'Quitar de Inicio',
+    pinned: 'Fijado en Inicio',
     about: 'Acerca de este valor',
     editCustomValue: 'Editar este valor',
-    range: 'Rango {{range}}',
-    ownRange: 'Su propio rango {{range}}',
-    change: '{{difference}} desde {{date}}',
-    original: 'Convertido de {{quantity}}',
     period: 'Periodo',
     periods: { '1y': '1 año', '3y': '3 años', '5y': '5 años', all: 'Todo' },
     chart: {
@@ -116,8 +97,6 @@ export const trendTranslations = defineTranslations({
     },
     otherUnit: 'El gráfico usa la unidad de sus resultados, a la que no se aplica el rango.',
     noConversion: 'No existe una conversión exacta.',
-    convert: 'Convertir a {{unit}}',
-    converted: 'Convertido. Se conservan los valores originales.',
     emptyPeriod: {
       title: 'No hay resultados en este periodo',
       message: 'El último resultado es del {{date}}.',

@@ -1,23 +1,19 @@
-import { formatResultValue, type Measurement } from '@venula/domain';
+import type { Measurement } from '@venula/domain';
 import type { ReactNode } from 'react';
 import { ReferenceBar } from '../../components/ReferenceBar';
+import { ResultValue } from '../../components/ResultValue';
 import { Sparkline } from '../../components/Sparkline';
 import { useLabValueName } from '../../components/useLabValueName';
-import { ValueWithUnit } from '../../components/ValueWithUnit';
 import { VerdictChip } from '../../components/VerdictChip';
 import { Card, Text, XStack, YStack } from '../../design-system';
 import { useI18n } from '../../i18n';
 import { FERRITIN_HISTORY, HAEMOGLOBIN_HISTORY } from './exampleHistories';
 
 function Reading({ measurement }: { measurement: Measurement }): ReactNode {
-  const { language } = useI18n();
   const { result, definition, verdict } = measurement;
   return (
     <>
-      <ValueWithUnit
-        valueText={formatResultValue(result, definition, language)}
-        unit={result.unit}
-      />
+      <ResultValue result={result} definition={definition} />
       <VerdictChip verdict={verdict} />
     </>
   );

@@ -8,7 +8,7 @@ import { useI18n } from '../../i18n';
 import type { ScreenProps } from '../../navigation/routes';
 import { EMAIL_INPUT_PROPS } from './inputProps';
 
-export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactNode {
+export function SignInScreen({ route, navigation }: ScreenProps<'SignIn'>): ReactNode {
   const { t } = useI18n();
   const session = useSession();
   const { signIn } = useAuthActions();
@@ -22,8 +22,11 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactNode {
   // The root replaces a visitor's screens, but keeps them when an expired session is renewed.
   const isRenewed = hasSession && !session.isExpired;
   useEffect(() => {
-    if (isRenewed) navigation.popToTop();
-  }, [isRenewed, navigation]);
+    if (!isRenewed) return;
+    // A password reset above this screen closes too. An unsaved import beneath it stays open.
+    const { routes } = navigation.getState();
+    navigation.pop(routes.length - routes.findIndex(({ key }) => key === route.key));
+  }, [isRenewed, navigation, route.key]);
 
   return (
     <StackScreen

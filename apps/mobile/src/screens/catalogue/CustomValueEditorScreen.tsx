@@ -37,7 +37,7 @@ export function CustomValueEditorScreen({
     navigation.pop(isOpenedFromTrend ? 2 : 1);
   }
 
-  const { submission, isDeletedElsewhere, confirmAndDelete } = useRecordEditor({
+  const { submission, isDeletedElsewhere, requestDeletion } = useRecordEditor({
     form,
     original,
     isStored: storedValue !== null,
@@ -46,8 +46,8 @@ export function CustomValueEditorScreen({
     onDeleted: closeDeletedValue,
   });
 
-  function requestDelete(name: string): void {
-    void confirmAndDelete({
+  function requestValueDeletion(name: string): void {
+    void requestDeletion({
       title: t('catalogue.custom.deleteTitle', { name }),
       message:
         resultCount === 0
@@ -77,7 +77,7 @@ export function CustomValueEditorScreen({
             icon="trash-outline"
             label={t('catalogue.custom.delete')}
             isDestructive
-            onPress={() => requestDelete(original.name)}
+            onPress={() => requestValueDeletion(original.name)}
           />
         </ListGroup>
       )}

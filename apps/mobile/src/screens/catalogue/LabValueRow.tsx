@@ -18,7 +18,7 @@ export function LabValueRow({ option, hasIcon = false }: LabValueRowProps): Reac
   const navigation = useAppNavigation();
   const isCustom = option.categoryId === null;
   const details = [
-    hasIcon && isCustom && t('catalogue.custom.label'),
+    hasIcon && isCustom && t('common.customValue'),
     t(`common.specimen.${option.specimen}`),
     formatUnit(option.unit),
   ].filter(Boolean);

@@ -43,7 +43,7 @@ export function LabValueScreen({ route }: ScreenProps<'LabValue'>): ReactNode {
             label={getCategoryName(categoryId, language)}
           />
           <Chip icon="flask-outline" label={t(`common.specimen.${specimen}`)} />
-          <Chip label={formatUnit(unit) || t('catalogue.noUnit')} />
+          <Chip label={formatUnit(unit) || t('common.noUnit')} />
         </ChipRow>
       </View>
       <Columns

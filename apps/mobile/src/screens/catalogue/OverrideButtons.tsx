@@ -1,8 +1,8 @@
 import type { LabValue } from '@venula/catalogue';
 import { formatRange, type Range, type RangeOverride } from '@venula/domain';
 import { useState, type ReactNode } from 'react';
-import { useErrorToast } from '../../components/useErrorToast';
-import { useSuccessToast } from '../../components/useSuccessToast';
+import { appendUnit } from '../../components/measurementText';
+import { useSaveAction } from '../../components/useSaveAction';
 import { useOverrideActions } from '../../data';
 import { Button, useConfirm, YStack } from '../../design-system';
 import { useI18n } from '../../i18n';
@@ -19,22 +19,20 @@ export function OverrideButtons(props: OverrideButtonsProps): ReactNode {
   const { t, language } = useI18n();
   const { deleteOverride } = useOverrideActions();
   const requestConfirmation = useConfirm();
-  const showSuccess = useSuccessToast();
-  const showError = useErrorToast();
+  const runSave = useSaveAction();
   const [sheet, setSheet] = useState({ isOpen: false, openingCount: 0 });
 
-  async function confirmAndRestore(removedOverride: RangeOverride): Promise<void> {
+  async function requestDefaultRange(removedOverride: RangeOverride): Promise<void> {
     const isConfirmed = await requestConfirmation({
       title: t('catalogue.override.restoreTitle'),
       message: t('catalogue.override.restoreMessage', {
-        range: formatRange(removedOverride, language),
+        range: appendUnit(formatRange(removedOverride, language), labValue.unit),
         name: labValue.shortNames[language],
       }),
       confirmLabel: t('catalogue.override.restore'),
     });
     if (!isConfirmed) return;
-    await deleteOverride(removedOverride);
-    showSuccess(t('catalogue.override.restored'));
+    await runSave(() => deleteOverride(removedOverride), t('catalogue.override.restored'));
   }
 
   return (
@@ -51,7 +49,7 @@ export function OverrideButtons(props: OverrideButtonsProps): ReactNode {
             label={t('catalogue.override.restore')}
             variant="plain"
             isCompact
-            onPress={() => void confirmAndRestore(override).catch(showError)}
+            onPress={() => void requestDefaultRange(override)}
           />
         </YStack>
       )}

@@ -1,6 +1,7 @@
 import type { LabValue } from '@venula/catalogue';
 import { findEffectiveRange, findRangeRule, formatRange, type Patient } from '@venula/domain';
 import type { ReactNode } from 'react';
+import { describePatient } from '../../components/drawText';
 import { ReferenceBar } from '../../components/ReferenceBar';
 import { ValueWithUnit } from '../../components/ValueWithUnit';
 import { VerdictChip } from '../../components/VerdictChip';
@@ -23,10 +24,7 @@ export function PatientRangeCard({ labValue, patient }: PatientRangeCardProps): 
   const rule = findRangeRule(labValue.rangeRules, patient);
 
   function describeScope(): string {
-    if (override === null) {
-      const age = t('common.yearCount', { count: Math.floor(patient.ageYears) });
-      return `${t(`common.sex.${patient.sex}`)}, ${age}`;
-    }
+    if (override === null) return describePatient(patient, t);
     if (rule === null) return t('catalogue.range.noDefault');
     return t('catalogue.range.default', { range: formatRange(rule, language) });
   }

@@ -24,7 +24,7 @@ export function ContextEditorScreen({ route }: ScreenProps<'ContextEditor'>): Re
       ? createFormValues(original, language)
       : { ...EMPTY_FORM_VALUES, kind: initialKind, validFrom: today },
   );
-  const { submission, isDeletedElsewhere, confirmAndDelete } = useRecordEditor({
+  const { submission, isDeletedElsewhere, requestDeletion } = useRecordEditor({
     form,
     original,
     isStored: storedEntry !== null,
@@ -42,8 +42,8 @@ export function ContextEditorScreen({ route }: ScreenProps<'ContextEditor'>): Re
     submission.submitForm();
   }
 
-  function requestDelete(entry: ContextEntry): void {
-    void confirmAndDelete({
+  function requestEntryDeletion(entry: ContextEntry): void {
+    void requestDeletion({
       title: t('context.editor.deleteTitle', { name: formatContextEntry(entry, language) }),
       message: t('context.editor.deleteMessage'),
       successMessage: t('context.editor.deleted'),
@@ -72,7 +72,7 @@ export function ContextEditorScreen({ route }: ScreenProps<'ContextEditor'>): Re
             icon="trash-outline"
             label={t('context.editor.delete')}
             isDestructive
-            onPress={() => requestDelete(original)}
+            onPress={() => requestEntryDeletion(original)}
           />
         </ListGroup>
       )}

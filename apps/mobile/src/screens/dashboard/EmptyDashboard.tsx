@@ -1,10 +1,8 @@
 import type { ReactNode } from 'react';
 import Svg, { Circle, G, Rect } from 'react-native-svg';
-import { NeedsConnection } from '../../components/NeedsConnection';
-import { useIsOnline } from '../../data';
-import { Button, EmptyState, useColors, View } from '../../design-system';
+import { FirstDrawButtons } from '../../components/FirstDrawButtons';
+import { EmptyState, useColors, View } from '../../design-system';
 import { useI18n } from '../../i18n';
-import { useAppNavigation } from '../../navigation/useAppNavigation';
 
 const ILLUSTRATION_BARS = [
   { y: 40, markerX: 55 },
@@ -14,8 +12,6 @@ const ILLUSTRATION_BARS = [
 
 export function EmptyDashboard({ onImportReport }: { onImportReport: () => void }): ReactNode {
   const { t } = useI18n();
-  const navigation = useAppNavigation();
-  const isOnline = useIsOnline();
   return (
     <>
       <View grow={1} />
@@ -24,19 +20,7 @@ export function EmptyDashboard({ onImportReport }: { onImportReport: () => void 
         message={t('dashboard.empty.message')}
         illustration={<ReportIllustration />}
       >
-        {!isOnline && <NeedsConnection />}
-        <Button
-          label={t('dashboard.empty.importReport')}
-          icon="scan-outline"
-          isDisabled={!isOnline}
-          onPress={onImportReport}
-        />
-        <Button
-          label={t('dashboard.empty.addDraw')}
-          icon="create-outline"
-          variant="secondary"
-          onPress={() => navigation.navigate('DrawEditor')}
-        />
+        <FirstDrawButtons onImportReport={onImportReport} />
       </EmptyState>
       <View grow={2} />
     </>

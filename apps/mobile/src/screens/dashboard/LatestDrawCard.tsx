@@ -1,21 +1,9 @@
 import { isOutOfRange, type EvaluatedDraw } from '@venula/domain';
 import type { ReactNode } from 'react';
-import { NeedsConnection } from '../../components/NeedsConnection';
-import { useAiGate } from '../../components/useAiGate';
+import { SummaryButton } from '../../components/SummaryButton';
 import { useLabValueName } from '../../components/useLabValueName';
 import { VerdictChip } from '../../components/VerdictChip';
-import { useIsOnline } from '../../data';
-import {
-  Button,
-  Card,
-  Chip,
-  ChipRow,
-  Icon,
-  Text,
-  Touchable,
-  XStack,
-  YStack,
-} from '../../design-system';
+import { Card, Chip, ChipRow, Icon, Text, Touchable, XStack, YStack } from '../../design-system';
 import { useI18n } from '../../i18n';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { getCountTexts } from './countTexts';
@@ -67,28 +55,7 @@ export function LatestDrawCard({ evaluatedDraw }: { evaluatedDraw: EvaluatedDraw
           )}
         </ChipRow>
       )}
-      {measurements.length > 0 && <SummariseButton drawId={draw.id} />}
+      {measurements.length > 0 && <SummaryButton drawId={draw.id} isCompact />}
     </Card>
-  );
-}
-
-function SummariseButton({ drawId }: { drawId: string }): ReactNode {
-  const { t } = useI18n();
-  const navigation = useAppNavigation();
-  const isOnline = useIsOnline();
-  const { runWithConsent, consentDialog } = useAiGate();
-  return (
-    <>
-      {!isOnline && <NeedsConnection />}
-      <Button
-        label={t('dashboard.summarise')}
-        icon="sparkles"
-        variant="secondary"
-        isCompact
-        isDisabled={!isOnline}
-        onPress={() => runWithConsent(() => navigation.navigate('Summary', { drawId }))}
-      />
-      {consentDialog}
-    </>
   );
 }

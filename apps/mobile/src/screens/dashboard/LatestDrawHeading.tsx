@@ -1,6 +1,7 @@
 import type { Draw } from '@venula/domain';
 import type { ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
+import { describeReasonAndFasting } from '../../components/drawText';
 import { SCREEN_MARGIN, Text, YStack } from '../../design-system';
 import { useI18n } from '../../i18n';
 
@@ -9,8 +10,7 @@ const CHARACTER_WIDTH = 18;
 
 export function LatestDrawHeading({ draw }: { draw: Draw }): ReactNode {
   const { t, formatDate } = useI18n();
-  const fastingText = draw.fasting === 'unknown' ? '' : t(`dashboard.fasting.${draw.fasting}`);
-  const subtitle = [draw.reason, fastingText].filter((text) => text !== '').join(' · ');
+  const subtitle = describeReasonAndFasting(draw, t);
   const { width } = useWindowDimensions();
   const longDate = formatDate(draw.date, 'long');
   const fitsOneLine = longDate.length * CHARACTER_WIDTH <= width - 2 * SCREEN_MARGIN;

@@ -1,10 +1,10 @@
-import { formatResultValue, type Measurement } from '@venula/domain';
+import type { Measurement } from '@venula/domain';
 import type { ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { describeMeasurement } from '../../components/measurementText';
+import { ResultValue } from '../../components/ResultValue';
 import { Sparkline } from '../../components/Sparkline';
 import { useLabValueName } from '../../components/useLabValueName';
-import { ValueWithUnit } from '../../components/ValueWithUnit';
 import { VerdictChip } from '../../components/VerdictChip';
 import { useEvaluatedRecord } from '../../data';
 import { Text, Touchable, useLayout, XStack, YStack } from '../../design-system';
@@ -40,10 +40,7 @@ export function ValueTrendRow({ latest }: { latest: Measurement }): ReactNode {
           <Text variant="notice" color="textSecondary">
             {name}
           </Text>
-          <ValueWithUnit
-            valueText={formatResultValue(result, definition, localization.language)}
-            unit={result.unit}
-          />
+          <ResultValue result={result} definition={definition} />
           <VerdictChip verdict={verdict} />
         </YStack>
         <YStack items="flex-end" gap={2}>

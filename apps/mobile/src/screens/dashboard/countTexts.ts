@@ -16,7 +16,7 @@ export function getCountTexts(counts: VerdictCounts, t: Translate): CountTexts {
   const details: string[] = [];
   if (outOfRangeCount > 0) details.push(t('dashboard.outOfRangeCount', { count: outOfRangeCount }));
   if (counts.notAssessed > 0) {
-    details.push(t('dashboard.notAssessedCount', { count: counts.notAssessed }));
+    details.push(t('common.notAssessedCount', { count: counts.notAssessed }));
   }
   return {
     headline: t('dashboard.inRangeCount', { inRangeCount: counts.inRange, totalCount }),

@@ -1,8 +1,8 @@
 import { selectContextForDate, type IsoDate } from '@venula/domain';
 import type { ReactNode } from 'react';
-import { ContextChip } from '../../components/ContextChip';
+import { ContextChips } from '../../components/ContextChips';
 import { useContextEntries } from '../../data';
-import { Card, ChipRow, SectionLabel } from '../../design-system';
+import { Card, SectionLabel } from '../../design-system';
 import { useI18n } from '../../i18n';
 
 export function DrawContext({ date }: { date: IsoDate }): ReactNode {
@@ -11,13 +11,9 @@ export function DrawContext({ date }: { date: IsoDate }): ReactNode {
   if (entries.length === 0) return null;
   return (
     <>
-      <SectionLabel label={t('draws.context')} isListItem />
+      <SectionLabel label={t('context.onDate')} isListItem />
       <Card>
-        <ChipRow>
-          {entries.map((entry) => (
-            <ContextChip key={entry.id} entry={entry} />
-          ))}
-        </ChipRow>
+        <ContextChips entries={entries} />
       </Card>
     </>
   );

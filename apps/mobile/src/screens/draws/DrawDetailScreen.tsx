@@ -1,8 +1,11 @@
-import { isOutOfRange, type EvaluatedDraw } from '@venula/domain';
+import { isConvertible, isOutOfRange, type EvaluatedDraw } from '@venula/domain';
 import { useState, type ReactElement, type ReactNode } from 'react';
+import { ConvertAllBanner } from '../../components/ConvertAllBanner';
+import { DeletedDraw } from '../../components/DeletedDraw';
+import { describeReasonAndFasting } from '../../components/drawText';
+import { SummaryButton } from '../../components/SummaryButton';
 import { useEvaluatedDraw, useRefresh } from '../../data';
 import {
-  Banner,
   GroupedRow,
   IconButton,
   SCREEN_GAP,
@@ -14,15 +17,13 @@ import {
 import { useI18n } from '../../i18n';
 import type { ScreenProps } from '../../navigation/routes';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
-import { DeletedDraw } from './DeletedDraw';
 import { DrawContext } from './DrawContext';
 import { groupByCategory } from './groupByCategory';
 import { NoResults } from './NoResults';
 import { createResultListItems, type ResultListItem } from './resultListItems';
 import { ResultRow } from './ResultRow';
 import { ShareButton } from './ShareButton';
-import { SummariseFooter } from './SummariseFooter';
-import { convertMeasurement, useResultActions } from './useResultActions';
+import { useResultActions } from './useResultActions';
 
 type ResultFilter = 'all' | 'outOfRange';
 
@@ -32,17 +33,12 @@ function DrawDetail({ evaluatedDraw }: { evaluatedDraw: EvaluatedDraw }): ReactN
   const { t, formatDate } = localization;
   const navigation = useAppNavigation();
   const refresh = useRefresh();
-  const actions = useResultActions(draw);
+  const actions = useResultActions();
   const [filter, setFilter] = useState<ResultFilter>('all');
 
   const hasResults = measurements.length > 0;
   const outOfRangeMeasurements = measurements.filter(({ verdict }) => isOutOfRange(verdict));
   const shownMeasurements = filter === 'all' ? measurements : outOfRangeMeasurements;
-  const convertedResults = measurements.map(convertMeasurement).filter((result) => result !== null);
-  const subtitleParts = [
-    draw.reason,
-    draw.fasting !== 'unknown' && t(`draws.fasting.${draw.fasting}`),
-  ];
 
   function openEditor(): void {
     navigation.navigate('DrawEditor', { drawId: draw.id });
@@ -61,14 +57,14 @@ function DrawDetail({ evaluatedDraw }: { evaluatedDraw: EvaluatedDraw }): ReactN
     <StackScreen
       title={formatDate(draw.date, 'long')}
       isTitleLarge
-      subtitle={subtitleParts.filter(Boolean).join(' · ') || undefined}
+      subtitle={describeReasonAndFasting(draw, t) || undefined}
       actions={
         <>
           {hasResults && <ShareButton evaluatedDraw={evaluatedDraw} />}
           <IconButton icon="create-outline" label={t('draws.edit')} onPress={openEditor} />
         </>
       }
-      footer={hasResults ? <SummariseFooter drawId={draw.id} /> : undefined}
+      footer={hasResults ? <SummaryButton drawId={draw.id} /> : undefined}
       onRefresh={refresh}
       list={{
         data: createResultListItems(groupByCategory(shownMeasurements, localization)),
@@ -97,16 +93,10 @@ function DrawDetail({ evaluatedDraw }: { evaluatedDraw: EvaluatedDraw }): ReactN
           onChange={setFilter}
         />
       )}
-      {convertedResults.length > 1 && (
-        <Banner
-          icon="swap-horizontal"
-          message={t('draws.convert.offer', { count: convertedResults.length })}
-          action={{
-            label: t('draws.convert.all'),
-            onPress: () => void actions.saveConversions(convertedResults),
-          }}
-        />
-      )}
+      <ConvertAllBanner
+        convertibleCount={measurements.filter(isConvertible).length}
+        onConvert={() => actions.convertUnits(measurements)}
+      />
     </StackScreen>
   );
 }

@@ -1,16 +1,9 @@
 import { useMemo, type ReactElement, type ReactNode } from 'react';
+import { FirstDrawButtons } from '../../components/FirstDrawButtons';
 import { useAddResults } from '../../components/useAddResults';
 import { useEvaluatedRecord, useRefresh } from '../../data';
-import {
-  Button,
-  EmptyState,
-  GroupedRow,
-  IconButton,
-  SectionLabel,
-  TabScreen,
-} from '../../design-system';
+import { EmptyState, GroupedRow, IconButton, SectionLabel, TabScreen } from '../../design-system';
 import { useI18n } from '../../i18n';
-import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { createDrawListItems, type DrawListItem } from './drawListItems';
 import { DrawRow } from './DrawRow';
 
@@ -25,7 +18,6 @@ function renderItem({ item }: { item: DrawListItem }): ReactElement {
 
 export function DrawsScreen(): ReactNode {
   const { t } = useI18n();
-  const navigation = useAppNavigation();
   const { draws } = useEvaluatedRecord();
   const refresh = useRefresh();
   const { openAddSheet, openReportSheet, sheets } = useAddResults();
@@ -57,17 +49,7 @@ export function DrawsScreen(): ReactNode {
             title={t('draws.empty.title')}
             message={t('draws.empty.message')}
           >
-            <Button
-              label={t('draws.empty.add')}
-              icon="add"
-              onPress={() => navigation.navigate('DrawEditor')}
-            />
-            <Button
-              label={t('draws.empty.import')}
-              icon="scan-outline"
-              variant="secondary"
-              onPress={openReportSheet}
-            />
+            <FirstDrawButtons onImportReport={openReportSheet} />
           </EmptyState>
         )}
       </TabScreen>

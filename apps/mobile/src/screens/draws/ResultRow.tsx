@@ -1,45 +1,27 @@
-import {
-  findChange,
-  formatChange,
-  formatResultValue,
-  formatUnit,
-  type Measurement,
-} from '@venula/domain';
+import { findChange, isConvertible, type Measurement } from '@venula/domain';
 import type { ReactNode } from 'react';
+import { ConvertButton } from '../../components/ConvertButton';
+import {
+  describeChange,
+  describeOriginal,
+  describeRange,
+  formatResult,
+} from '../../components/measurementText';
 import { ReferenceBar } from '../../components/ReferenceBar';
+import { ResultValue } from '../../components/ResultValue';
 import { useLabValueName } from '../../components/useLabValueName';
-import { ValueWithUnit } from '../../components/ValueWithUnit';
 import { VerdictChip } from '../../components/VerdictChip';
 import { useEvaluatedRecord } from '../../data';
-import {
-  Banner,
-  Text,
-  TextButton,
-  Touchable,
-  useLayout,
-  View,
-  XStack,
-  YStack,
-} from '../../design-system';
+import { Banner, Text, Touchable, useLayout, View, XStack, YStack } from '../../design-system';
 import { useI18n } from '../../i18n';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
-import { describeOriginal, describePrintedRange, describeRange } from './describeResult';
+import { describePrintedRange } from './describePrintedRange';
 import { TouchExtension } from './TouchExtension';
-import { convertMeasurement, type ResultActions } from './useResultActions';
+import type { ResultActions } from './useResultActions';
 
 interface ResultRowProps {
   measurement: Measurement;
   actions: ResultActions;
-}
-
-function useChangeText(measurement: Measurement): string | null {
-  const { t, language, formatDate } = useI18n();
-  const change = findChange(measurement, useEvaluatedRecord());
-  if (change === null) return null;
-  return t('draws.result.change', {
-    change: formatChange(change.difference, language),
-    date: formatDate(change.previous.draw.date, 'monthYear'),
-  });
 }
 
 /** One result of a draw. Its offers stand beneath the part that opens the trend. */
@@ -50,10 +32,10 @@ export function ResultRow({ measurement, actions }: ResultRowProps): ReactNode {
   const { isTextLarge } = useLayout();
   const { result, definition, verdict, range } = measurement;
   const name = useLabValueName()(definition.id);
-  const changeText = useChangeText(measurement);
+  const change = findChange(measurement, useEvaluatedRecord());
 
-  const valueText = formatResultValue(result, definition, language);
-  const rangeText = describeRange(measurement, localization);
+  const changeText = change && describeChange(change, localization);
+  const rangeText = range && describeRange(range, localization, definition.unit);
   const originalText = describeOriginal(result, localization);
   const printedRange = describePrintedRange(measurement, localization);
   const agreeingRangeText = printedRange?.isDisagreeing === false ? printedRange.text : null;
@@ -61,12 +43,11 @@ export function ResultRow({ measurement, actions }: ResultRowProps): ReactNode {
   const notes = [ownRangeText, originalText, agreeingRangeText].filter((note) => note !== null);
   const labelParts = [
     name,
-    `${valueText} ${formatUnit(result.unit)}`.trimEnd(),
+    formatResult(result, definition, language),
     t(`common.verdict.${verdict}`),
     changeText,
     rangeText,
   ];
-  const convertedResult = convertMeasurement(measurement);
   const override = printedRange?.override;
   const overrideAction = override
     ? {
@@ -74,7 +55,6 @@ export function ResultRow({ measurement, actions }: ResultRowProps): ReactNode {
         onPress: () => void actions.applyOverride(measurement, override),
       }
     : undefined;
-  const unit = formatUnit(definition.unit) || definition.unit;
 
   function openTrend(): void {
     navigation.navigate('Trend', { labValueId: definition.id });
@@ -94,7 +74,7 @@ export function ResultRow({ measurement, actions }: ResultRowProps): ReactNode {
                 {name}
               </Text>
               <View maxW={isTextLarge ? '100%' : '58%'}>
-                <ValueWithUnit valueText={valueText} unit={result.unit} />
+                <ResultValue result={result} definition={definition} />
               </View>
             </XStack>
             <View flexDirection="row-reverse" flexWrap="wrap" columnGap="3" items="flex-start">
@@ -117,15 +97,12 @@ export function ResultRow({ measurement, actions }: ResultRowProps): ReactNode {
       {printedRange?.isDisagreeing && (
         <Banner variant="warning" icon={null} message={printedRange.text} action={overrideAction} />
       )}
-      {convertedResult && (
-        <XStack>
-          <TextButton
-            label={t('draws.convert.one', { unit })}
-            accessibilityLabel={t('draws.convert.oneLabel', { unit, name })}
-            onPress={() => void actions.saveConversions([convertedResult])}
-            isSmall
-          />
-        </XStack>
+      {isConvertible(measurement) && (
+        <ConvertButton
+          name={name}
+          targetUnit={definition.unit}
+          onPress={() => actions.convertUnits([measurement])}
+        />
       )}
     </YStack>
   );

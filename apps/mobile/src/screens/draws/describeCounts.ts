@@ -16,7 +16,7 @@ export function describeCounts(counts: VerdictCounts, t: Translate): CountDescri
     descriptions.push({ verdict: 'high', label: t('draws.counts.high', { count: high }) });
   }
   if (notAssessed > 0) {
-    const label = t('draws.counts.notAssessed', { count: notAssessed });
+    const label = t('common.notAssessedCount', { count: notAssessed });
     descriptions.push({ verdict: 'no_range', label });
   }
   if (descriptions.length === 0 && inRange > 0) {

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
-import { Banner } from '../../design-system';
+import { ConvertAllBanner } from '../../components/ConvertAllBanner';
 import { useI18n } from '../../i18n';
 import { convertEntry } from './convertEntry';
 import type { DrawForm } from './drawForm';
@@ -18,7 +18,7 @@ export function ConvertAllOffer({
   findRangeInputs,
   onReplace,
 }: ConvertAllOfferProps): ReactNode {
-  const { t, language } = useI18n();
+  const { language } = useI18n();
 
   function convertEntries(entries: ValueEntry[]): (ValueEntry | null)[] {
     return entries.map((entry) => convertEntry(entry, findRangeInputs(entry), language));
@@ -30,18 +30,11 @@ export function ConvertAllOffer({
     compute: (entries) => convertEntries(entries).filter((entry) => entry !== null).length,
   });
 
-  function convertAll(): void {
+  function replaceEntries(): void {
     for (const [index, entry] of convertEntries(form.getValues('entries')).entries()) {
       if (entry !== null) onReplace(index, entry);
     }
   }
 
-  if (convertibleCount < 2) return null;
-  return (
-    <Banner
-      icon="swap-horizontal"
-      message={t('draws.convert.offer', { count: convertibleCount })}
-      action={{ label: t('draws.convert.all'), onPress: convertAll }}
-    />
-  );
+  return <ConvertAllBanner convertibleCount={convertibleCount} onConvert={replaceEntries} />;
 }

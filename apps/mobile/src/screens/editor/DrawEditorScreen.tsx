@@ -1,5 +1,6 @@
 import type { Draw } from '@venula/domain';
 import { useState, type ReactNode } from 'react';
+import { DeletedDraw } from '../../components/DeletedDraw';
 import { useEvaluatedRecord, useProfile, useSnapshot, useToday } from '../../data';
 import {
   ActionRow,
@@ -12,11 +13,10 @@ import {
 } from '../../design-system';
 import { useI18n } from '../../i18n';
 import type { ScreenProps } from '../../navigation/routes';
-import { DeletedDraw } from '../draws/DeletedDraw';
 import { DrawFields } from './DrawFields';
 import { createDrawFormSchema, createFormValues } from './drawForm';
 import { EntrySection } from './EntrySection';
-import { useDrawSave } from './useDrawSave';
+import { useDrawEditor } from './useDrawEditor';
 import { useEntryList } from './useEntryList';
 
 function DrawEditor({ original }: { original: Draw | null }): ReactNode {
@@ -27,12 +27,16 @@ function DrawEditor({ original }: { original: Draw | null }): ReactNode {
   const [initialValues] = useState(() => createFormValues(original, today, language));
   const form = useZodForm(createDrawFormSchema({ today, birthDate }), initialValues);
   const entryList = useEntryList(form);
-  const { submitForm, confirmAndDelete, isBusy, isDeletedElsewhere, errorMessage } = useDrawSave(
+  const { submission, isDeletedElsewhere, requestDrawDeletion } = useDrawEditor(
     form,
     original,
     entryList.requestFocus,
   );
   const { activeIndex } = entryList;
+  const { errors } = form.formState;
+  // The field with the error may be scrolled out of view.
+  const hasFieldError = Boolean(errors.date ?? errors.reason ?? errors.entries);
+  const errorMessage = hasFieldError ? t('editor.invalid') : submission.errorMessage;
 
   // A draw that has its results needs no template.
   const needsTemplate = original === null || original.results.length === 0;
@@ -42,7 +46,7 @@ function DrawEditor({ original }: { original: Draw | null }): ReactNode {
 
   const footer = (
     <>
-      {errorMessage !== null && <Banner variant="error" message={errorMessage} />}
+      {errorMessage !== undefined && <Banner variant="error" message={errorMessage} />}
       <XStack gap={10}>
         {activeIndex !== null && (
           <Button
@@ -55,8 +59,8 @@ function DrawEditor({ original }: { original: Draw | null }): ReactNode {
         <Button
           label={t('common.save')}
           flex={1}
-          isBusy={isBusy}
-          onPress={() => void submitForm()}
+          isBusy={submission.isSubmitting}
+          onPress={submission.submitForm}
         />
       </XStack>
     </>
@@ -72,7 +76,7 @@ function DrawEditor({ original }: { original: Draw | null }): ReactNode {
           <ActionRow
             icon="trash-outline"
             label={t('editor.delete.action')}
-            onPress={() => void confirmAndDelete()}
+            onPress={() => requestDrawDeletion(original)}
             isDestructive
           />
         </ListGroup>

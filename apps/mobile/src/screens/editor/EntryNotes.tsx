@@ -1,48 +1,52 @@
-import { formatQuantity, formatUnit, type RangeInputs } from '@venula/domain';
+import { formatQuantity, formatTypedQuantity, type RangeInputs } from '@venula/domain';
 import type { ReactNode } from 'react';
-import { Banner, Text, TextButton, XStack } from '../../design-system';
+import { ConvertButton } from '../../components/ConvertButton';
+import { describeOriginal } from '../../components/measurementText';
+import type { NumberWarning } from '../../components/numberWarning';
+import { Banner, Text } from '../../design-system';
 import { useI18n } from '../../i18n';
-import { describeOriginal } from '../draws/describeResult';
 import { convertEntry } from './convertEntry';
-import { describeDoubt, findEntryDoubt, type EntryDoubt } from './entryDoubt';
-import { formatEntryText, readEntry, type ValueEntry } from './valueEntry';
+import { describeWarning, findEntryWarning } from './entryWarning';
+import { readEntry, type ValueEntry } from './valueEntry';
 
 interface EntryNotesProps {
   entry: ValueEntry;
   name: string;
   rangeInputs: RangeInputs | null;
-  /** A half-typed number is often implausible, so doubts wait until the user leaves the field. */
+  /** A half-typed number is often implausible, so warnings wait until the user leaves the field. */
   isTyping: boolean;
   onChange: (entry: ValueEntry) => void;
 }
 
-function DoubtBanner({
-  doubt,
+function WarningBanner({
+  warning,
   onChangeText,
 }: {
-  doubt: EntryDoubt;
+  warning: NumberWarning;
   onChangeText: (text: string) => void;
 }): ReactNode {
   const localization = useI18n();
   const { t, language } = localization;
   const action =
-    doubt.kind === 'digitGroup'
+    warning.code === 'ambiguous_number'
       ? {
-          label: t('editor.doubt.useGrouped', { grouped: formatQuantity(doubt.grouped, language) }),
-          onPress: () => onChangeText(formatEntryText(doubt.grouped, language)),
+          label: t('editor.warning.useGrouped', {
+            grouped: formatQuantity(warning.grouped, language),
+          }),
+          onPress: () => onChangeText(formatTypedQuantity(warning.grouped, language)),
         }
       : undefined;
   return (
     <Banner
       variant="warning"
       icon={null}
-      message={describeDoubt(doubt, localization)}
+      message={describeWarning(warning, localization)}
       action={action}
     />
   );
 }
 
-/** What stands beneath a row: a doubt about its number, its original and the offer to convert. */
+/** What stands beneath a row: a warning about its number, its original and the offer to convert. */
 export function EntryNotes({
   entry,
   name,
@@ -51,18 +55,17 @@ export function EntryNotes({
   onChange,
 }: EntryNotesProps): ReactNode {
   const localization = useI18n();
-  const { t, language } = localization;
+  const { language } = localization;
   const result = readEntry(entry);
-  const doubt = findEntryDoubt(entry);
+  const warning = findEntryWarning(entry);
   const originalText = result && describeOriginal(result, localization);
   const convertedEntry = convertEntry(entry, rangeInputs, language);
-  const unit = convertedEntry ? formatUnit(convertedEntry.unit) || convertedEntry.unit : '';
-  const isDoubtShown = doubt?.kind === 'digitGroup' || !isTyping;
+  const isWarningShown = warning?.code === 'ambiguous_number' || !isTyping;
 
   return (
     <>
-      {doubt && isDoubtShown && (
-        <DoubtBanner doubt={doubt} onChangeText={(text) => onChange({ ...entry, text })} />
+      {warning && isWarningShown && (
+        <WarningBanner warning={warning} onChangeText={(text) => onChange({ ...entry, text })} />
       )}
       {originalText !== null && (
         <Text variant="small" color="textSecondary">
@@ -70,14 +73,11 @@ export function EntryNotes({
         </Text>
       )}
       {convertedEntry && (
-        <XStack py="1">
-          <TextButton
-            label={t('draws.convert.one', { unit })}
-            accessibilityLabel={t('draws.convert.oneLabel', { unit, name })}
-            onPress={() => onChange(convertedEntry)}
-            isSmall
-          />
-        </XStack>
+        <ConvertButton
+          name={name}
+          targetUnit={convertedEntry.unit}
+          onPress={() => onChange(convertedEntry)}
+        />
       )}
     </>
   );

@@ -16,7 +16,7 @@ interface UnitButtonProps {
 export function UnitButton({ name, definition, unit, onChange }: UnitButtonProps): ReactNode {
   const { t } = useI18n();
   const [isOpen, setIsOpen] = useState(false);
-  const unitText = formatUnit(unit) || t('editor.unit.none');
+  const unitText = formatUnit(unit) || t('common.noUnit');
 
   function selectUnit(selectedUnit: string): void {
     setIsOpen(false);

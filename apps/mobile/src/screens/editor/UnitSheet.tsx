@@ -43,7 +43,7 @@ function UnitChoice({ options, unit, onSelect }: UnitChoiceProps): ReactNode {
             >
               <XStack py={10} gap="3" items="center">
                 <YStack flex={1}>
-                  <Text variant="heading">{formatUnit(option.unit) || t('editor.unit.none')}</Text>
+                  <Text variant="heading">{formatUnit(option.unit) || t('common.noUnit')}</Text>
                   <Text variant="small" color="textSecondary">
                     {t(`editor.unit.${option.relation}`)}
                   </Text>

@@ -1,10 +1,10 @@
 import { convertResult, findEffectiveRange, type Language, type RangeInputs } from '@venula/domain';
-import { findEntryDoubt } from './entryDoubt';
+import { findEntryWarning } from './entryWarning';
 import { createEntry, readEntry, type ValueEntry } from './valueEntry';
 
 /**
- * Returns `entry` in the unit of its lab value, or null if there is nothing to convert. A doubtful
- * number is not converted, because the converted entry would no longer raise the doubt.
+ * Returns `entry` in the unit of its lab value, or null if there is nothing to convert. A number
+ * with a warning is not converted, because the converted entry would lose the warning.
  */
 export function convertEntry(
   entry: ValueEntry,
@@ -12,7 +12,7 @@ export function convertEntry(
   language: Language,
 ): ValueEntry | null {
   const result = readEntry(entry);
-  if (result === null || rangeInputs === null || findEntryDoubt(entry) !== null) return null;
+  if (result === null || rangeInputs === null || findEntryWarning(entry) !== null) return null;
   const convertedResult = convertResult(
     result,
     rangeInputs.definition,

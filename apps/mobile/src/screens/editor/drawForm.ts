@@ -26,7 +26,7 @@ export interface DrawFormValues {
 export type DrawForm = UseFormReturn<DrawFormValues, unknown, DrawFormValues>;
 export type DrawFormControl = Control<DrawFormValues, unknown, DrawFormValues>;
 
-/** The text stays text, because `readEntry` and `findEntryDoubt` depend on how it was typed. */
+/** The text stays text, because `readEntry` and `findEntryWarning` depend on how it was typed. */
 const entrySchema = z.object({
   text: z.string().refine((text) => quantityTextSchema.safeParse(text).success, 'invalid_number'),
   unit: unitSchema,

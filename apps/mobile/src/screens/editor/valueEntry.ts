@@ -1,12 +1,11 @@
 import {
-  COMPARATOR_SYMBOLS,
-  formatTypedNumber,
+  editResult,
+  formatTypedQuantity,
   getMeasuredId,
   type Language,
-  type Quantity,
   type Result,
 } from '@venula/domain';
-import { v4 as createUuid } from 'uuid';
+import { v4 as createId } from 'uuid';
 import { quantityTextSchema } from '../../design-system';
 
 /** One row of the editor. */
@@ -20,13 +19,8 @@ export interface ValueEntry {
   baselineText: string;
 }
 
-export function formatEntryText({ value, comparator }: Quantity, language: Language): string {
-  const symbol = comparator === null ? '' : COMPARATOR_SYMBOLS[comparator];
-  return symbol + formatTypedNumber(value, language);
-}
-
 export function createEntry(result: Result, language: Language): ValueEntry {
-  const text = formatEntryText(result, language);
+  const text = formatTypedQuantity(result, language);
   return { text, unit: result.unit, baseline: result, baselineText: text };
 }
 
@@ -35,7 +29,7 @@ export function createBlankEntry(
   unit: string,
 ): ValueEntry {
   const baseline = {
-    id: createUuid(),
+    id: createId(),
     labValueId,
     customLabValueId,
     value: 0,
@@ -74,9 +68,5 @@ export function readEntry(entry: ValueEntry): Result | null {
   const { text, unit, baseline } = entry;
   const quantity = quantityTextSchema.safeParse(text).data;
   if (!quantity) return null;
-  if (isEntryUntouched(entry)) return baseline;
-
-  const result = { ...baseline, ...quantity, unit };
-  const keepsOriginal = quantity.value === baseline.value && unit === baseline.unit;
-  return keepsOriginal ? result : { ...result, originalValue: null, originalUnit: null };
+  return isEntryUntouched(entry) ? baseline : editResult(baseline, { ...quantity, unit });
 }

@@ -34,8 +34,8 @@ export function AmbiguityQuestion({ ambiguity, onAnswer }: AmbiguityQuestionProp
   return (
     <EmptyState
       icon={ambiguity.option === 'dateOrder' ? 'calendar-outline' : 'calculator-outline'}
-      title={t(`import.previousApp.${ambiguity.option}`, { text: ambiguity.text })}
-      message={t('import.previousApp.question')}
+      title={t(`previousApp.${ambiguity.option}`, { text: ambiguity.text })}
+      message={t('previousApp.question')}
     >
       {listChoices(ambiguity, localization).map(({ label, answer }) => (
         <Button key={label} label={label} variant="secondary" onPress={() => onAnswer(answer)} />

@@ -19,8 +19,8 @@ import { useServices } from '../../ports/ServicesProvider';
 import { ReportIllustration } from './ReportIllustration';
 
 /** The parts of the bar. The remainder is the matching. */
-const UPLOAD_SHARE = 0.25;
-const READING_SHARE = 0.7;
+const UPLOAD_FRACTION = 0.25;
+const READING_FRACTION = 0.7;
 
 const STEP_ICONS = {
   done: { name: 'checkmark-circle', color: 'inRange' },
@@ -29,9 +29,9 @@ const STEP_ICONS = {
 } as const;
 
 function getFraction(progress: ExtractionProgress): number {
-  if (progress.phase === 'uploading') return progress.fraction * UPLOAD_SHARE;
+  if (progress.phase === 'uploading') return progress.fraction * UPLOAD_FRACTION;
   const { readPageCount, pageCount } = progress.pages ?? { readPageCount: 0, pageCount: 1 };
-  return UPLOAD_SHARE + (READING_SHARE * readPageCount) / Math.max(pageCount, 1);
+  return UPLOAD_FRACTION + (READING_FRACTION * readPageCount) / Math.max(pageCount, 1);
 }
 
 function getActiveStepIndex(progress: ExtractionProgress): number {

@@ -29,14 +29,14 @@ function describeFileError(code: FileErrorCode, { t, language }: Localization): 
   const { maxFileBytes, maxRowCount } = IMPORT_FILE_LIMITS;
   switch (code) {
     case 'file_too_large':
-      return t(`import.previousApp.error.${code}`, { limit: maxFileBytes / BYTES_PER_MEGABYTE });
+      return t(`previousApp.error.${code}`, { limit: maxFileBytes / BYTES_PER_MEGABYTE });
     case 'too_many_rows':
-      return t(`import.previousApp.error.${code}`, { limit: formatNumber(maxRowCount, language) });
+      return t(`previousApp.error.${code}`, { limit: formatNumber(maxRowCount, language) });
     case 'ambiguous_date_order':
     case 'ambiguous_decimal_separator':
-      return t('import.previousApp.question');
+      return t('previousApp.question');
     default:
-      return t(`import.previousApp.error.${code}`);
+      return t(`previousApp.error.${code}`);
   }
 }
 
@@ -45,7 +45,7 @@ export function ImportPreviousAppScreen(): ReactNode {
   const { t } = localization;
   const { session, pickFile } = usePreviousAppImport();
   const isOnline = useIsOnline();
-  const title = t('import.previousApp.title');
+  const title = t('previousApp.title');
 
   if (session.state === 'review') return <ImportReview session={session.review} />;
   if (session.state === 'question') {
@@ -61,14 +61,14 @@ export function ImportPreviousAppScreen(): ReactNode {
       {session.state === 'failed' && (
         <Banner
           variant="error"
-          title={t('import.previousApp.failedTitle')}
+          title={t('previousApp.failedTitle')}
           message={describeFileError(session.errorCode, localization)}
         />
       )}
       {!isOnline && <NeedsConnection />}
       <Button
         isDisabled={!isOnline}
-        label={t('import.previousApp.pick')}
+        label={t('previousApp.pick')}
         icon="folder-open-outline"
         isBusy={session.state === 'reading'}
         onPress={pickFile}
@@ -78,20 +78,20 @@ export function ImportPreviousAppScreen(): ReactNode {
   return (
     <StackScreen title={title} footer={footer}>
       <Text variant="paragraph" color="textSecondary" px="1">
-        {t('import.previousApp.introduction')}
+        {t('previousApp.introduction')}
       </Text>
-      <SectionLabel label={t('import.previousApp.formatsTitle')} />
+      <SectionLabel label={t('previousApp.formatsTitle')} />
       <ListGroup>
         {FORMATS.map(({ key, icon }) => (
           <ListRow
             key={key}
             icon={icon}
-            title={t(`import.previousApp.${key}.title`)}
-            subtitle={t(`import.previousApp.${key}.text`)}
+            title={t(`previousApp.${key}.title`)}
+            subtitle={t(`previousApp.${key}.text`)}
           />
         ))}
       </ListGroup>
-      <Footnote icon="lock-closed" text={t('import.previousApp.privacy')} />
+      <Footnote icon="lock-closed" text={t('previousApp.privacy')} />
     </StackScreen>
   );
 }

@@ -52,7 +52,7 @@ export function ImportReportScreen({ route, navigation }: ScreenProps<'ImportRep
       );
     case 'capturing':
       return source === 'pdf' ? (
-        <PdfCaptureView hasPickerFailed={files.pickerProblem === 'error'} onPickPdf={importPdf} />
+        <PdfCaptureView hasPickerFailed={files.pickerFailure === 'error'} onPickPdf={importPdf} />
       ) : (
         <PhotoCaptureView
           files={files}

@@ -43,9 +43,9 @@ function CameraDenied({ onPickPdf }: { onPickPdf: () => void }): ReactNode {
 export function PhotoCaptureView({ files, onPickPdf, onRead }: PhotoCaptureViewProps): ReactNode {
   const { t } = useI18n();
   const isOnline = useIsOnline();
-  const { photos, pickerProblem, isPicking } = files;
+  const { photos, pickerFailure, isPicking } = files;
   const hasPhotos = photos.length > 0;
-  const isCameraDenied = pickerProblem === 'permissionDenied';
+  const isCameraDenied = pickerFailure === 'permissionDenied';
 
   const footer = hasPhotos ? (
     <>
@@ -76,7 +76,7 @@ export function PhotoCaptureView({ files, onPickPdf, onRead }: PhotoCaptureViewP
 
   return (
     <StackScreen title={t('import.title')} footer={footer}>
-      {pickerProblem === 'error' && (
+      {pickerFailure === 'error' && (
         <Banner variant="error" message={t('import.capture.pickerError')} />
       )}
       {isCameraDenied && <CameraDenied onPickPdf={onPickPdf} />}

@@ -13,12 +13,12 @@ const PAGE = { width: 176, height: 228 };
 const LINE_WIDTHS = [136, 116, 136, 124, 136, 106, 136, 82];
 const GLOW_HEIGHT = 60;
 const SWEEP_DURATION_MS = 1600;
-const RESTING_POSITION = 0.55;
+const STATIC_POSITION = 0.55;
 
 function ScanLine(): ReactNode {
   const { accent } = useColors();
   const isMotionReduced = useReducedMotion();
-  const position = useSharedValue(isMotionReduced ? RESTING_POSITION : 0.1);
+  const position = useSharedValue(isMotionReduced ? STATIC_POSITION : 0.1);
 
   useEffect(() => {
     if (isMotionReduced) return;

@@ -6,7 +6,7 @@ import { useServices } from '../../ports/ServicesProvider';
 export interface ReportFiles {
   /** One for each page, in order. */
   photos: PickedFile[];
-  pickerProblem: 'permissionDenied' | 'error' | null;
+  pickerFailure: 'permissionDenied' | 'error' | null;
   /** A picker is open, or its photos are being converted. */
   isPicking: boolean;
   takePhoto: () => void;
@@ -21,7 +21,7 @@ export interface ReportFiles {
 export function useReportFiles(): ReportFiles {
   const { photoPicker, fileSystem } = useServices();
   const [photos, setPhotos] = useState<PickedFile[]>([]);
-  const [pickerProblem, setPickerProblem] = useState<ReportFiles['pickerProblem']>(null);
+  const [pickerFailure, setPickerFailure] = useState<ReportFiles['pickerFailure']>(null);
   const [isPicking, setIsPicking] = useState(false);
   const pickedFilesRef = useRef<PickedFile[]>([]);
   const isPickingRef = useRef(false);
@@ -45,7 +45,7 @@ export function useReportFiles(): ReportFiles {
     isPickingRef.current = false;
     setIsPicking(false);
     const { status } = result;
-    setPickerProblem(status === 'error' || status === 'permissionDenied' ? status : null);
+    setPickerFailure(status === 'error' || status === 'permissionDenied' ? status : null);
 
     if (result.status !== 'picked') return [];
     if (isClosedRef.current) return fileSystem.deleteFiles(result.files).then(() => []);
@@ -71,13 +71,13 @@ export function useReportFiles(): ReportFiles {
     return pdf;
   }
 
-  const freePageCount = IMPORT_LIMITS.maxOcrPageCount - photos.length;
+  const remainingPageCount = IMPORT_LIMITS.maxOcrPageCount - photos.length;
   return {
     photos,
-    pickerProblem,
+    pickerFailure,
     isPicking,
     takePhoto: () => void addPhotos(photoPicker.takePhoto),
-    pickPhotos: () => void addPhotos(() => photoPicker.pickPhotos(freePageCount)),
+    pickPhotos: () => void addPhotos(() => photoPicker.pickPhotos(remainingPageCount)),
     retakePhoto: (photo) => void replacePhoto(photo),
     removePhoto: (photo) => setPhotos((current) => current.filter((other) => other !== photo)),
     pickPdf,

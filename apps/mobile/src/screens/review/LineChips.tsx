@@ -17,12 +17,12 @@ export function LineChips({ evaluatedLine, name, actions }: LineChipsProps): Rea
   const { status, definition, isUnitDifferent, isIncluded } = evaluatedLine;
   const chips = [
     status === 'already_saved' && (
-      <Chip key="saved" icon="copy-outline" label={t('review.line.alreadySaved')} />
+      <Chip key="saved" icon="copy-outline" label={t('reviewLine.alreadySaved')} />
     ),
     status === 'repeated' && (
-      <Chip key="repeated" icon="copy-outline" label={t('review.line.repeated')} />
+      <Chip key="repeated" icon="copy-outline" label={t('reviewLine.repeated')} />
     ),
-    definition?.customRange && <Chip key="custom" tone="accent" label={t('review.line.custom')} />,
+    definition?.customRange && <Chip key="custom" tone="accent" label={t('common.customValue')} />,
     isUnitDifferent && isIncluded && <VerdictChip key="unit" verdict="unit_differs" />,
     ...Object.entries(actions)
       .filter(([, action]) => action.isAvailable && action.isSuggested)
@@ -31,7 +31,7 @@ export function LineChips({ evaluatedLine, name, actions }: LineChipsProps): Rea
           key={actionName}
           label={shortLabel}
           tone={actionName === 'skip' ? 'neutral' : 'accent'}
-          accessibilityLabel={t('review.line.actionLabel', { action: label, name })}
+          accessibilityLabel={t('reviewLine.actionLabel', { action: label, name })}
           onPress={run}
         />
       )),

@@ -1,12 +1,13 @@
 import {
-  formatTypedNumber,
-  labNumberSchema,
+  formatTypedQuantity,
   unitSchema,
-  type ReviewedResult,
+  type LineWarningCode,
+  type ResultEdit,
   type ReviewLine,
 } from '@venula/domain';
 import type { ReactNode } from 'react';
 import { z } from 'zod';
+import { findNumberWarning } from '../../components/numberWarning';
 import {
   Button,
   FormNumberField,
@@ -19,7 +20,7 @@ import { RawText } from './RawText';
 
 const lineSchema = z.object({
   quantity: quantityTextSchema.transform((quantity, context) => {
-    if (quantity !== null && labNumberSchema.safeParse(quantity.value).success) return quantity;
+    if (quantity !== null) return quantity;
     context.addIssue('invalid_number');
     return z.NEVER;
   }),
@@ -28,17 +29,24 @@ const lineSchema = z.object({
 
 interface LineEditorProps {
   line: ReviewLine;
-  onApply: (edit: Pick<ReviewedResult, 'value' | 'comparator' | 'unit'>) => void;
+  /** `warningCodes` concern the typed number. */
+  onApply: (edit: ResultEdit, warningCodes: LineWarningCode[]) => void;
 }
 
 export function LineEditor({ line, onApply }: LineEditorProps): ReactNode {
   const { t, language } = useI18n();
-  const { value, comparator, unit } = line.result;
-  const { control, handleSubmit, setFocus } = useZodForm(lineSchema, {
-    quantity: (comparator ?? '') + formatTypedNumber(value, language),
-    unit,
+  const initialText = formatTypedQuantity(line.result, language);
+  const { control, getValues, handleSubmit, setFocus } = useZodForm(lineSchema, {
+    quantity: initialText,
+    unit: line.result.unit,
   });
-  const submitForm = handleSubmit((fields) => onApply({ ...fields.quantity, unit: fields.unit }));
+
+  const submitForm = handleSubmit(({ quantity, unit }) => {
+    const text = getValues('quantity');
+    const isChanged = text !== initialText || unit !== line.result.unit;
+    const warning = isChanged ? findNumberWarning({ text, unit }, line.measuredId ?? '') : null;
+    onApply({ ...quantity, unit }, warning === null ? [] : [warning.code]);
+  });
 
   return (
     <>
@@ -46,7 +54,7 @@ export function LineEditor({ line, onApply }: LineEditorProps): ReactNode {
       <FormNumberField
         control={control}
         name="quantity"
-        label={t('review.line.value')}
+        label={t('reviewLine.value')}
         hasComparatorKeys
         hasMinusKey
         returnKeyType="next"
@@ -56,13 +64,13 @@ export function LineEditor({ line, onApply }: LineEditorProps): ReactNode {
       <FormTextField
         control={control}
         name="unit"
-        label={t('review.line.unit')}
+        label={t('reviewLine.unit')}
         autoCapitalize="none"
         autoCorrect={false}
         returnKeyType="done"
         onSubmitEditing={() => void submitForm()}
       />
-      <Button label={t('review.line.apply')} onPress={() => void submitForm()} />
+      <Button label={t('reviewLine.apply')} onPress={() => void submitForm()} />
     </>
   );
 }

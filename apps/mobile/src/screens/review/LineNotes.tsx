@@ -1,27 +1,29 @@
 import type { EvaluatedLine } from '@venula/domain';
 import type { ReactNode } from 'react';
+import { describeOriginal, formatResult } from '../../components/measurementText';
 import { Banner, Text } from '../../design-system';
 import { useI18n } from '../../i18n';
-import { formatResult } from './formatResult';
 
 /** Says what to check about a line. */
 export function LineNotes({ evaluatedLine }: { evaluatedLine: EvaluatedLine }): ReactNode {
-  const { t, language } = useI18n();
-  const { line, status, definition, storedResults } = evaluatedLine;
-  const warnings = line.warningCodes.map((code) => t(`review.warning.${code}`));
-  if (status === 'invalid') warnings.unshift(t('review.line.invalid'));
+  const localization = useI18n();
+  const { t, language } = localization;
+  const { line, result, status, definition, storedResults } = evaluatedLine;
+  const originalText = describeOriginal(result, localization);
+  const warnings = line.warningCodes.map((code) => t(`reviewLine.warning.${code}`));
+  if (status === 'invalid') warnings.unshift(t('reviewLine.invalid'));
   if (status === 'conflict') {
-    const results = storedResults.map((result) => formatResult(result, definition, language));
-    warnings.unshift(t('review.line.conflict', { results: results.join('; ') }));
+    const results = storedResults.map((stored) => formatResult(stored, definition, language));
+    warnings.unshift(t('reviewLine.conflict', { results: results.join('; ') }));
   }
   return (
     <>
       {warnings.length > 0 && (
         <Banner variant="warning" icon={null} message={warnings.join('\n')} />
       )}
-      {line.isConverted && (
+      {originalText !== null && (
         <Text variant="small" color="textSecondary">
-          {t('review.line.converted', { result: formatResult(line.result, null, language) })}
+          {originalText}
         </Text>
       )}
     </>

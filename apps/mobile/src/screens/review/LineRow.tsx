@@ -1,7 +1,8 @@
 import type { EvaluatedLine } from '@venula/domain';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { ValueWithUnit } from '../../components/ValueWithUnit';
+import { formatResult } from '../../components/measurementText';
+import { ResultValue } from '../../components/ResultValue';
 import {
   Icon,
   MIN_TOUCH_SIZE,
@@ -12,7 +13,6 @@ import {
   YStack,
 } from '../../design-system';
 import { useI18n } from '../../i18n';
-import { formatResult, formatValue } from './formatResult';
 import { createLineActions, type LineControls } from './lineActions';
 import { LineChips } from './LineChips';
 import { LineNotes } from './LineNotes';
@@ -39,8 +39,8 @@ export function LineRow({ evaluatedLine, controls }: LineRowProps): ReactNode {
   const resultText = formatResult(result, definition, language);
 
   function getTitle(): string {
-    if (definition === null) return t('review.line.noMatch');
-    return actions.confirmMatch.isAvailable ? t('review.line.uncertainName', { name }) : name;
+    if (definition === null) return t('reviewLine.noMatch');
+    return actions.confirmMatch.isAvailable ? t('reviewLine.uncertainName', { name }) : name;
   }
 
   function toggleLine(): void {
@@ -75,11 +75,11 @@ export function LineRow({ evaluatedLine, controls }: LineRowProps): ReactNode {
           </Text>
         </Touchable>
         <Touchable
-          aria-label={t('review.line.options', { name, result: resultText })}
+          aria-label={t('reviewLine.options', { name, result: resultText })}
           onPress={() => controls.openSheet('menu', evaluatedLine)}
           style={[styles.target, !isTextLarge && styles.result]}
         >
-          <ValueWithUnit valueText={formatValue(result, definition, language)} unit={result.unit} />
+          <ResultValue result={result} definition={definition} />
           <Icon name="ellipsis-horizontal" size={18} />
         </Touchable>
       </View>

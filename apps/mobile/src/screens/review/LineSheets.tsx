@@ -26,10 +26,10 @@ export function LineSheets({
   const { t } = localization;
   const { editor } = controls;
   const { line } = evaluatedLine;
-  const name = editor.getLineName(evaluatedLine) || t('review.line.noMatch');
+  const name = editor.getLineName(evaluatedLine) || t('reviewLine.noMatch');
   const actions = Object.values(createLineActions(evaluatedLine, controls, localization));
 
-  function closeAndRun(action: () => void): void {
+  function runAction(action: () => void): void {
     onClose();
     action();
   }
@@ -43,7 +43,7 @@ export function LineSheets({
           {actions
             .filter(({ isAvailable }) => isAvailable)
             .map(({ label, icon, run }) => (
-              <ActionRow key={label} label={label} icon={icon} onPress={() => closeAndRun(run)} />
+              <ActionRow key={label} label={label} icon={icon} onPress={() => runAction(run)} />
             ))}
         </ListGroup>
       </Sheet>
@@ -51,16 +51,18 @@ export function LineSheets({
         <LineEditor
           key={line.key}
           line={line}
-          onApply={(edit) =>
-            closeAndRun(() => editor.editReview((review) => editLineResult(review, line, edit)))
+          onApply={(edit, warningCodes) =>
+            runAction(() =>
+              editor.editReview((review) => editLineResult(review, line, edit, warningCodes)),
+            )
           }
         />
       </Sheet>
       <LabValuePicker
         isOpen={openSheetName === 'match'}
-        title={t('review.line.changeMatch')}
+        title={t('reviewLine.changeMatch')}
         onClose={onClose}
-        onSelect={({ id }) => closeAndRun(() => editor.matchLine(line, id))}
+        onSelect={({ id }) => runAction(() => editor.matchLine(line, id))}
       >
         <RawText text={line.rawText} maxLineCount={2} />
       </LabValuePicker>

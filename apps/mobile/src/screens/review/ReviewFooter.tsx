@@ -26,7 +26,7 @@ export function ReviewFooter({ summary, submission, onConfirm }: ReviewFooterPro
 
   function renderNotice(): ReactNode {
     if (session.status === 'signedIn' && session.isExpired) {
-      const action = { label: t('review.signIn'), onPress: () => navigation.navigate('SignIn') };
+      const action = { label: t('auth.signIn'), onPress: () => navigation.navigate('SignIn') };
       return <Banner variant="error" message={t('errors.unauthorized')} action={action} />;
     }
     if (isUnconfirmed) return <Banner variant="error" message={t('review.unconfirmed')} />;

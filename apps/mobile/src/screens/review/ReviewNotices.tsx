@@ -1,5 +1,6 @@
 import { convertLines, type ReviewSummary } from '@venula/domain';
 import type { ReactNode } from 'react';
+import { ConvertAllBanner } from '../../components/ConvertAllBanner';
 import { Banner } from '../../design-system';
 import { useI18n } from '../../i18n';
 import type { ReviewEditor } from './useReview';
@@ -62,17 +63,11 @@ export function ReviewNotices({
           })}
         />
       )}
-      {convertibleKeys.size > 0 && (
-        <Banner
-          variant="neutral"
-          icon="swap-horizontal"
-          message={t('review.convertible', { count: convertibleKeys.size })}
-          action={{
-            label: t('review.convertAll'),
-            onPress: () => editor.editReview((review) => convertLines(review, convertibleKeys)),
-          }}
-        />
-      )}
+      <ConvertAllBanner
+        convertibleCount={convertibleKeys.size}
+        minCount={1}
+        onConvert={() => editor.editReview((review) => convertLines(review, convertibleKeys))}
+      />
       {restoredRecords.length > 0 && (
         <Banner
           variant="neutral"

@@ -6,9 +6,9 @@ import {
   updateLine,
   type EvaluatedLine,
 } from '@venula/domain';
+import { formatResult } from '../../components/measurementText';
 import type { IconName } from '../../design-system';
 import type { Localization } from '../../i18n';
-import { formatResult } from './formatResult';
 import type { ReviewEditor } from './useReview';
 
 export type LineSheetName = 'menu' | 'editor' | 'match' | 'photo';
@@ -51,55 +51,55 @@ export function createLineActions(
   const { line, definition, status, conversion, isIncluded, needsAttention } = evaluatedLine;
   const isMatchUncertain = line.warningCodes.includes('uncertain_match') && definition !== null;
   const isMatchOpen = needsAttention && (status === 'unmatched' || isMatchUncertain);
-  const isNumberDoubtful =
+  const hasNumberWarning =
     needsAttention && isIncluded && line.warningCodes.some((code) => code !== 'uncertain_match');
   const convertedText = conversion === null ? '' : formatResult(conversion, definition, language);
 
   return {
     confirmMatch: {
-      label: t('review.line.confirmMatch'),
+      label: t('reviewLine.confirmMatch'),
       icon: 'checkmark-done-outline',
       run: () => definition && editor.matchLine(line, definition.id),
       isAvailable: isMatchUncertain,
       isSuggested: isMatchOpen,
     },
     changeMatch: {
-      label: t('review.line.changeMatch'),
+      label: t('reviewLine.changeMatch'),
       icon: 'search-outline',
       run: () => openSheet('match', evaluatedLine),
       isAvailable: true,
       isSuggested: isMatchOpen,
     },
     addAsCustom: {
-      label: t('review.line.addAsCustom'),
+      label: t('reviewLine.addAsCustom'),
       icon: 'add-circle-outline',
       run: () => editor.addLineAsCustom(line),
       isAvailable: canAddAsCustom(line) && (!definition?.customRange || isMatchUncertain),
       isSuggested: isMatchOpen && !isMatchUncertain,
     },
     confirmValue: {
-      label: t('review.line.confirmValue'),
+      label: t('reviewLine.confirmValue'),
       icon: 'checkmark-outline',
       run: () => editor.editReview((review) => dismissValueWarnings(review, line)),
-      isAvailable: isNumberDoubtful,
+      isAvailable: hasNumberWarning,
       isSuggested: true,
     },
     edit: {
-      label: t('review.line.edit'),
+      label: t('reviewLine.edit'),
       icon: 'create-outline',
       run: () => openSheet('editor', evaluatedLine),
       isAvailable: true,
-      isSuggested: isNumberDoubtful || status === 'invalid',
+      isSuggested: hasNumberWarning || status === 'invalid',
     },
     convert: {
-      label: t('review.line.convert', { result: convertedText }),
+      label: t('reviewLine.convert', { result: convertedText }),
       icon: 'swap-horizontal-outline',
       run: () => editor.editReview((review) => convertLines(review, new Set([line.key]))),
       isAvailable: conversion !== null,
       isSuggested: isIncluded,
     },
     undoConversion: {
-      label: t('review.line.undoConversion'),
+      label: t('reviewLine.undoConversion'),
       icon: 'arrow-undo-outline',
       run: () =>
         editor.editReview((review) => updateLine(review, line.key, { isConverted: false })),
@@ -108,21 +108,21 @@ export function createLineActions(
     },
     showPhoto: {
       label: t('review.photo.open'),
-      shortLabel: t('review.line.showPhoto'),
+      shortLabel: t('reviewLine.showPhoto'),
       icon: 'image-outline',
       run: () => openSheet('photo', evaluatedLine),
       isAvailable: hasPhotos,
-      isSuggested: isNumberDoubtful,
+      isSuggested: hasNumberWarning,
     },
     include: {
-      label: t(status === 'conflict' ? 'review.line.keepBoth' : 'review.line.include'),
+      label: t(status === 'conflict' ? 'reviewLine.keepBoth' : 'reviewLine.include'),
       icon: 'checkmark-circle-outline',
       run: () => editor.editReview((review) => includeLine(review, evaluatedLine)),
       isAvailable: !isIncluded && status !== 'unmatched' && status !== 'invalid',
       isSuggested: needsAttention,
     },
     skip: {
-      label: t('review.line.skip'),
+      label: t('reviewLine.skip'),
       icon: 'remove-circle-outline',
       run: () => editor.editReview((review) => updateLine(review, line.key, { decision: 'skip' })),
       isAvailable: isIncluded || needsAttention,

@@ -46,7 +46,8 @@ export function useReview(initialReview: Review, sentReview: EvaluatedReview | n
 
   function editMatch(line: ReviewLine, edit: (current: Review) => Review): void {
     const total = findRelatedKeys(review, line).size;
-    if (total > 1) showToast(t('review.line.matchedLines', { total }), 'success');
+    if (total > 1 && sentReview === null)
+      showToast(t('reviewLine.matchedLines', { total }), 'success');
     editReview(edit);
   }
 

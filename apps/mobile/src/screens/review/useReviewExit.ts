@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent } from 'react';
 import { useDiscardPrompt } from '../../components/useDiscardPrompt';
-import { useToast } from '../../design-system';
+import { useSuccessToast } from '../../components/useSuccessToast';
 import { useI18n } from '../../i18n';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import type { Submission } from './useSubmission';
@@ -9,7 +9,7 @@ import type { Submission } from './useSubmission';
 export function useReviewExit({ sentReview, savedDrawIds }: Submission): void {
   const { t } = useI18n();
   const navigation = useAppNavigation();
-  const showToast = useToast();
+  const showSuccess = useSuccessToast();
   const isSent = sentReview !== null;
   const { skipPrompt } = useDiscardPrompt(true, {
     title: t(isSent ? 'review.discard.unconfirmedTitle' : 'review.discard.title'),
@@ -18,7 +18,7 @@ export function useReviewExit({ sentReview, savedDrawIds }: Submission): void {
 
   const openSavedDraws = useEffectEvent(([drawId, ...otherIds]: string[]) => {
     skipPrompt();
-    showToast(t('review.saved'), 'success');
+    showSuccess(t('review.saved'));
     if (drawId !== undefined && otherIds.length === 0) navigation.replace('DrawDetail', { drawId });
     else navigation.popTo('Tabs', { screen: 'Draws' });
   });

@@ -7,7 +7,7 @@ import {
 } from '@venula/domain';
 import { useRef, useState } from 'react';
 import { v4 as createId } from 'uuid';
-import { getErrorCode, useImportActions, useSyncStatus, type ErrorCode } from '../../data';
+import { getErrorCode, useImportActions, useRefresh, type ErrorCode } from '../../data';
 import { useServices } from '../../ports/ServicesProvider';
 
 /** After these, the server may have saved the set without the app learning of it. */
@@ -35,7 +35,7 @@ export interface Submission {
 export function useSubmission(source: DrawSource): Submission {
   const { device } = useServices();
   const { saveDrawSet } = useImportActions();
-  const { refresh } = useSyncStatus();
+  const refresh = useRefresh();
   const [attempt, setAttempt] = useState<Attempt | null>(null);
   const [isSaving, setIsSaving] = useState(false);
   const [error, setError] = useState<unknown>(null);
@@ -68,7 +68,6 @@ export function useSubmission(source: DrawSource): Submission {
     setError(null);
     try {
       await saveDrawSet(nextAttempt.drawSet);
-      device.playHaptic('success');
       setSavedDrawIds(listAffectedDrawIds(nextAttempt.drawSet));
     } catch (failure) {
       handleFailure(failure);

@@ -25,7 +25,7 @@ export function SettingsScreen(): ReactNode {
         <AiFeaturesRow />
         <ListRow
           icon="swap-horizontal-outline"
-          title={t('settings.importPreviousApp')}
+          title={t('previousApp.title')}
           onPress={() => navigation.navigate('ImportPreviousApp')}
         />
         <ListRow

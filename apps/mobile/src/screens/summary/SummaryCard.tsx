@@ -8,7 +8,7 @@ import {
   type Summary,
 } from '@venula/domain';
 import type { ReactNode } from 'react';
-import { ContextChip } from '../../components/ContextChip';
+import { ContextChips } from '../../components/ContextChips';
 import { useLabValueName } from '../../components/useLabValueName';
 import { VerdictChip } from '../../components/VerdictChip';
 import { useContextEntries } from '../../data';
@@ -39,13 +39,9 @@ function ContextOnDate({ date }: { date: IsoDate }): ReactNode {
   return (
     <YStack gap={10}>
       <Text variant="label" color="textTertiary" headingLevel={2}>
-        {t('summary.context')}
+        {t('context.onDate')}
       </Text>
-      <ChipRow>
-        {entries.map((entry) => (
-          <ContextChip key={entry.id} entry={entry} />
-        ))}
-      </ChipRow>
+      <ContextChips entries={entries} />
     </YStack>
   );
 }

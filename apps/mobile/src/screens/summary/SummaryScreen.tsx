@@ -1,5 +1,6 @@
 import { summaryDepthSchema } from '@venula/domain';
 import type { ReactNode } from 'react';
+import { DeletedDraw } from '../../components/DeletedDraw';
 import { Disclaimer } from '../../components/Disclaimer';
 import { NeedsConnection } from '../../components/NeedsConnection';
 import { useAiGate } from '../../components/useAiGate';
@@ -7,7 +8,6 @@ import { useEvaluatedDraw, useIsOnline } from '../../data';
 import { Banner, Button, EmptyState, SegmentedControl, StackScreen } from '../../design-system';
 import { useI18n } from '../../i18n';
 import type { ScreenProps } from '../../navigation/routes';
-import { DeletedDraw } from '../draws/DeletedDraw';
 import { GeneratingCard } from './GeneratingCard';
 import { SummaryCard } from './SummaryCard';
 import { useSummaryState } from './useSummaryState';

@@ -1,6 +1,5 @@
 import { findLabValue } from '@venula/catalogue';
 import {
-  formatQuantity,
   formatRange,
   formatUnit,
   getMeasuredId,
@@ -11,6 +10,7 @@ import {
   type RangeOverride,
 } from '@venula/domain';
 import { formatContextEntry } from '../../components/contextEntry';
+import { appendUnit, formatResult } from '../../components/measurementText';
 import type { RejectedEdit } from '../../data';
 import { LANGUAGE_NAMES, type Localization } from '../../i18n';
 
@@ -35,14 +35,10 @@ function listFilledFields(fields: OptionalField[]): EditField[] {
   return fields.flatMap(([label, value]) => (value ? [{ label, value }] : []));
 }
 
-function appendUnit(valueText: string, unit: string): string {
-  return `${valueText} ${formatUnit(unit)}`.trim();
-}
-
 function describeDraw(draw: Draw, { t, language, formatDate, getName }: Wording): EditDescription {
   const resultFields = draw.results.map((result): OptionalField => [
     getName(getMeasuredId(result)),
-    appendUnit(formatQuantity(result, language), result.unit),
+    formatResult(result, null, language),
   ]);
   return {
     title: t('sync.subject.draw', { date: formatDate(draw.date) }),

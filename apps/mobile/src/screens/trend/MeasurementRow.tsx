@@ -1,28 +1,21 @@
-import { formatQuantity, formatResultValue, formatUnit, type Measurement } from '@venula/domain';
+import type { Measurement } from '@venula/domain';
 import type { ReactNode } from 'react';
-import { describeMeasurement } from '../../components/measurementText';
-import { ValueWithUnit } from '../../components/ValueWithUnit';
+import { describeMeasurement, describeOriginal } from '../../components/measurementText';
+import { ResultValue } from '../../components/ResultValue';
 import { VerdictChip } from '../../components/VerdictChip';
 import { Text, Touchable, View, XStack, YStack } from '../../design-system';
-import { useI18n, type Localization } from '../../i18n';
+import { useI18n } from '../../i18n';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 
 /** Fits the "In range" chip in every language, so that the numbers of most rows line up. */
 const VERDICT_COLUMN_WIDTH = 106;
-
-function describeOriginal({ result }: Measurement, { t, language }: Localization): string | null {
-  const { originalValue, originalUnit, comparator } = result;
-  if (originalValue === null || originalUnit === null) return null;
-  const valueText = formatQuantity({ value: originalValue, comparator }, language);
-  return t('trend.original', { quantity: `${valueText} ${formatUnit(originalUnit)}` });
-}
 
 /** One line of the chart's text alternative. It opens the draw. */
 export function MeasurementRow({ measurement }: { measurement: Measurement }): ReactNode {
   const { result, definition, verdict, draw } = measurement;
   const localization = useI18n();
   const navigation = useAppNavigation();
-  const originalText = describeOriginal(measurement, localization);
+  const originalText = describeOriginal(result, localization);
   const description = describeMeasurement(measurement, localization);
   return (
     <Touchable
@@ -32,10 +25,7 @@ export function MeasurementRow({ measurement }: { measurement: Measurement }): R
       <YStack py={13} gap={2}>
         <XStack flexDirection="row-reverse" flexWrap="wrap" columnGap="2" rowGap="1" items="center">
           <XStack shrink={1} flexWrap="wrap" columnGap="2" items="center" justify="flex-end">
-            <ValueWithUnit
-              valueText={formatResultValue(result, definition, localization.language)}
-              unit={result.unit}
-            />
+            <ResultValue result={result} definition={definition} />
             <View minW={VERDICT_COLUMN_WIDTH} items="flex-end">
               <VerdictChip verdict={verdict} />
             </View>

@@ -1,9 +1,9 @@
-import { formatResultValue, selectContextForDate, type Measurement } from '@venula/domain';
+import { selectContextForDate, type Measurement } from '@venula/domain';
 import type { ReactNode } from 'react';
-import { ContextChip } from '../../components/ContextChip';
+import { ContextChips } from '../../components/ContextChips';
 import { formatContextEntry } from '../../components/contextEntry';
 import { describeMeasurement } from '../../components/measurementText';
-import { ValueWithUnit } from '../../components/ValueWithUnit';
+import { ResultValue } from '../../components/ResultValue';
 import { VerdictChip } from '../../components/VerdictChip';
 import { useContextEntries } from '../../data';
 import { ChipRow, RADII, Text, XStack, YStack } from '../../design-system';
@@ -33,10 +33,7 @@ export function SelectedMeasurement({ measurement }: { measurement: Measurement 
       <XStack flexWrap="wrap" gap="2" items="center" justify="space-between">
         <Text variant="heading">{formatDate(draw.date, 'medium')}</Text>
         <ChipRow>
-          <ValueWithUnit
-            valueText={formatResultValue(result, definition, language)}
-            unit={result.unit}
-          />
+          <ResultValue result={result} definition={definition} />
           <VerdictChip verdict={verdict} />
         </ChipRow>
       </XStack>
@@ -45,11 +42,7 @@ export function SelectedMeasurement({ measurement }: { measurement: Measurement 
           {t('trend.noContext')}
         </Text>
       ) : (
-        <ChipRow>
-          {entries.map((entry) => (
-            <ContextChip key={entry.id} entry={entry} />
-          ))}
-        </ChipRow>
+        <ContextChips entries={entries} />
       )}
     </YStack>
   );

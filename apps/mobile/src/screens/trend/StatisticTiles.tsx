@@ -1,11 +1,6 @@
-import {
-  formatNumber,
-  formatResultValue,
-  formatUnit,
-  getTrendStatistics,
-  type Series,
-} from '@venula/domain';
+import { formatNumber, formatResultValue, getTrendStatistics, type Series } from '@venula/domain';
 import type { ReactNode } from 'react';
+import { appendUnit } from '../../components/measurementText';
 import { Card, RADII, Text, useLayout, XStack } from '../../design-system';
 import { useI18n } from '../../i18n';
 
@@ -34,7 +29,7 @@ export function StatisticTiles({ series }: { series: Series }): ReactNode {
           key={label}
           accessible
           role="group"
-          aria-label={`${label}: ${text} ${formatUnit(series.unit)}`.trim()}
+          aria-label={`${label}: ${appendUnit(text, series.unit)}`}
           flex={isTextLarge ? undefined : 1}
           px="1"
           py="3"

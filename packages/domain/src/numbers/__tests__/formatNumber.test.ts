@@ -7,6 +7,7 @@ import {
   formatQuantity,
   formatRange,
   formatTypedNumber,
+  formatTypedQuantity,
 } from '../formatNumber.ts';
 import { parseTypedNumber } from '../parseNumber.ts';
 
@@ -81,5 +82,11 @@ describe('formatRange', () => {
     [null, null, ''],
   ])('formats %s to %s', (low, high, expected) => {
     expect(formatRange({ low, high }, 'en')).toBe(expected);
+  });
+});
+
+describe('formatTypedQuantity', () => {
+  it('writes the comparator as a symbol and no digit groups', () => {
+    expect(formatTypedQuantity({ value: 12000.5, comparator: '<=' }, 'de')).toBe('≤12000,5');
   });
 });

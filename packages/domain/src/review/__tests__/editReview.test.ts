@@ -35,6 +35,18 @@ it('skips an included line again when a new date makes it a duplicate', () => {
   expect(evaluateLines(redated, { draws: [buildDraw()] })[0].isIncluded).toBe(false);
 });
 
+it('skips a line kept beside another result once it is corrected to that result', () => {
+  const account = { draws: [buildDraw()] };
+  const review = buildReview([{ value: 800 }]);
+  const kept = includeLine(review, evaluateLines(review, account)[0]);
+
+  const corrected = editLineResult(kept, listLines(kept)[0], EDIT);
+
+  expect(evaluateLines(corrected, account)).toMatchObject([
+    { status: 'already_saved', isIncluded: false },
+  ]);
+});
+
 it('converts only the chosen lines and keeps their originals', () => {
   const candidates = [75, 50].map((value) => ({
     proposedLabValueId: 'vitamin-d',
@@ -64,6 +76,14 @@ describe('editLineResult', () => {
     const warnings = [{ code: 'uncertain_value' }, { code: 'uncertain_match' }];
 
     expect(editFirstLine(buildReview([{ warnings }])).warningCodes).toEqual(['uncertain_match']);
+  });
+
+  it('gives the line the warnings about the typed number', () => {
+    const review = buildReview([{ warnings: [{ code: 'uncertain_value' }] }]);
+
+    const edited = editLineResult(review, listLines(review)[0], EDIT, ['ambiguous_number']);
+
+    expect(listLines(edited)[0].warningCodes).toEqual(['ambiguous_number']);
   });
 
   it.each([

@@ -1,16 +1,14 @@
 import { createInMemoryServices } from '@venula/dev/stand-ins/in-memory/createInMemoryServices';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { buildAccountSnapshot } from '@venula/domain/testing';
+import { disconnectDevice } from '../../../../test/faults';
+import { fillField } from '../../../../test/fillField';
 import { pressButton } from '../../../../test/pressButton';
 import { renderApp } from '../../../../test/renderApp';
 import { ApiError } from '../../../ports';
 
 const EMAIL = 'patient@example.org';
 const PASSWORD = 'a long password';
-
-async function fillField(label, text) {
-  await fireEvent.changeText(await screen.findByLabelText(label), text);
-}
 
 async function submitSignIn() {
   await pressButton('Sign in');
@@ -26,8 +24,8 @@ function refuseLogins(apiClient) {
 }
 
 it('says that signing in needs a connection, and keeps the input', async () => {
-  const { connectivity } = await renderApp();
-  await act(() => connectivity.setIsConnected(false));
+  const services = await renderApp();
+  await disconnectDevice(services);
 
   await submitSignIn();
 

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import {
   buildAccountSnapshot,
   buildCustomLabValue,
@@ -6,6 +6,8 @@ import {
   buildRangeOverride,
   buildResult,
 } from '@venula/domain/testing';
+import { failStorageWrites } from '../../../../test/faults';
+import { fillField } from '../../../../test/fillField';
 import { openTab } from '../../../../test/openTab';
 import { pressButton } from '../../../../test/pressButton';
 import { renderApp } from '../../../../test/renderApp';
@@ -13,7 +15,7 @@ import { renderApp } from '../../../../test/renderApp';
 async function openSearchResult(fields, query, rowName) {
   const services = await renderApp(buildAccountSnapshot(fields));
   await openTab('Catalogue');
-  await fireEvent.changeText(screen.getByLabelText('Search 271 lab values'), query);
+  await fillField('Search 271 lab values', query);
   await pressButton(rowName);
   return services;
 }
@@ -50,10 +52,8 @@ it('restores the default range after a confirmation', async () => {
 it('keeps the typed bound when saving an override fails', async () => {
   const services = await openFerritin();
   await pressButton('Override range');
-  await fireEvent.changeText(await screen.findByLabelText('Lower limit'), '33');
-  services.recordStorage.onChange = () => {
-    throw new Error('storage is full');
-  };
+  await fillField('Lower limit', '33');
+  failStorageWrites(services);
 
   await pressButton('Save');
 

@@ -1,6 +1,8 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { getLocalDate } from '@venula/domain';
 import { buildAccountSnapshot, buildContextEntry } from '@venula/domain/testing';
+import { disconnectDevice } from '../../../../test/faults';
+import { fillField } from '../../../../test/fillField';
 import { openTab } from '../../../../test/openTab';
 import { pressButton } from '../../../../test/pressButton';
 import { renderApp } from '../../../../test/renderApp';
@@ -35,7 +37,7 @@ it('saves a weight typed with a decimal comma', async () => {
   await pressButton('Add an entry');
 
   await selectOption('Kind', 'weight');
-  await fireEvent.changeText(await screen.findByLabelText('Your weight'), '64,5');
+  await fillField('Your weight', '64,5');
   await pressButton('Save');
 
   await expectStoredEntries(services, [{ kind: 'weight', numberValue: 64.5 }]);
@@ -43,13 +45,10 @@ it('saves a weight typed with a decimal comma', async () => {
 
 it('accepts a medication as free text while offline', async () => {
   const services = await openContext();
-  await act(() => services.connectivity.setIsConnected(false));
+  await disconnectDevice(services);
   await pressButton('Add an entry');
 
-  await fireEvent.changeText(
-    await screen.findByLabelText('Medicine or supplement'),
-    'Herbal drops',
-  );
+  await fillField('Medicine or supplement', 'Herbal drops');
   await pressButton('Save');
 
   expect(

@@ -1,11 +1,7 @@
-import { formatDate } from '../../../i18n/formatDate';
-import { createTranslate } from '../../../i18n/translate';
+import { createLocalization } from '../../../i18n/localization';
 import { describePeriod } from '../describePeriod';
 
-const localization = {
-  t: createTranslate('en'),
-  formatDate: (date, style) => formatDate(date, style, 'en'),
-};
+const localization = createLocalization('en');
 
 it.each([
   ['current', null, 'since Jul 2024'],

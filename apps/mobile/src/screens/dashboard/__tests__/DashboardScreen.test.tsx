@@ -1,15 +1,14 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
-import { buildAccountSnapshot, buildDraw, buildResult } from '@venula/domain/testing';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { buildAccountSnapshot, buildDraw } from '@venula/domain/testing';
+import { buildDrawWith } from '../../../../test/buildDrawWith';
+import { disconnectDevice } from '../../../../test/faults';
+import { fillField } from '../../../../test/fillField';
 import { renderApp } from '../../../../test/renderApp';
 
 const HIGH_TSH = { labValueId: 'tsh', value: 9, unit: 'mIU/L' };
 
 function renderDraws(...draws) {
   return renderApp(buildAccountSnapshot({ draws }));
-}
-
-function buildDrawWith(date, ...resultFields) {
-  return buildDraw({ date, results: resultFields.map(buildResult) });
 }
 
 it('counts a result without a verdict apart', async () => {
@@ -35,10 +34,10 @@ it('lists a value that was out of range in an earlier draw and was not repeated'
 });
 
 it('disables Summarise while offline', async () => {
-  const { connectivity } = await renderDraws(buildDraw());
+  const services = await renderDraws(buildDraw());
   await screen.findByText('Latest draw');
 
-  await act(() => connectivity.setIsConnected(false));
+  await disconnectDevice(services);
 
   expect(await screen.findByText('Needs a connection')).toBeVisible();
   expect(screen.getByRole('button', { name: 'Summarise' })).toBeDisabled();
@@ -56,7 +55,7 @@ it('does not find a catalogue value that was never measured', async () => {
   await renderDraws(buildDraw());
   await fireEvent.press(await screen.findByRole('button', { name: /All values/ }));
 
-  await fireEvent.changeText(await screen.findByLabelText('Search your values'), 'sodium');
+  await fillField('Search your values', 'sodium');
 
   expect(await screen.findByText('No matching value')).toBeOnTheScreen();
 });

@@ -1,10 +1,11 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import {
   buildAccountSnapshot,
   buildDraw,
   buildRangeOverride,
   buildResult,
 } from '@venula/domain/testing';
+import { disconnectDevice } from '../../../../test/faults';
 import { openTab } from '../../../../test/openTab';
 import { renderApp } from '../../../../test/renderApp';
 
@@ -24,27 +25,33 @@ function getRow(name) {
   return screen.getByRole('button', { name });
 }
 
-it('shows a result with a comparator as entered, with the verdict that every possible value has', async () => {
-  await openResults([
-    buildResult({ labValueId: 'tsh', comparator: '<', value: 0.01, unit: 'mIU/L' }),
-    buildResult({ labValueId: 'egfr', comparator: '>', value: 90, unit: 'ml/min' }),
-    buildResult({ labValueId: 'crp', comparator: '<', value: 10, unit: 'mg/L' }),
-    buildResult({ labValueId: 'crp', comparator: '>', value: 5, unit: 'mg/L' }),
-  ]);
+it.each([
+  ['tsh', '<', 0.01, 'mIU/L', /^TSH, <0.01 mIU\/L, Low/],
+  ['egfr', '>', 90, 'ml/min', /^eGFR.*, >90 ml\/min, In range/],
+  ['crp', '<', 10, 'mg/L', /^CRP, <10 mg\/L, Indeterminate/],
+  ['crp', '>', 5, 'mg/L', /^CRP, >5 mg\/L, High/],
+])(
+  'user reports 1 and 2: gives %s %s%d the verdict that every possible value has',
+  async (labValueId, comparator, value, unit, expectedName) => {
+    await openResults([buildResult({ labValueId, comparator, value, unit })]);
 
-  expect(getRow(/^TSH, <0.01 mIU\/L, Low/)).toBeOnTheScreen();
-  expect(getRow(/^eGFR.*, >90 ml\/min, In range/)).toBeOnTheScreen();
-  expect(getRow(/^CRP, <10 mg\/L, Indeterminate/)).toBeOnTheScreen();
-  expect(getRow(/^CRP, >5 mg\/L, High/)).toBeOnTheScreen();
+    expect(getRow(expectedName)).toBeOnTheScreen();
+  },
+);
+
+it('separates a number from a power of ten in its unit', async () => {
+  await openResults([buildResult({ labValueId: 'leukocytes', value: 6, unit: '10^9/L' })]);
+
+  expect(getRow(/, 6 ×10⁹\/L, In range/)).toHaveTextContent(/6 ×10⁹\/L/);
 });
 
-it('gives a dimensionless value without a unit its verdict', async () => {
+it('user report 11: gives a dimensionless value without a unit its verdict', async () => {
   await openResults([buildResult({ labValueId: 'inr', value: 1, unit: '' })]);
 
   expect(getRow(/^INR, 1, In range/)).toBeOnTheScreen();
 });
 
-it('converts one value and labels each number with its own unit', async () => {
+it('user report 7: labels a converted number and its original with their own units', async () => {
   await openResults([buildResult({ labValueId: 'glucose', value: 5, unit: 'mmol/L' })]);
 
   await fireEvent.press(screen.getByRole('button', { name: /^Convert to mg\/dL/ }));
@@ -53,7 +60,7 @@ it('converts one value and labels each number with its own unit', async () => {
   expect(screen.getByText('Converted from 5 mmol/L')).toBeOnTheScreen();
 });
 
-it('shows each printed range, and says which one gives another verdict', async () => {
+it('user report 17: shows each printed range and any other verdict that it gives', async () => {
   const fields = {
     labValueId: 'free-t4',
     value: 0.85,
@@ -75,7 +82,7 @@ it('shows each printed range, and says which one gives another verdict', async (
   ).toBeOnTheScreen();
 });
 
-it('takes the change from the dates, not from the order of entry', async () => {
+it('user report 22: takes the change from the dates, not from the order of entry', async () => {
   await openLatestDraw({
     draws: [
       buildDraw({ date: '2024-05-01', results: [buildResult({ value: 2 })] }),
@@ -111,7 +118,7 @@ it('keeps a stored summary reachable offline', async () => {
     createdAt: draw.createdAt,
   };
   const services = await openLatestDraw({ draws: [draw], summaries: [summary] });
-  await act(() => services.connectivity.setIsConnected(false));
+  await disconnectDevice(services);
 
   await fireEvent.press(screen.getByRole('button', { name: 'Read the saved summary' }));
 

@@ -8,6 +8,7 @@ import {
   type IsoDate,
 } from '@venula/domain';
 import { formatContextEntry } from '../../../components/contextEntry';
+import { describePatient } from '../../../components/drawText';
 import type { Localization } from '../../../i18n';
 import { describeCounts } from '../describeCounts';
 import { DOCUMENT_STYLES } from './documentStyles';
@@ -47,18 +48,16 @@ function renderFacts({ draw, counts }: EvaluatedDraw, inputs: DocumentInputs): M
   const { snapshot, localization } = inputs;
   const { t } = localization;
   const patient = getPatient(snapshot.profile, draw.date);
-  const patientText =
-    patient &&
-    `${t(`common.sex.${patient.sex}`)}, ${t('common.yearCount', { count: Math.floor(patient.ageYears) })}`;
+  const patientText = patient === null ? '' : describePatient(patient, t);
   const overview = [
     html`<span class="verdict">${t('common.valueCount', { count: draw.results.length })}</span>`,
     ...describeCounts(counts, t).map(({ verdict, label }) => renderVerdict(verdict, label)),
   ];
   return html`
     <table class="facts">
-      ${renderFact(t('draws.pdf.patient'), patientText ?? '')}
+      ${renderFact(t('draws.pdf.patient'), patientText)}
       ${renderFact(t('draws.pdf.reason'), draw.reason)}
-      ${renderFact(t('draws.pdf.fasting'), t(`draws.fasting.${draw.fasting}`))}
+      ${renderFact(t('draws.pdf.fasting'), t(`common.fasting.${draw.fasting}`))}
       ${renderContext(selectContextForDate(snapshot.contextEntries, draw.date), localization)}
       ${renderFact(t('draws.pdf.overview'), overview)}
     </table>

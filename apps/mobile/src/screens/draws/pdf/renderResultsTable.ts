@@ -1,4 +1,5 @@
 import {
+  areUnitsEquivalent,
   formatRange,
   formatResultValue,
   type EvaluatedDraw,
@@ -6,13 +7,13 @@ import {
   type Measurement,
   type Verdict,
 } from '@venula/domain';
-import type { Localization } from '../../../i18n';
 import {
   appendUnit,
   describeOriginal,
-  describePrintedRange,
   formatUnitSuffix,
-} from '../describeResult';
+} from '../../../components/measurementText';
+import type { Localization } from '../../../i18n';
+import { describePrintedRange } from '../describePrintedRange';
 import { groupByCategory, type MeasurementGroup } from '../groupByCategory';
 import { html, type Markup } from './html';
 
@@ -42,20 +43,31 @@ function renderNote(text: string | null): Markup | null {
   return text === null ? null : html`<div class="note">${text}</div>`;
 }
 
-/** An earlier number names its unit unless that is the unit of `measurement`. */
+/** Names the unit, or its absence, unless it is `currentUnit`, which the row states already. */
+function formatPreviousResult(
+  { result, definition }: Measurement,
+  currentUnit: string,
+  { t, language }: Localization,
+): string {
+  const valueText = formatResultValue(result, definition, language);
+  if (areUnitsEquivalent(result.unit, currentUnit)) return valueText;
+  if (formatUnitSuffix(result.unit) === '') return `${valueText} (${t('common.noUnit')})`;
+  return appendUnit(valueText, result.unit);
+}
+
 function renderPreviousResults(measurement: Measurement, inputs: TableInputs): Markup[] {
-  const { language, formatDate } = inputs.localization;
+  const { localization } = inputs;
   const history = inputs.record.histories.get(measurement.definition.id) ?? [];
   return history
     .slice(0, history.indexOf(measurement))
     .filter(({ draw }) => draw !== measurement.draw)
     .slice(-MAX_PREVIOUS_RESULT_COUNT)
     .reverse()
-    .map(({ result, definition, draw }) => {
-      const unit = result.unit === measurement.result.unit ? '' : result.unit;
-      const quantity = appendUnit(formatResultValue(result, definition, language), unit);
+    .map((previous) => {
+      const quantity = formatPreviousResult(previous, measurement.result.unit, localization);
+      const date = localization.formatDate(previous.draw.date, 'medium');
       return html`<div class="previous">
-        <span>${quantity}</span><span class="note">${formatDate(draw.date, 'medium')}</span>
+        <span>${quantity}</span><span class="note">${date}</span>
       </div>`;
     });
 }

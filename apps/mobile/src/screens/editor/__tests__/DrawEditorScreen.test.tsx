@@ -1,5 +1,7 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { buildAccountSnapshot, buildDraw, buildResult } from '@venula/domain/testing';
+import { disconnectDevice, failStorageWrites } from '../../../../test/faults';
+import { fillField } from '../../../../test/fillField';
 import { openTab } from '../../../../test/openTab';
 import { pressButton } from '../../../../test/pressButton';
 import { renderApp } from '../../../../test/renderApp';
@@ -12,10 +14,6 @@ jest.mock('../EntryNotes', () => ({
 }));
 
 const HAEMOGLOBIN = buildResult({ labValueId: 'haemoglobin', value: 13, unit: 'g/dL' });
-
-async function typeValue(label, text) {
-  await fireEvent.changeText(screen.getByLabelText(label), text);
-}
 
 async function openEditor(results) {
   const services = await renderApp(buildAccountSnapshot({ draws: [buildDraw({ results })] }));
@@ -32,10 +30,10 @@ function getStoredResults(services) {
 
 it('renders only the typed row on a keystroke', async () => {
   await openEditor([HAEMOGLOBIN, buildResult()]);
-  await typeValue('Haemoglobin', '1');
+  await fillField('Haemoglobin', '1');
   EntryNotes.mockClear();
 
-  await typeValue('Haemoglobin', '11');
+  await fillField('Haemoglobin', '11');
 
   expect(new Set(EntryNotes.mock.calls.map(([{ name }]) => name))).toEqual(
     new Set(['Haemoglobin']),
@@ -59,7 +57,7 @@ it('saves a number in a chosen unit after its conversion', async () => {
   const services = await openEditor([HAEMOGLOBIN]);
   await pressButton('Unit of Haemoglobin: g/dL');
   await fireEvent.press(await screen.findByRole('radio', { name: /^g\/L/ }));
-  await typeValue('Haemoglobin', '114');
+  await fillField('Haemoglobin', '114');
 
   await pressButton('Convert to g/dL: Haemoglobin');
   await pressButton('Save');
@@ -73,7 +71,7 @@ it('saves a number in a chosen unit after its conversion', async () => {
 
 it('saves an implausible number only after the user confirms it', async () => {
   const services = await openEditor([HAEMOGLOBIN]);
-  await typeValue('Haemoglobin', '114');
+  await fillField('Haemoglobin', '114');
   await pressButton('Save');
   await screen.findByText('Is this number right?');
   expect(getStoredResults(services)).toEqual([HAEMOGLOBIN]);
@@ -85,7 +83,7 @@ it('saves an implausible number only after the user confirms it', async () => {
 
 it('shows an error beside a text that is no number', async () => {
   await openEditor([HAEMOGLOBIN]);
-  await typeValue('Haemoglobin', '1,2,3');
+  await fillField('Haemoglobin', '1,2,3');
 
   await pressButton('Save');
 
@@ -96,10 +94,8 @@ it('shows an error beside a text that is no number', async () => {
 
 it('shows a failed save and keeps the input', async () => {
   const services = await openEditor([HAEMOGLOBIN]);
-  services.recordStorage.onChange = () => {
-    throw new Error('storage is full');
-  };
-  await typeValue('Haemoglobin', '12,5');
+  failStorageWrites(services);
+  await fillField('Haemoglobin', '12,5');
 
   await pressButton('Save');
 
@@ -109,7 +105,7 @@ it('shows a failed save and keeps the input', async () => {
 
 it('asks before discarding a typed number', async () => {
   await openEditor([HAEMOGLOBIN]);
-  await typeValue('Haemoglobin', '12');
+  await fillField('Haemoglobin', '12');
 
   await pressButton('Back');
 
@@ -119,11 +115,53 @@ it('asks before discarding a typed number', async () => {
 it('adds a row for a custom value that is created from the picker', async () => {
   await openEditor([HAEMOGLOBIN]);
   await pressButton('Add a value');
-  await fireEvent.changeText(await screen.findByLabelText('Search lab values'), 'Zonulin');
+  await fillField('Search lab values', 'Zonulin');
   await pressButton('Add “Zonulin” as a custom value');
   await screen.findByDisplayValue('Zonulin');
 
   await pressButton('Save');
 
   expect(await screen.findByRole('button', { name: 'Remove Zonulin' })).toBeOnTheScreen();
+});
+
+it('removes the notice about marked fields once the number is corrected', async () => {
+  await openEditor([HAEMOGLOBIN]);
+  await fillField('Haemoglobin', '1,2,3');
+  await pressButton('Save');
+  await screen.findByText('Please check the marked fields.');
+
+  await fillField('Haemoglobin', '12,3');
+
+  await waitFor(() => expect(screen.queryByText('Please check the marked fields.')).toBeNull());
+});
+
+it('sends nothing when an unchanged draw is saved', async () => {
+  const { apiClient } = await openEditor([HAEMOGLOBIN]);
+
+  await pressButton('Save');
+
+  await screen.findByRole('button', { name: 'Edit draw' });
+  expect(apiClient.requests.filter(({ method }) => method === 'PUT')).toEqual([]);
+});
+
+it('adds the edited draw again after another device has deleted it', async () => {
+  const services = await openEditor([HAEMOGLOBIN]);
+  await fillField('Haemoglobin', '12');
+  services.apiClient.accounts[0].snapshot.draws = [];
+  await disconnectDevice(services);
+  await act(() => services.connectivity.setIsConnected(true));
+  await screen.findByText(/deleted on another device/);
+
+  await pressButton('Save');
+
+  await waitFor(() => expect(getStoredResults(services)).toMatchObject([{ value: 12 }]));
+});
+
+it('opens a new draw once it is saved', async () => {
+  await renderApp(buildAccountSnapshot());
+  await pressButton('Add draw');
+
+  await pressButton('Save');
+
+  expect(await screen.findByRole('button', { name: 'Edit draw' })).toBeOnTheScreen();
 });

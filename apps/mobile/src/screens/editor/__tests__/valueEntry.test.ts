@@ -1,9 +1,6 @@
-import { findLabValue } from '@venula/catalogue';
 import { buildResult } from '@venula/domain/testing';
-import { convertEntry } from '../convertEntry';
-import { findEntryDoubt } from '../entryDoubt';
-import { getUnitOptions } from '../unitOptions';
-import { createBlankEntry, createEntry, createRepeatedEntries, readEntry } from '../valueEntry';
+import { buildTypedEntry } from '../../../../test/buildTypedEntry';
+import { createEntry, createRepeatedEntries, readEntry } from '../valueEntry';
 
 const CONVERTED_RESULT = buildResult({
   labValueId: 'vitamin-d',
@@ -14,16 +11,8 @@ const CONVERTED_RESULT = buildResult({
   originalUnit: 'nmol/L',
 });
 
-function buildTypedEntry(labValueId, text, unit = findLabValue(labValueId).unit) {
-  return { ...createBlankEntry({ labValueId, customLabValueId: null }, unit), text };
-}
-
 function editConvertedResult(changes) {
   return readEntry({ ...createEntry(CONVERTED_RESULT, 'en'), ...changes });
-}
-
-function buildRangeInputs(labValueId) {
-  return { definition: findLabValue(labValueId), override: null, patient: null };
 }
 
 describe('readEntry', () => {
@@ -58,6 +47,15 @@ describe('readEntry', () => {
 
   it('keeps the original if only the comparator changes', () => {
     expect(editConvertedResult({ text: '<30' })).toEqual({ ...CONVERTED_RESULT, comparator: '<' });
+  });
+
+  it('applies a corrected unit to the range that was printed in the misread one', () => {
+    const printedRange = { low: 12, high: 16, unit: 'g/L' };
+    const result = buildResult({ labValueId: 'haemoglobin', value: 13, unit: 'g/L', printedRange });
+
+    const correctedResult = readEntry({ ...createEntry(result, 'en'), unit: 'g/dL' });
+
+    expect(correctedResult.printedRange).toEqual({ low: 12, high: 16, unit: 'g/dL' });
   });
 
   it.each([
@@ -99,72 +97,5 @@ describe('createRepeatedEntries', () => {
 
   it('lists a lab value once that was measured twice', () => {
     expect(createRepeatedEntries([buildResult(), buildResult()], [])).toHaveLength(1);
-  });
-});
-
-describe('findEntryDoubt', () => {
-  it('doubts an implausible number', () => {
-    expect(findEntryDoubt(buildTypedEntry('haemoglobin', '114'))).toEqual({ kind: 'implausible' });
-  });
-
-  it('judges plausibility in the chosen unit', () => {
-    expect(findEntryDoubt(buildTypedEntry('haemoglobin', '114', 'g/L'))).toBeNull();
-  });
-
-  it('does not doubt a stored number again', () => {
-    const result = buildResult({ labValueId: 'haemoglobin', value: 114, unit: 'g/dL' });
-
-    expect(findEntryDoubt(createEntry(result, 'en'))).toBeNull();
-  });
-
-  it.each([
-    ['leukocytes', '6.400', '/µL', 6400],
-    ['platelets', '250,000', '/µL', 250_000],
-    ['ferritin', '1.200', 'ng/mL', 1200],
-  ])('offers the whole number for %s typed as %s %s', (labValueId, text, unit, value) => {
-    expect(findEntryDoubt(buildTypedEntry(labValueId, text, unit))).toMatchObject({
-      kind: 'digitGroup',
-      grouped: { value },
-    });
-  });
-
-  it('accepts three decimal places where the whole number is impossible', () => {
-    expect(findEntryDoubt(buildTypedEntry('urine-specific-gravity', '1.025'))).toBeNull();
-  });
-});
-
-describe('convertEntry', () => {
-  it('converts and keeps the typed number as the original', () => {
-    const entry = buildTypedEntry('vitamin-d', '75', 'nmol/L');
-
-    expect(readEntry(convertEntry(entry, buildRangeInputs('vitamin-d'), 'en'))).toMatchObject({
-      value: 30,
-      unit: 'ng/mL',
-      originalValue: 75,
-      originalUnit: 'nmol/L',
-    });
-  });
-
-  it('does not convert a doubtful number', () => {
-    const entry = buildTypedEntry('leukocytes', '6.400', '/µL');
-
-    expect(convertEntry(entry, buildRangeInputs('leukocytes'), 'en')).toBeNull();
-  });
-});
-
-describe('getUnitOptions', () => {
-  it('lists the catalogue unit, then the convertible ones', () => {
-    expect(getUnitOptions(findLabValue('haemoglobin'))).toEqual([
-      { unit: 'g/dL', relation: 'standard' },
-      { unit: 'mmol/L', relation: 'convertible' },
-      { unit: 'g/L', relation: 'convertible' },
-    ]);
-  });
-
-  it('marks another spelling as equivalent', () => {
-    expect(getUnitOptions(findLabValue('ferritin'))).toContainEqual({
-      unit: 'µg/L',
-      relation: 'equivalent',
-    });
   });
 });

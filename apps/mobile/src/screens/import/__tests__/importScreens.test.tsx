@@ -1,5 +1,6 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { buildAccountSnapshot } from '@venula/domain/testing';
+import { disconnectDevice } from '../../../../test/faults';
 import {
   listRequests,
   openAddSheet,
@@ -33,7 +34,7 @@ it('shows only the message and the link after a refusal', async () => {
 
 it('disables the photo and the PDF while offline', async () => {
   const services = await renderWithConsent();
-  await act(() => services.connectivity.setIsConnected(false));
+  await disconnectDevice(services);
 
   await openAddSheet();
 
@@ -68,24 +69,45 @@ it('offers the PDF and the system settings when the camera is denied', async () 
   expect(screen.getByRole('button', { name: 'Choose a PDF' })).toBeEnabled();
 });
 
-it('deletes a cancelled import and lets the screen sleep again', async () => {
+async function startEndlessExtraction() {
   const services = await renderWithConsent();
   stubImportStatus(services, { state: 'extracting', progress: { readPageCount: 1, pageCount: 3 } });
   await startImport('Choose a PDF');
   await screen.findByText('Page 2 of 3');
-  expect(services.device.isKeptAwake).toBe(true);
+  return services;
+}
+
+async function startFailingImport(failureCode) {
+  stubImportStatus(await renderWithConsent(), { state: 'failed', failureCode });
+  await startImport('Choose a PDF');
+}
+
+it('deletes a cancelled import', async () => {
+  const services = await startEndlessExtraction();
 
   await pressButton('Cancel');
 
   await waitFor(() => expect(listRequests(services)).toContain('DELETE imports'));
-  expect(services.device.isKeptAwake).toBe(false);
 });
 
-it('names the cause of a failure and leads to manual entry', async () => {
-  const services = await renderWithConsent();
-  stubImportStatus(services, { state: 'failed', failureCode: 'password_protected' });
-  await startImport('Choose a PDF');
-  await screen.findByText(/protected by a password/);
+it('keeps the screen awake only during the extraction', async () => {
+  const { device } = await startEndlessExtraction();
+  expect(device.isKeptAwake).toBe(true);
+
+  await pressButton('Cancel');
+
+  await waitFor(() => expect(device.isKeptAwake).toBe(false));
+});
+
+it('names the cause of a failure', async () => {
+  await startFailingImport('password_protected');
+
+  expect(await screen.findByText(/protected by a password/)).toBeOnTheScreen();
+});
+
+it('leads from a failure to manual entry', async () => {
+  await startFailingImport('extraction_timeout');
+  await screen.findByText('Could not read the report');
 
   await pressButton('Enter manually');
 

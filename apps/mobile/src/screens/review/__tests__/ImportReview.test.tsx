@@ -1,5 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { IN_MEMORY_PASSWORD } from '@venula/dev/stand-ins/in-memory/createInMemoryServices';
 import { buildImportCandidate } from '@venula/domain/testing';
+import { fillField } from '../../../../test/fillField';
 import { renderWithConsent, startImport, stubImportStatus } from '../../../../test/importSteps';
 import { pressButton } from '../../../../test/pressButton';
 import { ApiError } from '../../../ports';
@@ -50,7 +52,7 @@ it('saves an unmatched line under the lab value that the user picks', async () =
   const services = await openReview({ candidates: [candidate] });
 
   await pressButton('Change match: Fer');
-  await fireEvent.changeText(await screen.findByLabelText('Search lab values'), 'ferritin');
+  await fillField('Search lab values', 'ferritin');
   await pressButton(/Ferritin.*Serum/);
 
   expect(await confirmReview(services)).toMatchObject([{ results: [{ labValueId: 'ferritin' }] }]);
@@ -79,4 +81,30 @@ it('deletes the picked file when the review is discarded', async () => {
   await pressButton('Discard');
 
   await waitFor(() => expect(services.fileSystem.deletedFiles).toHaveLength(1), { timeout: 5000 });
+});
+
+it.each([
+  ['1.200', /decimals or thousands/],
+  ['9000000', /very unlikely for this value/],
+])('warns about the correction %s', async (text, expectedWarning) => {
+  await openReview();
+  await pressButton(/^Options for Ferritin/);
+  await pressButton('Edit value');
+
+  await fillField('Value', text);
+  await pressButton('Apply');
+
+  expect((await screen.findAllByText(expectedWarning))[0]).toBeOnTheScreen();
+});
+
+it('returns to the review after an expired session is renewed', async () => {
+  const services = await openReview();
+  services.apiClient.expireSessions();
+  await pressButton('Confirm 1 value');
+  await pressButton('Sign in');
+
+  await fillField('Password', IN_MEMORY_PASSWORD);
+  await pressButton('Sign in');
+
+  expect(await confirmReview(services)).toHaveLength(1);
 });

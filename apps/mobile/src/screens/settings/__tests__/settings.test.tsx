@@ -1,5 +1,7 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { buildAccountSnapshot, buildDraw, buildProfile } from '@venula/domain/testing';
+import { disconnectDevice } from '../../../../test/faults';
+import { fillField } from '../../../../test/fillField';
 import { openTab } from '../../../../test/openTab';
 import { pressButton } from '../../../../test/pressButton';
 import { renderApp } from '../../../../test/renderApp';
@@ -13,10 +15,6 @@ async function openSettings({ profile = {}, draws = [], tabName = 'Settings' } =
 
 function getStoredProfile({ apiClient }) {
   return apiClient.accounts[0].snapshot.profile;
-}
-
-async function disconnectDevice({ connectivity }) {
-  await act(() => connectivity.setIsConnected(false));
 }
 
 async function toggleAiFeatures() {
@@ -63,7 +61,7 @@ it('refuses a birth date after the first draw', async () => {
   });
   await pressButton(/^Profile/);
 
-  await fireEvent.changeText(await screen.findByLabelText('Birth date'), '2021-01-01');
+  await fillField('Birth date', '2021-01-01');
   await pressButton('Save');
 
   expect(
@@ -102,7 +100,7 @@ it('disables deletion while offline', async () => {
   await disconnectDevice(await openSettings());
   await pressButton('Delete account');
 
-  await fireEvent.changeText(await screen.findByLabelText('Type DELETE to confirm'), 'DELETE');
+  await fillField('Type DELETE to confirm', 'DELETE');
 
   expect(screen.getByRole('button', { name: 'Delete account for good' })).toBeDisabled();
   expect(screen.getByText('Needs a connection')).toBeOnTheScreen();

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { findLabValue } from '@venula/catalogue';
 import { buildSummaryInput, evaluateRecord, getSummaryFingerprint } from '@venula/domain';
 import {
@@ -8,6 +8,7 @@ import {
   buildProfile,
   buildRangeOverride,
 } from '@venula/domain/testing';
+import { disconnectDevice } from '../../../../test/faults';
 import { openTab } from '../../../../test/openTab';
 import { pressButton } from '../../../../test/pressButton';
 import { renderApp } from '../../../../test/renderApp';
@@ -46,9 +47,9 @@ async function openSummary(snapshot, buttonName = 'Summarise') {
 }
 
 it('keeps a stored summary readable offline and disables generating', async () => {
-  const { connectivity } = await openSummary(buildSummarizedSnapshot());
+  const services = await openSummary(buildSummarizedSnapshot());
 
-  await act(() => connectivity.setIsConnected(false));
+  await disconnectDevice(services);
 
   expect(screen.getByText('Stored text.')).toBeOnTheScreen();
   expect(screen.getByText('Needs a connection')).toBeOnTheScreen();

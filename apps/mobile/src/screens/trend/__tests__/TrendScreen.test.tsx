@@ -4,13 +4,10 @@ import {
   buildDraw,
   buildProfile,
   buildRangeOverride,
-  buildResult,
 } from '@venula/domain/testing';
+import { buildDrawWith } from '../../../../test/buildDrawWith';
+import { failStorageWrites } from '../../../../test/faults';
 import { renderApp } from '../../../../test/renderApp';
-
-function buildDrawWith(date, resultFields) {
-  return buildDraw({ date, results: [buildResult(resultFields)] });
-}
 
 async function openTrend(draws, fields = {}) {
   const profile = buildProfile({ pinnedLabValueIds: [draws[0].results[0].labValueId] });
@@ -72,12 +69,8 @@ it('user report 8: converts a haematocrit of 0.42 L/L to the same point as 42 %'
 });
 
 it('reports a conversion that could not be saved and offers it again', async () => {
-  const { recordStorage } = await openTrend([
-    buildDrawWith('2024-05-01', { value: 8, unit: 'µg/dL' }),
-  ]);
-  recordStorage.onChange = () => {
-    throw new Error('storage is full');
-  };
+  const services = await openTrend([buildDrawWith('2024-05-01', { value: 8, unit: 'µg/dL' })]);
+  failStorageWrites(services);
 
   await fireEvent.press(screen.getByRole('button', { name: 'Convert to ng/mL' }));
 

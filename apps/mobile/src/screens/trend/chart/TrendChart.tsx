@@ -7,9 +7,9 @@ import {
   usePanGesture,
   useTapGesture,
 } from 'react-native-gesture-handler';
+import { describeRange } from '../../../components/measurementText';
 import { useLayout } from '../../../design-system';
 import { useI18n } from '../../../i18n';
-import { describeRange } from '../rangeText';
 import { AxisLabels } from './AxisLabels';
 import { ChartCanvas } from './ChartCanvas';
 import { findNearestPoint, getChartGeometry, type ChartData } from './chartGeometry';

@@ -1,6 +1,5 @@
 import { buildDraw, buildResult } from '@venula/domain/testing';
-import { formatDate } from '../../../../i18n/formatDate';
-import { createTranslate } from '../../../../i18n/translate';
+import { createLocalization } from '../../../../i18n/localization';
 import { findNearestPoint, getChartGeometry } from '../chartGeometry';
 
 const SPAN = { start: '2019-01-01', end: '2026-01-01' };
@@ -19,11 +18,7 @@ function createGeometry({ language = 'en', labelScale = 1, ...fields }) {
   return getChartGeometry(
     data,
     { width: 326, height: 216, labelScale },
-    {
-      language,
-      t: createTranslate(language),
-      formatDate: (date, style) => formatDate(date, style, language),
-    },
+    createLocalization(language),
   );
 }
 

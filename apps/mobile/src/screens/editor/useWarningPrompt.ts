@@ -1,12 +1,12 @@
+import { appendUnit } from '../../components/measurementText';
 import { useLabValueName } from '../../components/useLabValueName';
 import { useConfirm } from '../../design-system';
 import { useI18n } from '../../i18n';
-import { appendUnit } from '../draws/describeResult';
-import { describeDoubt, findEntryDoubt } from './entryDoubt';
+import { describeWarning, findEntryWarning } from './entryWarning';
 import { getEntryLabValueId, type ValueEntry } from './valueEntry';
 
-/** Returns a function that asks about any doubtful numbers. A refusal focuses the first of them. */
-export function useDoubtPrompt(
+/** Returns a function that asks about the numbers with a warning. A refusal focuses the first. */
+export function useWarningPrompt(
   focusEntry: (index: number) => void,
 ): (entries: ValueEntry[]) => Promise<boolean> {
   const localization = useI18n();
@@ -16,19 +16,19 @@ export function useDoubtPrompt(
 
   return async (entries) => {
     const paragraphs = entries.flatMap((entry) => {
-      const doubt = findEntryDoubt(entry);
-      if (doubt === null) return [];
+      const warning = findEntryWarning(entry);
+      if (warning === null) return [];
       const heading = `${getName(getEntryLabValueId(entry))}: ${appendUnit(entry.text, entry.unit)}`;
-      return [`${heading}\n${describeDoubt(doubt, localization)}`];
+      return [`${heading}\n${describeWarning(warning, localization)}`];
     });
     if (paragraphs.length === 0) return true;
     const isConfirmed = await requestConfirmation({
-      title: t('editor.doubt.title', { count: paragraphs.length }),
+      title: t('editor.warning.title', { count: paragraphs.length }),
       message: paragraphs.join('\n\n'),
-      confirmLabel: t('editor.doubt.confirm'),
-      cancelLabel: t('editor.doubt.cancel'),
+      confirmLabel: t('editor.warning.confirm'),
+      cancelLabel: t('editor.warning.cancel'),
     });
-    if (!isConfirmed) focusEntry(entries.findIndex((entry) => findEntryDoubt(entry) !== null));
+    if (!isConfirmed) focusEntry(entries.findIndex((entry) => findEntryWarning(entry) !== null));
     return isConfirmed;
   };
 }

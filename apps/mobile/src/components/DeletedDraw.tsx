@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { Button, EmptyState, StackScreen } from '../../design-system';
-import { useI18n } from '../../i18n';
-import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { Button, EmptyState, StackScreen } from '../design-system';
+import { useI18n } from '../i18n';
+import { useAppNavigation } from '../navigation/useAppNavigation';
 
 /** Replaces the screen of a draw that was deleted while it was open. */
 export function DeletedDraw(): ReactNode {
