@@ -4,8 +4,9 @@ import { deleteExpiredImports, failOverdueImports } from './imports/importCleanu
 
 const EXPIRING_TABLES = ['sessions', 'mailCodes', 'attemptCounters'] as const;
 
-async function cleanUpDatabase({ database, importQueue }: ServerDependencies): Promise<void> {
-  await failOverdueImports(database, importQueue);
+async function cleanUpDatabase(dependencies: ServerDependencies): Promise<void> {
+  const { database, importQueue } = dependencies;
+  await failOverdueImports(dependencies);
   await deleteExpiredImports(database, importQueue);
   for (const table of EXPIRING_TABLES) {
     await database.deleteFrom(table).where('expiresAt', '<=', getDatabaseTime()).execute();

@@ -32,7 +32,7 @@ export async function startServer(
 ): Promise<RunningServer> {
   const settings = { ...DEFAULT_SETTINGS, ...configuration };
   const { databaseUrl, role, host, port } = settings;
-  const { logger, extractionModulePath } = adapters;
+  const { logger } = adapters;
   // Disposes in reverse order, on `close` or as soon as a later step throws.
   await using resources = new AsyncDisposableStack();
 
@@ -51,8 +51,7 @@ export async function startServer(
 
   if (role !== 'api') {
     const concurrency = settings.extractionConcurrency;
-    const workerOptions = { database, importQueue, logger, concurrency, extractionModulePath };
-    resources.defer(await startWorker(workerOptions));
+    resources.defer(await startWorker({ ...dependencies, concurrency }));
   }
 
   const server = await (role === 'worker' ? buildWorkerServer : buildServer)(dependencies);

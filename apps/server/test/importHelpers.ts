@@ -14,6 +14,10 @@ export function buildScriptedPdf(command) {
   return `%PDF-1.7 ${command}`;
 }
 
+export function buildScriptedScan(command) {
+  return buildScriptedPdf(`scan ${command}`);
+}
+
 export function buildScriptedImage(command) {
   return Buffer.from(`\xff\xd8\xff ${command}`, 'latin1');
 }

@@ -3,10 +3,14 @@
 import { buildImportCandidate } from '@venula/domain/testing';
 
 process.on('disconnect', () => process.exit());
-process.on('message', ({ files }) => {
+process.on('message', ({ files, isOcrAllowed }) => {
   const texts = files.map((file) => Buffer.from(file).toString('latin1'));
   const command = texts[0].split(' ').at(-1);
 
+  if (texts[0].includes('scan') && !isOcrAllowed) {
+    process.send({ type: 'outcome', outcome: { state: 'needs_ocr' } });
+    return;
+  }
   if (command === 'crash') process.exit(1);
   if (command === 'hang' || command === 'wait') {
     process.once('SIGUSR2', () => sendReport(texts));

@@ -1,12 +1,12 @@
-import { fromKysely } from 'pg-boss';
 import { getDatabaseTime, type Database } from '../database/database.ts';
 import type { ServerDependencies } from '../dependencies.ts';
 import { ApiError } from '../http/apiError.ts';
 import { REQUEST_TIMEOUT_MS } from '../http/httpServer.ts';
 import { assertAiConsent } from '../profile/profileQueries.ts';
 import { runAccountTransaction, type LockedAccount } from '../revisions/accountTransaction.ts';
+import { enqueueImport } from './enqueueImport.ts';
 import { deleteImports } from './importCleanup.ts';
-import { QUEUE_NAMES } from './importQueue.ts';
+import { QUEUE_NAMES, type QueueName } from './importQueue.ts';
 import type { UploadedFile } from './uploadedFiles.ts';
 
 /** Bounds the storage that one user occupies. The app runs one import at a time. */
@@ -38,7 +38,7 @@ async function storeFiles(
   database: Database,
   importId: string,
   files: AsyncIterable<UploadedFile>,
-): Promise<string> {
+): Promise<QueueName> {
   const fileTypes: UploadedFile['fileType'][] = [];
   for await (const { content, fileType } of files) {
     const sortIndex = fileTypes.length;
@@ -46,26 +46,24 @@ async function storeFiles(
     fileTypes.push(fileType);
   }
   if (fileTypes.length === 0) throw new ApiError('invalid_input', 'files: must not be empty');
-  return fileTypes.includes('image') ? QUEUE_NAMES.image : QUEUE_NAMES.pdf;
+  return fileTypes.includes('image') ? QUEUE_NAMES.ocr : QUEUE_NAMES.text;
 }
 
-/** Stores and enqueues an upload, and returns the import's id. The timeout starts at the enqueue. */
+/** Stores and enqueues an upload, and returns the import's id. */
 export async function createImport(
-  { database, importQueue, importTimeoutMs }: ServerDependencies,
+  dependencies: ServerDependencies,
   userId: string,
   files: AsyncIterable<UploadedFile>,
 ): Promise<string> {
+  const { database, importQueue } = dependencies;
   const importId = await runAccountTransaction(database, userId, insertImport);
   try {
     const queueName = await storeFiles(database, importId, files);
     await runAccountTransaction(database, userId, async (account) => {
-      await account.database
-        .updateTable('imports')
-        .set({ timesOutAt: getDatabaseTime(importTimeoutMs) })
-        .where('id', '=', importId)
-        .execute();
-      const jobOptions = { id: importId, group: { id: userId }, db: fromKysely(account.database) };
-      await importQueue.send(queueName, null, jobOptions);
+      // An upload can take minutes, in which another device can withdraw consent.
+      assertAiConsent(account.profile);
+      const isEnqueued = await enqueueImport(dependencies, account.database, importId, queueName);
+      if (!isEnqueued) throw new ApiError('extraction_timeout', 'files: the upload took too long');
     });
     return importId;
   } catch (error) {

@@ -1,5 +1,6 @@
 import { fromKysely } from 'pg-boss';
 import { getDatabaseTime, type Database } from '../database/database.ts';
+import type { ServerDependencies } from '../dependencies.ts';
 import type { AccountScope } from '../revisions/accountTransaction.ts';
 import { finishImport } from './importQueries.ts';
 import { QUEUE_NAMES, type ImportQueue } from './importQueue.ts';
@@ -35,7 +36,11 @@ export async function deleteImports(
 }
 
 /** Fails the imports that no worker has finished in time, as after a crash or with none running. */
-export async function failOverdueImports(database: Database, queue: ImportQueue): Promise<void> {
+export async function failOverdueImports({
+  database,
+  importQueue,
+  logger,
+}: ServerDependencies): Promise<void> {
   const overdueImports = await database
     .selectFrom('imports')
     .select('id')
@@ -43,9 +48,10 @@ export async function failOverdueImports(database: Database, queue: ImportQueue)
     .where('timesOutAt', '<=', getDatabaseTime())
     .execute();
   // The active job of a crashed worker would block the user's next import.
-  await deleteJobs(database, queue, overdueImports);
+  await deleteJobs(database, importQueue, overdueImports);
   for (const { id } of overdueImports) {
     await finishImport(database, id, { state: 'failed', failureCode: 'extraction_timeout' });
+    logger.warn('Import timed out in the queue or with its worker');
   }
 }
 

@@ -4,8 +4,7 @@ import type {
   ImportProgress,
   ImportStatus,
 } from '@venula/domain';
-import { sql } from 'kysely';
-import type { Database } from '../database/database.ts';
+import { getDatabaseTime, type Database } from '../database/database.ts';
 import type { AccountScope } from '../revisions/accountTransaction.ts';
 
 export type ImportOutcome =
@@ -29,18 +28,30 @@ export async function findImportStatus(
   return { ...status, ...(report ?? EMPTY_REPORT) };
 }
 
-/** Returns the time left until the timeout, or null if the import is finished or deleted. */
-export async function findRemainingMs(
+/** Returns the id of the import's user, or null if the import is finished, overdue or deleted. */
+export async function restartImportTimeout(
   database: Database,
   importId: string,
-): Promise<number | null> {
+  timeoutMs: number,
+): Promise<string | null> {
   const row = await database
-    .selectFrom('imports')
-    .select(sql<number>`1000 * extract(epoch FROM times_out_at - now())`.as('remainingMs'))
+    .updateTable('imports')
+    .set({ timesOutAt: getDatabaseTime(timeoutMs) })
     .where('id', '=', importId)
     .where('state', '=', 'extracting')
+    .where('timesOutAt', '>', getDatabaseTime())
+    .returning('userId')
     .executeTakeFirst();
-  return row?.remainingMs ?? null;
+  return row?.userId ?? null;
+}
+
+export async function isImportExtracting(database: Database, importId: string): Promise<boolean> {
+  const row = await database
+    .selectFrom('imports')
+    .select('state')
+    .where('id', '=', importId)
+    .executeTakeFirst();
+  return row?.state === 'extracting';
 }
 
 export async function readImportFiles(database: Database, importId: string): Promise<Buffer[]> {

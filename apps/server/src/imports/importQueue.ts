@@ -6,10 +6,11 @@ export type ImportQueue = PgBoss;
 
 /** A job has the id of its import and no payload. It is deleted with the import. */
 export const QUEUE_NAMES = {
-  /** PDFs have their own queue, so that they do not wait for the OCR of photos. */
-  pdf: 'extract-pdf',
-  image: 'extract-image',
+  /** Text PDFs take under a second, and must not wait for OCR. A scanned PDF moves on to `ocr`. */
+  text: 'extract-text',
+  ocr: 'extract-ocr',
 } as const;
+export type QueueName = (typeof QUEUE_NAMES)[keyof typeof QUEUE_NAMES];
 
 export async function startImportQueue(databaseUrl: string, logger: Logger): Promise<ImportQueue> {
   const queue = new PgBoss({

@@ -3,19 +3,26 @@ import { ExtractionError, extractReport, warmUpExtraction } from '@venula/extrac
 import { describeError } from '../logger.ts';
 import type { ExtractionMessage, ExtractionRequest } from './extractionMessages.ts';
 
+class OcrRequiredError extends Error {}
+
 function sendMessage(message: ExtractionMessage): void {
   process.send?.(message);
 }
 
-async function handleRequest({ files, today }: ExtractionRequest): Promise<void> {
+async function handleRequest({ files, today, isOcrAllowed }: ExtractionRequest): Promise<void> {
   try {
     const report = await extractReport(files, {
       today,
+      onOcrRequired: () => {
+        if (!isOcrAllowed) throw new OcrRequiredError();
+      },
       onProgress: (progress) => sendMessage({ type: 'progress', progress }),
     });
     sendMessage({ type: 'outcome', outcome: { state: 'review', report } });
   } catch (error) {
-    if (error instanceof ExtractionError) {
+    if (error instanceof OcrRequiredError) {
+      sendMessage({ type: 'outcome', outcome: { state: 'needs_ocr' } });
+    } else if (error instanceof ExtractionError) {
       sendMessage({ type: 'outcome', outcome: { state: 'failed', failureCode: error.code } });
     } else {
       sendMessage({ type: 'error', error: describeError(error) });

@@ -5,10 +5,14 @@ import type { ErrorDescription } from '../logger.ts';
 export interface ExtractionRequest {
   files: Uint8Array[];
   today: IsoDate;
+  /** If false, files with a scanned page give `needs_ocr` before any progress. */
+  isOcrAllowed: boolean;
 }
+
+export type ExtractionOutcome = ImportOutcome | { state: 'needs_ocr' };
 
 /** What the child process sends: any number of `progress` messages, then one of the others. */
 export type ExtractionMessage =
   | { type: 'progress'; progress: ImportProgress }
-  | { type: 'outcome'; outcome: ImportOutcome }
+  | { type: 'outcome'; outcome: ExtractionOutcome }
   | { type: 'error'; error: ErrorDescription };

@@ -1,8 +1,11 @@
 import { fork, type ChildProcess } from 'node:child_process';
 import type { ImportProgress } from '@venula/domain';
-import type { ImportOutcome } from '../imports/importQueries.ts';
 import type { Logger } from '../logger.ts';
-import type { ExtractionMessage, ExtractionRequest } from './extractionMessages.ts';
+import type {
+  ExtractionMessage,
+  ExtractionOutcome,
+  ExtractionRequest,
+} from './extractionMessages.ts';
 
 interface ExtractionControls {
   /** Aborting it kills the child process. */
@@ -13,7 +16,10 @@ interface ExtractionControls {
 /** Child processes that stay warm between extractions. The caller limits the concurrency. */
 export interface ExtractionPool {
   /** Rejects if the extraction is aborted or its process crashes. */
-  runExtraction(request: ExtractionRequest, controls: ExtractionControls): Promise<ImportOutcome>;
+  runExtraction(
+    request: ExtractionRequest,
+    controls: ExtractionControls,
+  ): Promise<ExtractionOutcome>;
   close(): void;
 }
 
@@ -28,8 +34,8 @@ function requestExtraction(
   request: ExtractionRequest,
   { signal, onProgress }: ExtractionControls,
   logger: Logger,
-): Promise<ImportOutcome> {
-  const { promise, resolve, reject } = Promise.withResolvers<ImportOutcome>();
+): Promise<ExtractionOutcome> {
+  const { promise, resolve, reject } = Promise.withResolvers<ExtractionOutcome>();
   const handleAbort = () => reject(new Error('The extraction was aborted'));
   const handleExit = (exitCode: number | null, exitSignal: string | null) => {
     logger.error({ exitCode, exitSignal }, 'Extraction process exited');

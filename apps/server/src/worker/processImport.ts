@@ -1,14 +1,17 @@
 import { setTimeout as delay } from 'node:timers/promises';
 import { getLatestToday, type ImportProgress } from '@venula/domain';
 import type { Database } from '../database/database.ts';
+import { enqueueImport } from '../imports/enqueueImport.ts';
 import {
-  findRemainingMs,
   finishImport,
+  isImportExtracting,
   readImportFiles,
+  restartImportTimeout,
   storeImportProgress,
-  type ImportOutcome,
 } from '../imports/importQueries.ts';
+import { QUEUE_NAMES, type ImportQueue } from '../imports/importQueue.ts';
 import type { Logger } from '../logger.ts';
+import type { ExtractionOutcome } from './extractionMessages.ts';
 import type { ExtractionPool } from './extractionPool.ts';
 
 /** How long a cancelled extraction can keep running. */
@@ -16,7 +19,10 @@ const CANCELLATION_POLL_INTERVAL_MS = 250;
 
 export interface ImportProcessor {
   database: Database;
+  importQueue: ImportQueue;
+  importTimeoutMs: number;
   pool: ExtractionPool;
+  isOcrAllowed: boolean;
   logger: Logger;
 }
 
@@ -30,7 +36,7 @@ async function watchCancellation(
     await delay(CANCELLATION_POLL_INTERVAL_MS);
     if (controller.signal.aborted) return;
     try {
-      if ((await findRemainingMs(database, importId)) === null) controller.abort();
+      if (!(await isImportExtracting(database, importId))) controller.abort();
     } catch (error) {
       logger.warn({ err: error }, 'Cancellation check failed');
     }
@@ -38,10 +44,10 @@ async function watchCancellation(
 }
 
 async function extractImport(
-  { database, pool, logger }: ImportProcessor,
+  { database, pool, isOcrAllowed, logger }: ImportProcessor,
   importId: string,
   signal: AbortSignal,
-): Promise<ImportOutcome> {
+): Promise<ExtractionOutcome> {
   // The writes are chained, so that an earlier page count cannot overwrite a later one.
   let progressWrites = Promise.resolve();
   const onProgress = (progress: ImportProgress) => {
@@ -52,6 +58,7 @@ async function extractImport(
   const request = {
     files: await readImportFiles(database, importId),
     today: getLatestToday(new Date()),
+    isOcrAllowed,
   };
   const outcome = await pool.runExtraction(request, { signal, onProgress });
   await progressWrites;
@@ -64,23 +71,29 @@ export async function processImport(
   importId: string,
   shutdownSignal: AbortSignal,
 ): Promise<void> {
-  const { database, logger } = processor;
-  const remainingMs = await findRemainingMs(database, importId);
-  if (remainingMs === null) return;
+  const { database, importTimeoutMs, logger } = processor;
+  // The wait behind other users' imports does not shorten the time for this one.
+  if ((await restartImportTimeout(database, importId, importTimeoutMs)) === null) return;
 
-  const timeoutSignal = AbortSignal.timeout(Math.max(0, Math.round(remainingMs)));
+  const timeoutSignal = AbortSignal.timeout(importTimeoutMs);
   const cancellation = new AbortController();
   const signal = AbortSignal.any([timeoutSignal, cancellation.signal, shutdownSignal]);
   void watchCancellation(processor, importId, cancellation);
 
   const outcome = await extractImport(processor, importId, signal).catch(
-    (error: unknown): ImportOutcome => {
+    (error: unknown): ExtractionOutcome => {
       if (!signal.aborted) logger.error({ err: error }, 'Extraction failed');
       const failureCode = timeoutSignal.aborted ? 'extraction_timeout' : 'extraction_failed';
       return { state: 'failed', failureCode };
     },
   );
   cancellation.abort();
+  if (outcome.state === 'needs_ocr') {
+    await database
+      .transaction()
+      .execute((transaction) => enqueueImport(processor, transaction, importId, QUEUE_NAMES.ocr));
+    return;
+  }
   await finishImport(database, importId, outcome);
   const failureCode = outcome.state === 'failed' ? outcome.failureCode : undefined;
   logger.info({ state: outcome.state, failureCode }, 'Import finished');

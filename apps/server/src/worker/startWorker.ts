@@ -1,7 +1,7 @@
 import { fileURLToPath } from 'node:url';
 import type { Job } from 'pg-boss';
 import type { Database } from '../database/database.ts';
-import { QUEUE_NAMES, type ImportQueue } from '../imports/importQueue.ts';
+import { QUEUE_NAMES, type ImportQueue, type QueueName } from '../imports/importQueue.ts';
 import type { Logger } from '../logger.ts';
 import { createExtractionPool } from './extractionPool.ts';
 import { processImport } from './processImport.ts';
@@ -15,6 +15,7 @@ const SHUTDOWN_GRACE_MS = 20_000;
 interface WorkerOptions {
   database: Database;
   importQueue: ImportQueue;
+  importTimeoutMs: number;
   logger: Logger;
   /** The number of simultaneous extractions for each queue. */
   concurrency: number;
@@ -23,15 +24,16 @@ interface WorkerOptions {
 
 /** Starts extracting queued imports, and returns the function that stops it. */
 export async function startWorker(options: WorkerOptions): Promise<() => Promise<void>> {
-  const { database, importQueue, logger, concurrency } = options;
+  const { importQueue, logger, concurrency } = options;
   const modulePath = options.extractionModulePath ?? EXTRACTION_MODULE_PATH;
   const pool = createExtractionPool({ modulePath, warmProcessCount: concurrency, logger });
   const shutdown = new AbortController();
 
-  async function handleJobs(jobs: Job[]): Promise<void> {
+  async function handleJobs(queueName: QueueName, jobs: Job<unknown>[]): Promise<void> {
+    const processor = { ...options, pool, isOcrAllowed: queueName === QUEUE_NAMES.ocr };
     for (const { id } of jobs) {
       try {
-        await processImport({ database, pool, logger }, id, shutdown.signal);
+        await processImport(processor, id, shutdown.signal);
       } catch (error) {
         // Not rethrown: pg-boss would store the error, which may quote the report, in its table.
         logger.error({ err: error }, 'Import job failed');
@@ -47,7 +49,9 @@ export async function startWorker(options: WorkerOptions): Promise<() => Promise
     pollingIntervalSeconds: POLLING_INTERVAL_SECONDS,
     notifyPollingIntervalSeconds: POLLING_INTERVAL_SECONDS,
   };
-  for (const queueName of queueNames) await importQueue.work(queueName, workOptions, handleJobs);
+  for (const queueName of queueNames) {
+    await importQueue.work(queueName, workOptions, (jobs) => handleJobs(queueName, jobs));
+  }
 
   return async function stopWorker() {
     const graceTimer = setTimeout(() => shutdown.abort(), SHUTDOWN_GRACE_MS);

@@ -141,6 +141,23 @@ describe('an import', () => {
     expect(await extraction).toEqual({ state: 'failed', failureCode: 'extraction_timeout' });
   });
 
+  it('has 60 seconds for the extraction after waiting for a worker', async () => {
+    const { apiClient, extractReport } = await renderAiFeatures();
+    jest.useFakeTimers();
+    const startMs = Date.now();
+    apiClient.stubRoute('GET /imports', (_request, getDefaultResponse) => {
+      const elapsedMs = Date.now() - startMs;
+      const progress = elapsedMs < 40_000 ? null : { readPageCount: 0, pageCount: 1 };
+      const state = elapsedMs < 80_000 ? 'extracting' : 'review';
+      return { ...getDefaultResponse(), state, progress };
+    });
+
+    const extraction = extractReport();
+    await jest.advanceTimersByTimeAsync(81_000);
+
+    expect((await extraction).state).toBe('review');
+  });
+
   it('gets its result after the app was suspended past the timeout', async () => {
     const { apiClient, extractReport } = await renderAiFeatures();
     jest.useFakeTimers();

@@ -78,7 +78,8 @@ async function pollImport(
   importId: string,
   { signal, onProgress }: ExtractionOptions,
 ): Promise<ExtractionResult> {
-  const deadlineMs = Date.now() + IMPORT_LIMITS.timeoutMs;
+  let deadlineMs = Date.now() + IMPORT_LIMITS.timeoutMs;
+  let hasStarted = false;
   onProgress({ phase: 'extracting', pages: null });
   while (!signal.aborted) {
     // The last poll starts after the deadline, so an app that was suspended still gets its result.
@@ -88,7 +89,13 @@ async function pollImport(
     if (status?.state === 'failed') {
       return { state: 'failed', failureCode: status.failureCode ?? 'extraction_failed' };
     }
-    if (isLastPoll) return { state: 'failed', failureCode: 'extraction_timeout' };
+    if (status?.progress && !hasStarted) {
+      // As on the server, the wait for a worker does not shorten the time for the extraction.
+      hasStarted = true;
+      deadlineMs = Date.now() + IMPORT_LIMITS.timeoutMs;
+    } else if (isLastPoll) {
+      return { state: 'failed', failureCode: 'extraction_timeout' };
+    }
     if (status !== null) onProgress({ phase: 'extracting', pages: status.progress });
     await new Promise((resolve) => setTimeout(resolve, POLL_INTERVAL_MS));
   }

@@ -95,6 +95,33 @@ describe('POST /imports', () => {
     expect(response.resume().statusCode).toBe(415);
   });
 
+  /** Sends an upload whose end arrives only after `interrupt` has run. */
+  async function uploadWithInterruption(interrupt) {
+    const form = new Response(buildUpload(PDF));
+    const body = Buffer.from(await form.arrayBuffer());
+    const headers = { ...user.headers, 'content-type': form.headers.get('content-type') };
+    const request = createRequest(`${server.url}/imports`, { method: 'POST', headers });
+    request.write(body.subarray(0, 10));
+    await waitUntil(async () => expect(await listImports()).toHaveLength(1));
+    await interrupt();
+    const [response] = await once(request.end(body.subarray(10)), 'response');
+    return response.resume();
+  }
+
+  it('keeps nothing of an upload during which consent is withdrawn', async () => {
+    await uploadWithInterruption(() => user.put('/profile', { aiConsent: false }));
+
+    expect(await listImports()).toEqual([]);
+  });
+
+  it('keeps nothing of an upload that ends after its timeout', async () => {
+    const statement = 'UPDATE imports SET times_out_at = now() WHERE user_id = $1';
+
+    await uploadWithInterruption(() => server.query(statement, [user.userId]));
+
+    expect(await listImports()).toEqual([]);
+  });
+
   it('refuses a fourth unfinished import', async () => {
     for (let index = 0; index < 3; index++) await startImport(user, PDF);
 
@@ -134,6 +161,15 @@ it('fails an import that no worker takes, and deletes its files', async () => {
 
   expect((await waitForOutcome(user, id)).failureCode).toBe('extraction_timeout');
   expect(await countStoredFiles(server, id)).toBe(0);
+});
+
+it('logs an import that no worker takes', async () => {
+  const id = await startImport(user, PDF);
+  server.logLines.length = 0;
+
+  await server.query('UPDATE imports SET times_out_at = now() WHERE id = $1', [id]);
+
+  await waitUntil(() => expect(server.logLines.join()).toContain('Import timed out in the queue'));
 });
 
 it('deletes an import after an hour', async () => {

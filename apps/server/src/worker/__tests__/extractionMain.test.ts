@@ -1,17 +1,19 @@
 import { readFile } from 'node:fs/promises';
 import { PDFDocument } from 'pdf-lib';
-import { expect, it } from 'vitest';
+import { expect, it, onTestFinished } from 'vitest';
 import {
   registerConsentingUser,
   startImport,
   waitForOutcome,
 } from '../../../test/importHelpers.ts';
-import { useTestServer } from '../../../test/testServer.ts';
+import { useTestServer, waitUntil } from '../../../test/testServer.ts';
+import { QUEUE_NAMES } from '../../imports/importQueue.ts';
 
 const REPORT_URL = new URL(
   '../../../../../packages/extraction/fixtures/de-cumulative-landscape.pdf',
   import.meta.url,
 );
+const SCAN_URL = new URL('de-practice-printout-scan.pdf', REPORT_URL);
 const server = useTestServer({ role: 'all', extractionConcurrency: 1 });
 
 async function runImport(content) {
@@ -37,6 +39,17 @@ it('reports the page progress', async () => {
   const pageCount = (await PDFDocument.load(content)).getPageCount();
 
   expect((await runImport(content)).progress).toEqual({ readPageCount: pageCount, pageCount });
+});
+
+it('moves a scanned PDF to the OCR queue', async () => {
+  const user = await registerConsentingUser(server);
+  const id = await startImport(user, await readFile(SCAN_URL));
+  onTestFinished(() => user.delete(`/imports/${id}`));
+
+  await waitUntil(async () => {
+    const jobs = await server.query('SELECT name FROM pgboss.job WHERE id = $1', [id]);
+    expect(jobs).toContainEqual({ name: QUEUE_NAMES.ocr });
+  });
 });
 
 it('fails a corrupt PDF with its cause', async () => {

@@ -2,6 +2,7 @@ import { afterEach, beforeEach, describe, expect, it } from 'vitest';
 import {
   buildScriptedImage,
   buildScriptedPdf,
+  buildScriptedScan,
   countStoredFiles,
   registerConsentingUser,
   SCRIPTED_WORKER,
@@ -97,9 +98,33 @@ describe('a worker', () => {
     expect((await runImport(otherUser, buildScriptedPdf('succeed'))).state).toBe('review');
   });
 
-  it('extracts a PDF while photos occupy every slot', async () => {
-    await startHangingImport(await registerConsentingUser(server), buildScriptedImage('hang'));
-    await startHangingImport(await registerConsentingUser(server), buildScriptedImage('hang'));
+  it('extracts a scanned PDF', async () => {
+    expect((await runImport(user, buildScriptedScan('succeed'))).state).toBe('review');
+  });
+
+  it("gives an import its full time after it has waited behind other users' imports", async () => {
+    const blockingUsers = [
+      await registerConsentingUser(server),
+      await registerConsentingUser(server),
+    ];
+    for (const blockingUser of blockingUsers) await startHangingImport(blockingUser);
+    const id = await startImport(user, buildScriptedPdf('hang'));
+    const readTimeout = async () =>
+      (await server.query('SELECT times_out_at FROM imports WHERE id = $1', [id]))[0].times_out_at;
+    const queuedTimeout = await readTimeout();
+
+    await blockingUsers[0].delete('/account');
+    await waitForProcessId(user, id);
+
+    expect((await readTimeout()).getTime()).toBeGreaterThan(queuedTimeout.getTime());
+  });
+
+  it.each([
+    ['photos', buildScriptedImage('hang')],
+    ['scanned PDFs', buildScriptedScan('hang')],
+  ])('extracts a text PDF while %s occupy every slot', async (_, content) => {
+    await startHangingImport(await registerConsentingUser(server), content);
+    await startHangingImport(await registerConsentingUser(server), content);
 
     expect((await runImport(user, buildScriptedPdf('succeed'))).state).toBe('review');
   });
