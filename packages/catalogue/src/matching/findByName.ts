@@ -79,9 +79,13 @@ export function findLabValuesByStems(stems: string[], hasSlash = false): LabValu
 export function findLabValuesByName(name: string): LabValue[] {
   if (PLURAL_TITLE.test(name.trim())) return [];
   const exactMatches = getNameTables().byKey.get(splitName(name).join(''));
-  if (exactMatches !== undefined) return exactMatches;
-  const stems = listStems(removeBloodAbbreviation(name));
   const hasSlash = /[/:]/.test(name);
+  if (exactMatches !== undefined) {
+    // "Colesterol HDL" and "Colesterol/HDL" have the same key.
+    const nonRatios = exactMatches.filter(({ id }) => !id.endsWith('-ratio'));
+    return hasSlash || nonRatios.length === 0 ? exactMatches : nonRatios;
+  }
+  const stems = listStems(removeBloodAbbreviation(name));
   const matches = findLabValuesByStems(stems, hasSlash);
   if (matches.length > 0) return matches;
   const requiredStems = stems.filter((stem) => !isOptionalStem(stem));

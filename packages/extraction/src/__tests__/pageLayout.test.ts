@@ -33,6 +33,15 @@ describe('page layout', () => {
     ).toEqual(['ferritin 287 ng/ml', 'calcium 2.4 mmol/l']);
   });
 
+  it('does not cut the ranges off a table whose letterhead has two names', () => {
+    expect(
+      listResults(`
+        Natrium            Zink
+        Glucosa    108     55 - 99 mg/dL
+        Urea       29.1    16 - 48 mg/dL`),
+    ).toEqual(['glucose 108 mg/dL', 'urea 29.1 mg/dL']);
+  });
+
   it('reads tiles that print the number above the name', () => {
     expect(listResults('30 µg/l\nFerritin\n\n74 µg/dl\nEisen')).toEqual([
       'ferritin 30 µg/l',

@@ -8,24 +8,29 @@ import { uniteBoxes, type Span } from './geometry.ts';
 const MIN_GUTTER_WIDTH = 0.4;
 const MAX_NAME_INDENT = 3;
 
+/** Whether a name lies before `splitX`, and its number, unit or range beyond it. */
+function cutsRow({ cells }: Line, splitX: number): boolean {
+  const leftCells = cells.filter((cell) => cell.left < splitX);
+  const rightCells = cells.slice(leftCells.length);
+  const startsWithData = rightCells.length > 0 && rightCells[0]?.kind !== 'text';
+  return leftCells.some(isNameCell) && startsWithData && !rightCells.some(isNameCell);
+}
+
 /** Returns the part of `gutter` that `line` leaves free, or null if the line runs across it. */
 function narrowGutter(gutter: Span, line: Line): Span | null {
   const segments = splitSegments(line.cells).map(uniteBoxes);
   const edge = gutter.right - line.fontSize * MAX_NAME_INDENT;
-  const left = Math.max(gutter.left, ...segments.filter((s) => s.left < edge).map((s) => s.right));
+  const leftSegments = segments.filter((segment) => segment.left < edge);
+  const left = Math.max(gutter.left, ...leftSegments.map((segment) => segment.right));
   const startsInGutter = segments.filter((segment) => segment.right > left);
   const right = Math.min(gutter.right, ...startsInGutter.map((segment) => segment.left));
   if (right - left < MIN_GUTTER_WIDTH * line.fontSize) return null;
 
-  const leftCells = line.cells.filter((cell) => cell.left < right);
-  const firstRightCell = line.cells[leftCells.length];
-  const continuesRow =
-    leftCells.some(isNameCell) &&
-    firstRightCell !== undefined &&
-    firstRightCell.kind !== 'text' &&
-    Math.abs(firstRightCell.left - gutter.right) > line.fontSize &&
-    !line.cells.slice(leftCells.length).some(isNameCell);
-  return continuesRow ? null : { left, right };
+  // On a card, the number starts where the name does.
+  const isCardAligned = line.cells.some(
+    (cell) => Math.abs(cell.left - gutter.right) <= line.fontSize,
+  );
+  return cutsRow(line, right) && !isCardAligned ? null : { left, right };
 }
 
 /** Returns how many of `lines` in a row leave the gutter free, and what remains of it. */
@@ -46,18 +51,13 @@ function selectCells<PageLine extends Line>(lines: PageLine[], test: (cell: Cell
   });
 }
 
-/** A gutter is false if it cuts more results off their names than there are names beyond it. */
+/** A gutter is false if it cuts more rows than there are names beyond it. */
 function separatesPanels(block: Line[], splitX: number): boolean {
   const leftLines = selectCells(block, (cell) => cell.left < splitX);
   const rightNames = block.flatMap(({ cells }) =>
     cells.filter((cell) => cell.left >= splitX && isNameCell(cell)),
   );
-  const cutLines = block.filter(({ cells }) => {
-    const leftCells = cells.filter((cell) => cell.left < splitX);
-    const hasOpenName =
-      leftCells.some(isNameCell) && !leftCells.some(({ kind }) => kind === 'number');
-    return hasOpenName && cells[leftCells.length]?.kind === 'number';
-  });
+  const cutLines = block.filter((line) => cutsRow(line, splitX));
   return leftLines.length > 0 && cutLines.length <= rightNames.length;
 }
 

@@ -57,6 +57,7 @@ describe('matchLabValue', () => {
     ['Neutrophile Gran. rel.', '%', 'neutrophils-percent'],
     ['Ac. Anti Tiroperoxidasa', 'UI/mL', 'tpo-antibodies'],
     ['Hemoglobina glicosilada (A1c)', 'mmol/mol', 'hba1c-ifcc'],
+    ['Colesterol HDL', '', 'hdl-cholesterol'],
     ['D-Dimer', 'ng/ml', 'd-dimer'],
   ])('is certain of "%s" in %s', (name, unit, expectedId) => {
     expect(matchLabValue({ name, unit })).toMatchObject({
