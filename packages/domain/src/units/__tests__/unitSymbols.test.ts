@@ -17,7 +17,7 @@ const SYMBOL_SPELLINGS = [
   ['/µL', '_/µl', 'cell cél células Zellen Ery eri leuc hem RBC WBC'],
   ['10^9/L', '_/µl', 'thous miles 10exp3 10S3 10E+3 10^3cells'],
   ['10^9/L', '_/l', 'Giga Mrd. Mia.'],
-  ['10^11/L', '_/µl', 'lakh lakhs'],
+  ['lakh/cumm', '_/µl', 'lakhs'],
   ['10^12/L', '_/µl', 'million millions millón millones'],
   ['10^12/L', '_/l', 'Tera'],
   ['s', '_', 'secs segs second seconds Sekunden segundos'],
