@@ -2,6 +2,8 @@ import type { AccountSnapshot, EvaluatedRecord, IsoDate } from '@venula/domain';
 import { use } from 'react';
 import {
   EvaluatedRecordContext,
+  RetainedEvaluationContext,
+  RetainedSnapshotContext,
   SnapshotContext,
   TodayContext,
   useAccountValue,
@@ -27,7 +29,7 @@ export function useAccountStatus(): AccountStatus {
 
 /** Returns the whole record with pending edits applied, or null unless the account is `ready`. */
 export function useOptionalSnapshot(): AccountSnapshot | null {
-  return use(SnapshotContext);
+  return use(RetainedSnapshotContext) ?? use(SnapshotContext);
 }
 
 export function useSnapshot(): AccountSnapshot {
@@ -36,7 +38,9 @@ export function useSnapshot(): AccountSnapshot {
 
 /** Returns every verdict, computed once for all screens. A visitor's record is empty. */
 export function useEvaluatedRecord(): EvaluatedRecord {
-  return useProvidedValue(EvaluatedRecordContext);
+  const record = use(RetainedEvaluationContext) ?? use(EvaluatedRecordContext);
+  if (record === null) throw new Error('useEvaluatedRecord needs a DataProvider above it');
+  return record;
 }
 
 /** Returns the date in the device's time zone, and follows it past midnight. */

@@ -16,6 +16,11 @@ export const SnapshotContext = createContext<AccountSnapshot | null>(null);
 export const EvaluatedRecordContext = createContext<EvaluatedRecord | null>(null);
 export const TodayContext = createContext<IsoDate | null>(null);
 
+// Separate contexts, because React calls every consumer of a changed context, even one beneath a
+// nearer provider whose value is unchanged.
+export const RetainedSnapshotContext = createContext<AccountSnapshot | null>(null);
+export const RetainedEvaluationContext = createContext<EvaluatedRecord | null>(null);
+
 export function useProvidedValue<Value>(context: Context<Value | null>): Value {
   const value = use(context);
   if (value === null) throw new Error('A data hook needs a DataProvider above it');

@@ -13,6 +13,7 @@ export * from './imports';
 export * from './overrides';
 export * from './preferences';
 export * from './profile';
+export * from './RetainedRecordProvider';
 export * from './session';
 export * from './summaries';
 export * from './syncStatus';

@@ -1,5 +1,5 @@
 import { createStackNavigator, type StackNavigationOptions } from '@react-navigation/stack';
-import type { ReactNode } from 'react';
+import { memo, useState, type ReactNode } from 'react';
 import { Platform } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { EmailVerificationScreen } from '../screens/auth/EmailVerificationScreen';
@@ -28,23 +28,35 @@ import { SummaryScreen } from '../screens/summary/SummaryScreen';
 import { RejectedEditsScreen } from '../screens/sync/RejectedEditsScreen';
 import { TrendScreen } from '../screens/trend/TrendScreen';
 import type { RootParamList } from './routes';
+import { ScreenRecord, SwipedRouteKeyContext } from './ScreenRecord';
 import { TabNavigator } from './TabNavigator';
 
 const Stack = createStackNavigator<RootParamList>();
 
-/** The stack turns off the swipe back together with the animation, so iOS gets a cross-fade. */
+const INSTANT_TRANSITION = { animation: 'timing', config: { duration: 0 } } as const;
+
+/**
+ * `animation: 'none'` would turn off the swipe back, and give a covered screen `display: 'none'`,
+ * under which every row measures 0 and FlashList mounts all of them.
+ */
 const REDUCED_MOTION_OPTIONS: StackNavigationOptions =
   Platform.OS === 'ios'
     ? { animation: 'fade', gestureDirection: 'horizontal' }
-    : { animation: 'none' };
+    : { transitionSpec: { open: INSTANT_TRANSITION, close: INSTANT_TRANSITION } };
 
 type Audience = 'visitor' | 'newUser' | 'patient';
 
 /** The first screen that is rendered for `audience` is the one that opens. */
-export function RootStack({ audience }: { audience: Audience }): ReactNode {
+export const RootStack = memo(function RootStack({ audience }: { audience: Audience }): ReactNode {
   const isMotionReduced = useReducedMotion();
+  const [swipedRouteKey, setSwipedRouteKey] = useState<string | null>(null);
   return (
     <Stack.Navigator
+      layout={({ children }) => (
+        <SwipedRouteKeyContext value={swipedRouteKey}>{children}</SwipedRouteKeyContext>
+      )}
+      screenLayout={({ children }) => <ScreenRecord>{children}</ScreenRecord>}
+      screenListeners={({ route }) => ({ gestureStart: () => setSwipedRouteKey(route.key) })}
       screenOptions={{
         headerShown: false,
         cardStyle: { flex: 1 },
@@ -92,4 +104,4 @@ export function RootStack({ audience }: { audience: Audience }): ReactNode {
       </Stack.Group>
     </Stack.Navigator>
   );
-}
+});

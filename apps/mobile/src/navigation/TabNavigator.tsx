@@ -8,6 +8,7 @@ import { DashboardScreen } from '../screens/dashboard/DashboardScreen';
 import { DrawsScreen } from '../screens/draws/DrawsScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import type { TabParamList } from './routes';
+import { ScreenRecord } from './ScreenRecord';
 import { TabBar } from './TabBar';
 import { TabNotices } from './TabNotices';
 
@@ -20,7 +21,9 @@ export function TabNavigator(): ReactNode {
       <RejectedEditToast />
       <Tabs.Navigator
         screenLayout={({ route, children }) => (
-          <TabNotices tabName={route.name}>{children}</TabNotices>
+          <ScreenRecord>
+            <TabNotices tabName={route.name}>{children}</TabNotices>
+          </ScreenRecord>
         )}
         tabBar={(props) => <TabBar {...props} />}
         screenOptions={{ headerShown: false, tabBarPosition: hasSideRail ? 'left' : 'bottom' }}

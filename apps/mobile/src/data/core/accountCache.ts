@@ -33,7 +33,9 @@ export function shareUnchangedRecords(
   const hasSameDraws =
     draws.length === previousDraws.size &&
     draws.every((draw) => draw === previousDraws.get(draw.id));
-  const otherFields = replaceEqualDeep({ ...previous, draws: [] }, { ...next, draws: [] });
+  const previousFields = { ...previous, draws: [] };
+  const otherFields = replaceEqualDeep(previousFields, { ...next, draws: [] });
+  if (hasSameDraws && otherFields === previousFields) return previous;
   return { ...otherFields, draws: hasSameDraws ? previous.draws : draws };
 }
 
