@@ -27,6 +27,17 @@
       select {
         opacity: 0 !important;
       }
+      /*
+       * A phone keeps the layout of a hidden screen. The browser's navigators use `display: none`,
+       * under which every row measures 0 and FlashList mounts all of them.
+       */
+      div[style*='display: none']:has([role='main']) {
+        display: flex !important;
+      }
+      div[style*='display: none']:has([role='main']),
+      div[style*='display: none']:has([role='main']) * {
+        visibility: hidden !important;
+      }
       /* Expo's reload badge would cover the first tab. */
       .__expo_fast_refresh {
         display: none !important;

@@ -13,7 +13,7 @@ import { useColors } from '../theme/useColors';
 const COLLAPSE_OFFSET = 24;
 /** Leaves room for a field's error text above the keyboard. */
 const FIELD_CLEARANCE = 72;
-/** How far beyond the viewport a list mounts rows. */
+/** How far beyond the viewport a list mounts rows once it has scrolled, so that it opens quickly. */
 const DRAW_DISTANCE = 250;
 
 export interface ScreenContentProps<Item> {
@@ -57,6 +57,7 @@ export function ScreenBody<Item>({
 }: ScreenBodyProps<Item>): ReactNode {
   const colors = useColors();
   const [isRefreshing, setIsRefreshing] = useState(false);
+  const [hasScrolled, setHasScrolled] = useState(false);
   const listRef = useRef<FlashListRef<Item>>(null);
   const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
 
@@ -81,7 +82,10 @@ export function ScreenBody<Item>({
     keyboardShouldPersistTaps: 'handled',
     scrollEventThrottle: 32,
     tabIndex: 0,
-    onScroll: (event) => onScrolledChange(event.nativeEvent.contentOffset.y > COLLAPSE_OFFSET),
+    onScroll: (event) => {
+      setHasScrolled(true);
+      onScrolledChange(event.nativeEvent.contentOffset.y > COLLAPSE_OFFSET);
+    },
     refreshControl: onRefresh && (
       <RefreshControl
         refreshing={isRefreshing}
@@ -100,7 +104,7 @@ export function ScreenBody<Item>({
         {...scrollProps}
         {...list}
         ref={listRef}
-        drawDistance={DRAW_DISTANCE}
+        drawDistance={hasScrolled ? DRAW_DISTANCE : 0}
         automaticallyAdjustKeyboardInsets
         // Android has no keyboard insets, so the last rows would stay behind the keyboard.
         keyboardDismissMode="on-drag"
