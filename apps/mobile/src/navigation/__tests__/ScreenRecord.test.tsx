@@ -7,6 +7,9 @@ import { useProfile } from '../../data';
 import { EvaluatedRecordContext, SnapshotContext } from '../../data/contexts';
 import { ScreenRecord, SwipedRouteKeyContext } from '../ScreenRecord';
 
+// Keeps the stack's transition callbacks from running outside `act`.
+jest.useFakeTimers();
+
 const Stack = createStackNavigator();
 const EMPTY_RECORD = { draws: [], histories: new Map() };
 const ROUTES = ['Bottom', 'Middle', 'Top'].map((name) => ({ key: name, name }));
