@@ -26,9 +26,9 @@ export async function startTestServer(
     ...options,
   });
 
-  async function close(): Promise<void> {
+  async function closeServer(): Promise<void> {
     await server.close();
     await database.dropDatabase();
   }
-  return { url: server.url, databaseUrl, mails, close };
+  return { url: server.url, databaseUrl, mails, close: closeServer };
 }

@@ -34,11 +34,13 @@ function useRunningAppStore(deviceLanguage: Language): AppStore {
   const services = useServices();
   const [app] = useState(() => createAppStore(services, deviceLanguage));
   useEffect(() => {
-    void app.start();
-    const removeListener = addForegroundListener(() => void app.getState().account?.sync.refresh());
+    void app.startStore();
+    const removeListener = addForegroundListener(
+      () => void app.getState().account?.sync.refreshRecord(),
+    );
     return () => {
       removeListener();
-      void app.stop();
+      void app.stopStore();
     };
   }, [app]);
   return app;

@@ -22,9 +22,9 @@ export function useAccountStatus(): AccountStatus {
   const sync = useAppField('account')?.sync;
   const snapshot = useOptionalSnapshot();
   const hasSyncFailed = useObservedField(sync, 'hasSyncFailed');
-  const retry = (): void => void sync?.refresh();
-  if (snapshot !== null) return { status: 'ready', retry };
-  return { status: hasSyncFailed ? 'failed' : 'loading', retry };
+  const retryLoad = (): void => void sync?.refreshRecord();
+  if (snapshot !== null) return { status: 'ready', retry: retryLoad };
+  return { status: hasSyncFailed ? 'failed' : 'loading', retry: retryLoad };
 }
 
 /** Returns the whole record with pending edits applied, or null unless the account is `ready`. */

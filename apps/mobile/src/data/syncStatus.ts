@@ -24,7 +24,7 @@ export function useIsOnline(): boolean {
 /** Returns `refresh` alone, so that a screen does not render again on each step of a sync. */
 export function useRefresh(): SyncStatus['refresh'] {
   const sync = useAppField('account')?.sync;
-  return async () => sync?.refresh();
+  return async () => sync?.refreshRecord();
 }
 
 export function useSyncStatus(): SyncStatus {

@@ -25,7 +25,7 @@ import { addDefaultRole } from '../database/databaseUrl.ts';
 // The tests share four processes, and the last ones stop them one by one.
 const database = useTestDatabase();
 const smtp = useSmtpServer();
-const query = (...queryArguments) => queryDatabase(database.databaseUrl, ...queryArguments);
+const runQuery = (...queryArguments) => queryDatabase(database.databaseUrl, ...queryArguments);
 let apis, workers, firstUrl, secondUrl;
 
 beforeAll(async () => {
@@ -109,7 +109,7 @@ describe('SIGTERM', () => {
     await lockHolder.query('BEGIN; LOCK TABLE draws');
     const request = user.post('/draws', buildDraw());
     const waitingLocks = `SELECT 1 FROM pg_locks WHERE NOT granted AND relation = 'draws'::regclass`;
-    await waitUntil(async () => expect(await query(waitingLocks)).toHaveLength(1));
+    await waitUntil(async () => expect(await runQuery(waitingLocks)).toHaveLength(1));
 
     const exit = apis[1].stop('SIGTERM');
     await waitUntil(() => expect(fetch(`${secondUrl}/health`)).rejects.toThrow());
@@ -139,7 +139,7 @@ describe('after a worker is killed', () => {
     workers.push(worker);
     killedImport = await startWaitingImport();
     await worker.stop('SIGKILL');
-    await query('UPDATE imports SET times_out_at = now() WHERE id = $1', [killedImport.id]);
+    await runQuery('UPDATE imports SET times_out_at = now() WHERE id = $1', [killedImport.id]);
   });
 
   it('the files are deleted at the timeout, without a polling client', async () => {

@@ -4,13 +4,13 @@ import { ApiError, NetworkError } from '@venula/mobile/ports';
 /** Each fault takes the function that sends the request to the real server. */
 export const FAULTS = {
   loseRequest: () => Promise.reject(new NetworkError()),
-  loseResponse: (send) =>
-    send().finally(() => Promise.reject(new NetworkError({ isTimeout: true }))),
+  loseResponse: (sendRealRequest) =>
+    sendRealRequest().finally(() => Promise.reject(new NetworkError({ isTimeout: true }))),
   answer404ByProxy: () => Promise.reject(new ApiError(404, 'internal_error')),
   answer429: () => Promise.reject(new ApiError(429, 'rate_limited')),
   answer500: () => Promise.reject(new ApiError(500, 'internal_error')),
-  answer504AfterCommit: (send) =>
-    send().finally(() => Promise.reject(new ApiError(504, 'internal_error'))),
+  answer504AfterCommit: (sendRealRequest) =>
+    sendRealRequest().finally(() => Promise.reject(new ApiError(504, 'internal_error'))),
 };
 
 /** The production API client behind a network that a test can disturb. */
@@ -23,9 +23,9 @@ export function createFaultyNetwork(apiUrl, connectivity) {
     if (!connectivity.getIsConnected()) throw new NetworkError();
     const route = `${request.method} ${request.path}`;
     requests.push(route);
-    const send = () => realClient.sendRequest(request);
+    const sendRealRequest = () => realClient.sendRequest(request);
     const index = faults.findIndex(({ routePrefix }) => route.startsWith(routePrefix));
-    return index === -1 ? send() : faults.splice(index, 1)[0].fault(send);
+    return index === -1 ? sendRealRequest() : faults.splice(index, 1)[0].fault(sendRealRequest);
   }
 
   return {

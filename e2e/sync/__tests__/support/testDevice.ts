@@ -12,7 +12,7 @@ import { buildDeletion, buildDrawSave } from '@venula/mobile/data/core/buildMuta
 import { onTestFinished } from 'vitest';
 import { createFaultyNetwork } from './faultyNetwork.ts';
 
-export function createCredentials() {
+function createCredentials() {
   return { email: `${randomUUID()}@example.org`, password: 'a-long-test-password' };
 }
 
@@ -47,7 +47,7 @@ async function createDevice(server, credentials) {
     get entries() {
       return storage.getEntries(device.account.userId);
     },
-    synchronize: () => device.account.sync.refresh(),
+    synchronize: () => device.account.sync.refreshRecord(),
     goOffline: () => connectivity.setIsConnected(false),
     async goOnline() {
       connectivity.setIsConnected(true);
@@ -64,10 +64,10 @@ async function createDevice(server, credentials) {
     /** Ends the app as a crash does, with no further write, and launches it again. */
     async restart() {
       device.failStorageAfter(0);
-      await device.app.stop();
+      await device.app.stopStore();
       storage.onChange = () => {};
       device.app = createAppStore(services, 'en');
-      await device.app.start();
+      await device.app.startStore();
       if (device.account !== null) await device.synchronize();
     },
     async signIn(otherCredentials = credentials) {
@@ -88,8 +88,8 @@ async function createDevice(server, credentials) {
     },
   };
 
-  await device.app.start();
-  onTestFinished(() => device.app.stop());
+  await device.app.startStore();
+  onTestFinished(() => device.app.stopStore());
   return device;
 }
 

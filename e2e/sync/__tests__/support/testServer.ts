@@ -12,11 +12,11 @@ async function forkServer(options, timeZone) {
     Promise.reject(new Error(`The server exited with ${code}`)),
   );
   const [url] = await Promise.race([once(child, 'message'), failure]);
-  async function kill() {
+  async function killProcess() {
     child.kill('SIGKILL');
     await exit;
   }
-  return { url, kill };
+  return { url, kill: killProcess };
 }
 
 /** Starts the real API in its own process, on its own database. `now` fixes the server's clock. */

@@ -6,7 +6,7 @@ import { isDefinitionUnit } from '../units/convertUnit.ts';
 import { isSameResult } from './isSameResult.ts';
 import type { ReviewedResult, ReviewLine } from './review.ts';
 
-export type LineStatus =
+type LineStatus =
   | 'new'
   | 'unmatched'
   /** The number or the unit exceeds what can be stored. */

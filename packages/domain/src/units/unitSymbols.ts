@@ -5,7 +5,7 @@ export interface UnitReading {
 }
 
 /** The dimension of a number of cells, which a unit such as `/nL` leaves unnamed. */
-export const COUNT = 'count';
+const COUNT = 'count';
 
 const PREFIX_EXPONENTS = { '': 0, k: 3, d: -1, m: -3, u: -6, n: -9, p: -12, f: -15 };
 

@@ -23,7 +23,7 @@ export interface AccountStore extends Observable<{ snapshot: AccountSnapshot | n
   close: () => Promise<void>;
 }
 
-/** Opens the cache and the queue of one account. Nothing is read or sent before `sync.refresh`. */
+/** Opens the cache and the queue of one account. Nothing is read or sent before `sync.refreshRecord`. */
 export function openAccountStore(
   { apiClient, recordStorage }: Pick<Services, 'apiClient' | 'recordStorage'>,
   { userId, token }: Session,

@@ -32,9 +32,9 @@ export interface AppState {
 export interface AppStore extends Observable<AppState> {
   services: CoreServices;
   /** Restores the preferences and the session, and opens the session's account. */
-  start: () => Promise<void>;
+  startStore: () => Promise<void>;
   /** Stops all activity and keeps the stored data. */
-  stop: () => Promise<void>;
+  stopStore: () => Promise<void>;
   /** The stored data of another account stays on the device, unread, until that account signs in. */
   beginSession: (session: StoredSession) => Promise<void>;
   /** Deletes the account's cache, queue and key, the session and the temporary files. */
@@ -74,21 +74,21 @@ export function createAppStore(services: CoreServices, deviceLanguage: Language)
   function handleConnectivityChange(isConnected: boolean): void {
     const hasReconnected = isConnected && !getState().isConnected;
     updateState({ isConnected });
-    if (hasReconnected) void getState().account?.sync.refresh();
+    if (hasReconnected) void getState().account?.sync.refreshRecord();
   }
 
-  async function start(): Promise<void> {
+  async function startStore(): Promise<void> {
     const preferences = (await readPreferences(secureStorage)) ?? getState().preferences;
     const session = await readSession(secureStorage);
     const account = session && openAccount(session);
     removeConnectivityListener = connectivity.addListener(handleConnectivityChange);
     updateState({ isRestored: true, session, account, preferences });
-    void account?.sync.refresh();
+    void account?.sync.refreshRecord();
     // A crash during an import leaves the picked report in the cache directory.
     await fileSystem.deleteTemporaryFiles().catch(ignoreError);
   }
 
-  async function stop(): Promise<void> {
+  async function stopStore(): Promise<void> {
     removeConnectivityListener?.();
     await getState().account?.close();
   }
@@ -104,7 +104,7 @@ export function createAppStore(services: CoreServices, deviceLanguage: Language)
       account = openAccount(session);
     }
     updateState({ session, account });
-    void account.sync.refresh();
+    void account.sync.refreshRecord();
   }
 
   async function endSession(): Promise<void> {
@@ -124,8 +124,8 @@ export function createAppStore(services: CoreServices, deviceLanguage: Language)
     getState,
     subscribe,
     services,
-    start: () => runTask(start),
-    stop: () => runTask(stop),
+    startStore: () => runTask(startStore),
+    stopStore: () => runTask(stopStore),
     beginSession: (session) => runTask(() => beginSession(session)),
     endSession: () => runTask(endSession),
     async changePreferences(changes) {

@@ -20,7 +20,7 @@ interface SyncState {
  */
 export interface SyncEngine extends Observable<SyncState> {
   /** Replays the queue and refetches the record now. Never rejects: a failure schedules a retry. */
-  refresh: () => Promise<void>;
+  refreshRecord: () => Promise<void>;
   /** Replays the queue in the background, unless a retry is already scheduled. */
   requestReplay: () => void;
   /** Empties the queue, or rejects with the error that prevents it. */
@@ -39,7 +39,7 @@ export function createSyncEngine(
   queue: MutationQueue,
 ): SyncEngine {
   const runTask = createTaskQueue();
-  const backoff = createBackoff(() => void synchronize());
+  const backoff = createBackoff(() => void runSync());
   const { getState, subscribe, updateState } = createObservable<SyncState>({
     isSyncing: false,
     hasSyncFailed: false,
@@ -74,7 +74,7 @@ export function createSyncEngine(
     }
   }
 
-  function synchronize({ shouldRefetch } = { shouldRefetch: false }): Promise<void> {
+  function runSync({ shouldRefetch } = { shouldRefetch: false }): Promise<void> {
     return runExclusively(async () => {
       isCacheStale ||= shouldRefetch;
       updateState({ isSyncing: true });
@@ -91,8 +91,8 @@ export function createSyncEngine(
     }).catch(ignoreError);
   }
 
-  function refresh(): Promise<void> {
-    return synchronize({ shouldRefetch: true });
+  function refreshRecord(): Promise<void> {
+    return runSync({ shouldRefetch: true });
   }
 
   async function runAfterQueue(task: () => Promise<void>): Promise<void> {
@@ -103,16 +103,16 @@ export function createSyncEngine(
       isCacheStale = true;
       throw error;
     } finally {
-      if (isCacheStale || getState().hasSyncFailed) void synchronize();
+      if (isCacheStale || getState().hasSyncFailed) void runSync();
     }
   }
 
   return {
     getState,
     subscribe,
-    refresh,
+    refreshRecord,
     requestReplay() {
-      if (!backoff.isWaiting()) void synchronize();
+      if (!backoff.isWaiting()) void runSync();
     },
     flushQueue: () => runAfterQueue(() => Promise.resolve()),
     writeDirectly: (write) => runAfterQueue(async () => cache.updateSnapshot(await write())),

@@ -12,7 +12,7 @@ import { describePatient } from '../../../components/drawText';
 import type { Localization } from '../../../i18n';
 import { describeCounts } from '../describeCounts';
 import { DOCUMENT_STYLES } from './documentStyles';
-import { html, type Markup } from './html';
+import { renderHtml, type Markup } from './html';
 import { renderResultsTable, renderVerdict, type TableInputs } from './renderResultsTable';
 
 interface DocumentInputs extends TableInputs {
@@ -22,7 +22,7 @@ interface DocumentInputs extends TableInputs {
 
 function renderFact(label: string, content: string | Markup[]): Markup | null {
   if (content.length === 0) return null;
-  return html`<tr>
+  return renderHtml`<tr>
     <th scope="row">${label}</th>
     <td>${content}</td>
   </tr>`;
@@ -36,7 +36,7 @@ function renderContext(entries: ContextEntry[], localization: Localization): (Ma
       .filter((entry) => entry.kind === kind)
       .map((entry) => {
         const sinceText = t('draws.pdf.since', { date: formatDate(entry.validFrom, 'medium') });
-        return html`<div>
+        return renderHtml`<div>
           ${formatContextEntry(entry, language)} <span class="note">${sinceText}</span>
         </div>`;
       });
@@ -50,10 +50,10 @@ function renderFacts({ draw, counts }: EvaluatedDraw, inputs: DocumentInputs): M
   const patient = getPatient(snapshot.profile, draw.date);
   const patientText = patient === null ? '' : describePatient(patient, t);
   const overview = [
-    html`<span class="verdict">${t('common.valueCount', { count: draw.results.length })}</span>`,
+    renderHtml`<span class="verdict">${t('common.valueCount', { count: draw.results.length })}</span>`,
     ...describeCounts(counts, t).map(({ verdict, label }) => renderVerdict(verdict, label)),
   ];
-  return html`
+  return renderHtml`
     <table class="facts">
       ${renderFact(t('draws.pdf.patient'), patientText)}
       ${renderFact(t('draws.pdf.reason'), draw.reason)}
@@ -69,7 +69,7 @@ export function createDrawDocument(evaluatedDraw: EvaluatedDraw, inputs: Documen
   const { t, language, formatDate } = inputs.localization;
   const title = t('draws.pdf.title');
   const dateText = formatDate(evaluatedDraw.draw.date, 'long');
-  return html`<!doctype html>
+  return renderHtml`<!doctype html>
     <html lang="${language}">
       <head>
         <meta charset="utf-8" />

@@ -1,11 +1,11 @@
 import { PALETTES } from '../../../design-system';
-import { html } from './html';
+import { renderHtml } from './html';
 
 /** Paper is white whatever the app's theme is. */
 const colors = PALETTES.light;
 
 /** The fonts are the system's, because the document is rendered offline. */
-export const DOCUMENT_STYLES = html`<style>
+export const DOCUMENT_STYLES = renderHtml`<style>
   @page {
     size: A4;
     margin: 40pt;

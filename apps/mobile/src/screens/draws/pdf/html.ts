@@ -1,4 +1,4 @@
-/** Markup that is safe to insert into a document. Only `html` creates it. */
+/** Markup that is safe to insert into a document. Only `renderHtml` creates it. */
 export interface Markup {
   readonly source: string;
 }
@@ -16,7 +16,7 @@ function renderContent(content: Content): string {
 }
 
 /** A template tag that escapes every interpolated string, so that no user text becomes markup. */
-export function html(literals: TemplateStringsArray, ...contents: Content[]): Markup {
+export function renderHtml(literals: TemplateStringsArray, ...contents: Content[]): Markup {
   const parts = literals.map((literal, index) => literal + renderContent(contents[index] ?? null));
   return { source: parts.join('') };
 }

@@ -15,7 +15,7 @@ import {
 import type { Localization } from '../../../i18n';
 import { describePrintedRange } from '../describePrintedRange';
 import { groupByCategory, type MeasurementGroup } from '../groupByCategory';
-import { html, type Markup } from './html';
+import { renderHtml, type Markup } from './html';
 
 const MAX_PREVIOUS_RESULT_COUNT = 2;
 
@@ -36,11 +36,11 @@ export interface TableInputs {
 }
 
 export function renderVerdict(verdict: Verdict, label: string): Markup {
-  return html`<span class="verdict ${verdict}">${VERDICT_SYMBOLS[verdict]}&nbsp;${label}</span>`;
+  return renderHtml`<span class="verdict ${verdict}">${VERDICT_SYMBOLS[verdict]}&nbsp;${label}</span>`;
 }
 
 function renderNote(text: string | null): Markup | null {
-  return text === null ? null : html`<div class="note">${text}</div>`;
+  return text === null ? null : renderHtml`<div class="note">${text}</div>`;
 }
 
 /** Names the unit, or its absence, unless it is `currentUnit`, which the row states already. */
@@ -66,7 +66,7 @@ function renderPreviousResults(measurement: Measurement, inputs: TableInputs): M
     .map((previous) => {
       const quantity = formatPreviousResult(previous, measurement.result.unit, localization);
       const date = localization.formatDate(previous.draw.date, 'medium');
-      return html`<div class="previous">
+      return renderHtml`<div class="previous">
         <span>${quantity}</span><span class="note">${date}</span>
       </div>`;
     });
@@ -78,7 +78,7 @@ function renderResult(measurement: Measurement, inputs: TableInputs): Markup {
   const { result, definition, verdict, range } = measurement;
   const printedRange = describePrintedRange(measurement, localization);
   const isOwnRange = range !== null && range.origin !== 'catalogue';
-  return html`
+  return renderHtml`
     <tr class="result ${verdict}">
       <th scope="row">${getName(definition.id)}</th>
       <td>
@@ -95,7 +95,7 @@ function renderResult(measurement: Measurement, inputs: TableInputs): Markup {
     </tr>
     ${
       printedRange?.isDisagreeing === true &&
-      html`<tr class="remark ${verdict}">
+      renderHtml`<tr class="remark ${verdict}">
         <td></td>
         <td colspan="4">${printedRange.text}</td>
       </tr>`
@@ -105,12 +105,12 @@ function renderResult(measurement: Measurement, inputs: TableInputs): Markup {
 
 /** A page break never parts a heading from its first result, or a result from its remark. */
 function renderGroup({ title, measurements }: MeasurementGroup, inputs: TableInputs): Markup[] {
-  const heading = html`<tr class="category">
+  const heading = renderHtml`<tr class="category">
     <th colspan="5">${title}</th>
   </tr>`;
   return measurements.map(
     (measurement, index) =>
-      html`<tbody class="unbroken">
+      renderHtml`<tbody class="unbroken">
         ${index === 0 && heading}${renderResult(measurement, inputs)}
       </tbody>`,
   );
@@ -123,7 +123,7 @@ export function renderResultsTable(
 ): Markup {
   const { t, formatDate } = inputs.localization;
   const groups = groupByCategory(measurements, inputs.localization);
-  return html`
+  return renderHtml`
     <table class="results">
       <thead>
         <tr>
