@@ -21,7 +21,8 @@ export type RootParamList = {
   ProfileSetup: undefined;
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   DrawDetail: { drawId: string };
-  DrawEditor: { drawId?: string } | undefined;
+  /** CustomValueEditor returns `createdCustomValueId` to the draw editor that opened it. */
+  DrawEditor: { drawId?: string; createdCustomValueId?: string } | undefined;
   Trend: { labValueId: string };
   AllValues: undefined;
   Summary: { drawId: string };

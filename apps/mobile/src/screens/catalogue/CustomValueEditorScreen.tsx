@@ -1,3 +1,4 @@
+import type { CustomLabValue } from '@venula/domain';
 import { useState, type ReactNode } from 'react';
 import { SubmitButton } from '../../components/SubmitButton';
 import { useRecordEditor } from '../../components/useRecordEditor';
@@ -32,9 +33,17 @@ export function CustomValueEditorScreen({
     },
   );
 
+  function getPreviousScreenName(): string | undefined {
+    return navigation.getState().routes.at(-2)?.name;
+  }
+
+  function closeSavedValue({ id }: CustomLabValue): void {
+    if (getPreviousScreenName() !== 'DrawEditor') navigation.goBack();
+    else navigation.popTo('DrawEditor', { createdCustomValueId: id }, { merge: true });
+  }
+
   function closeDeletedValue(): void {
-    const isOpenedFromTrend = navigation.getState().routes.at(-2)?.name === 'Trend';
-    navigation.pop(isOpenedFromTrend ? 2 : 1);
+    navigation.pop(getPreviousScreenName() === 'Trend' ? 2 : 1);
   }
 
   const { submission, isDeletedElsewhere, requestDeletion } = useRecordEditor({
@@ -43,6 +52,7 @@ export function CustomValueEditorScreen({
     isStored: storedValue !== null,
     saveRecord: saveCustomValue,
     deleteRecord: deleteCustomValue,
+    onSaved: closeSavedValue,
     onDeleted: closeDeletedValue,
   });
 

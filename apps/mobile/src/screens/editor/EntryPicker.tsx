@@ -1,9 +1,10 @@
-import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useEffectEvent, useRef, type ReactNode } from 'react';
+import { useRoute } from '@react-navigation/native';
+import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import type { LabValueOption } from '../../components/labValueOptions';
 import { LabValuePicker } from '../../components/LabValuePicker';
 import { useCustomValues } from '../../data';
 import { useI18n } from '../../i18n';
+import type { ScreenProps } from '../../navigation/routes';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import type { EntryList } from './useEntryList';
 import { createBlankEntry, getEntryLabValueId } from './valueEntry';
@@ -12,10 +13,8 @@ import { createBlankEntry, getEntryLabValueId } from './valueEntry';
 export function EntryPicker({ entryList }: { entryList: EntryList }): ReactNode {
   const { t } = useI18n();
   const navigation = useAppNavigation();
-  const isFocused = useIsFocused();
-  const customValues = useCustomValues();
-  /** Set while the custom value editor is open. */
-  const earlierCustomIdsRef = useRef<string[] | null>(null);
+  const { params } = useRoute<ScreenProps<'DrawEditor'>['route']>();
+  const createdValue = useCustomValues().find(({ id }) => id === params?.createdCustomValueId);
 
   function addOption({
     id,
@@ -28,21 +27,17 @@ export function EntryPicker({ entryList }: { entryList: EntryList }): ReactNode 
   }
 
   function openCustomValueEditor(initialName: string): void {
-    earlierCustomIdsRef.current = customValues.map(({ id }) => id);
     entryList.setIsPickerOpen(false);
     navigation.navigate('CustomValueEditor', { initialName });
   }
 
   const addCreatedValue = useEffectEvent(() => {
-    const earlierIds = earlierCustomIdsRef.current;
-    earlierCustomIdsRef.current = null;
-    const createdValue = earlierIds && customValues.find(({ id }) => !earlierIds.includes(id));
     if (createdValue) addOption({ ...createdValue, categoryId: null });
   });
 
   useEffect(() => {
-    if (isFocused) addCreatedValue();
-  }, [isFocused]);
+    addCreatedValue();
+  }, [createdValue?.id]);
 
   return (
     <LabValuePicker

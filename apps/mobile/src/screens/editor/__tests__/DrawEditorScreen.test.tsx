@@ -112,16 +112,33 @@ it('asks before discarding a typed number', async () => {
   expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
 });
 
-it('adds a row for a custom value that is created from the picker', async () => {
-  await openEditor([HAEMOGLOBIN]);
+async function createValueFromPicker() {
   await pressButton('Add a value');
   await fillField('Search lab values', 'Zonulin');
   await pressButton('Add “Zonulin” as a custom value');
   await screen.findByDisplayValue('Zonulin');
 
   await pressButton('Save');
+}
+
+it('adds a row for a custom value that is created from the picker', async () => {
+  await openEditor([HAEMOGLOBIN]);
+
+  await createValueFromPicker();
 
   expect(await screen.findByRole('button', { name: 'Remove Zonulin' })).toBeOnTheScreen();
+});
+
+it('saves the number of a created custom value in the edited draw', async () => {
+  const services = await openEditor([HAEMOGLOBIN]);
+  await createValueFromPicker();
+  await fillField('Zonulin', '41');
+
+  await pressButton('Save');
+
+  await waitFor(() =>
+    expect(getStoredResults(services)).toMatchObject([HAEMOGLOBIN, { value: 41 }]),
+  );
 });
 
 it('removes the notice about marked fields once the number is corrected', async () => {
