@@ -63,8 +63,9 @@ function classifySymbol(
   if (!isGlyphSized(component, segment.textHeight)) return null;
   const arrow = classifyArrow(image, component);
   const character = word.text.at(side === 'start' ? 0 : -1) ?? '';
-  if (arrow !== null && !UNLIKE_ARROW.test(character) && !DATE_PATTERN.test(word.text))
-    return arrow;
+  const isOnlyDecimal = side === 'end' && /[.,]\d$/.test(word.text);
+  const isDigit = UNLIKE_ARROW.test(character) || isOnlyDecimal || DATE_PATTERN.test(word.text);
+  if (arrow !== null && !isDigit) return arrow;
   if (!isTallStroke(component, segment)) return null;
   if (getWidth(component) <= MAX_RULE_WIDTH * segment.textHeight) return '';
   if ('[]'.includes(character)) return character;

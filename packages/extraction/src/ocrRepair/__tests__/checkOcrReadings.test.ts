@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { listOcrWarnings } from '../../../test/parseOcrText.ts';
+import { listOcrWarnings, parseOcrText } from '../../../test/parseOcrText.ts';
 
 const ROW = 'Kalium    4,7    mmol/l    3,5 - 5,1';
 
@@ -46,6 +46,12 @@ describe('checkOcrReadings', () => {
     expect(listOcrWarnings(ROW, 'Entnahme: 14.03.2025{14.08.2025}    Eingang: 14.03.2025')).toEqual(
       [],
     );
+  });
+
+  it('takes a lone 1 before a result for an arrow, and warns', () => {
+    const [candidate] = parseOcrText('fT3    1 5.92    pg/ml    2.00 - 4.40');
+
+    expect(candidate).toMatchObject({ value: 5.92, warnings: [{ code: 'uncertain_value' }] });
   });
 
   it('ignores an unclear flag that is the bracket of a gauge', () => {
