@@ -6,6 +6,7 @@ const DATE_ERROR_CODES = ['date_in_future', 'date_before_birth', 'birth_date_aft
 
 const RULE_ERROR_CODES = [
   'invalid_number',
+  'ambiguous_bound',
   'bound_required',
   'low_not_below_high',
   'one_lab_value_required',
@@ -15,7 +16,7 @@ const RULE_ERROR_CODES = [
   'text_required',
   'weight_required',
   'invalid_character',
-] as const satisfies (ValidationCode | 'invalid_number')[];
+] as const satisfies (ValidationCode | 'invalid_number' | 'ambiguous_bound')[];
 
 export type FormErrorCode = (typeof DATE_ERROR_CODES | typeof RULE_ERROR_CODES)[number];
 

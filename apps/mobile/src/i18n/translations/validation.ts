@@ -12,6 +12,7 @@ export const validationTranslations = defineTranslations({
     tooBig: 'The limit is {{limit}}.',
     code: {
       invalid_number: 'Enter a number, such as 4.5.',
+      ambiguous_bound: 'Write thousands without a separator, and decimals without a final 0.',
       bound_required: 'Enter a lower or an upper limit.',
       low_not_below_high: 'The upper limit must be above the lower limit.',
       one_lab_value_required: 'Choose a lab value.',
@@ -34,6 +35,8 @@ export const validationTranslations = defineTranslations({
     tooBig: 'Die Obergrenze ist {{limit}}.',
     code: {
       invalid_number: 'Geben Sie eine Zahl ein, etwa 4,5.',
+      ambiguous_bound:
+        'Schreiben Sie Tausender ohne Trennzeichen und Dezimalzahlen ohne 0 am Ende.',
       bound_required: 'Geben Sie eine Unter- oder Obergrenze ein.',
       low_not_below_high: 'Die Obergrenze muss über der Untergrenze liegen.',
       one_lab_value_required: 'Wählen Sie einen Laborwert.',
@@ -56,6 +59,7 @@ export const validationTranslations = defineTranslations({
     tooBig: 'El límite es {{limit}}.',
     code: {
       invalid_number: 'Introduzca un número, por ejemplo 4,5.',
+      ambiguous_bound: 'Escriba los miles sin separador y los decimales sin 0 final.',
       bound_required: 'Introduzca un límite inferior o superior.',
       low_not_below_high: 'El límite superior debe ser mayor que el inferior.',
       one_lab_value_required: 'Elija un valor de laboratorio.',

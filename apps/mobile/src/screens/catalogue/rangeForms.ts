@@ -3,6 +3,7 @@ import {
   boundRequiredIssue,
   customLabValueSchema,
   formatTypedNumber,
+  getNumberReadings,
   hasBound,
   hasOrderedBounds,
   hasSameNameAndUnit,
@@ -30,7 +31,16 @@ interface CustomValueTexts extends BoundTexts {
 type CustomValueContent = Omit<CustomLabValue, 'id' | 'revisionId'>;
 export type CustomValueForm = UseFormReturn<CustomValueTexts, unknown, CustomValueContent>;
 
-const boundSchema = numberTextSchema.pipe(rangeFields.low);
+/** "1.000" may be a thousand. A final 0 is never needed in a fraction, so the user can settle it. */
+function isAmbiguousBound(text: string): boolean {
+  return text.trim().endsWith('0') && getNumberReadings(text).length > 1;
+}
+
+const boundSchema = z
+  .string()
+  .refine((text) => !isAmbiguousBound(text), 'ambiguous_bound')
+  .pipe(numberTextSchema)
+  .pipe(rangeFields.low);
 const boundFields = { low: boundSchema, high: boundSchema };
 
 /** An open bound is an empty field. */

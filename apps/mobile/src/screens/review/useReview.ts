@@ -15,6 +15,7 @@ import { useLabValueName } from '../../components/useLabValueName';
 import { useSnapshot, useToday } from '../../data';
 import { useToast } from '../../design-system';
 import { useI18n } from '../../i18n';
+import { recheckPlausibility } from './recheckPlausibility';
 
 export interface ReviewEditor {
   evaluatedReview: EvaluatedReview;
@@ -45,10 +46,11 @@ export function useReview(initialReview: Review, sentReview: EvaluatedReview | n
   }
 
   function editMatch(line: ReviewLine, edit: (current: Review) => Review): void {
-    const total = findRelatedKeys(review, line).size;
+    const relatedKeys = findRelatedKeys(review, line);
+    const total = relatedKeys.size;
     if (total > 1 && sentReview === null)
       showToast(t('reviewLine.matchedLines', { total }), 'success');
-    editReview(edit);
+    editReview((current) => recheckPlausibility(edit(current), relatedKeys));
   }
 
   function addLineAsCustom(line: ReviewLine): void {

@@ -17,6 +17,7 @@ describe('an override', () => {
     ['', '', 'bound_required'],
     ['5', '5', 'low_not_below_high'],
     ['1,2,3', '9', 'invalid_number'],
+    ['200', '1.100', 'ambiguous_bound'],
   ])('refuses the bounds "%s" and "%s" as %s', (low, high, expectedMessage) => {
     expect(listMessages(overrideFormSchema, { low, high })).toEqual([expectedMessage]);
   });
