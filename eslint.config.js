@@ -8,7 +8,7 @@ const UNTYPED_FILES = [
   '**/test/**',
   '**/*.spec.ts',
   '**/*.{js,cjs,mjs}',
-  'vitest.config.ts',
+  '**/vitest.config.ts',
 ];
 
 /** The workspaces that each workspace may import. Imports point one way. */

@@ -6,7 +6,7 @@ import { openLatestDraw, openNewDrawEditor, searchLabValue } from '../support/dr
 import type { Scene } from './scene.ts';
 
 function getName(app: AppDriver, labValueId: string): string {
-  return findLabValue(labValueId).shortNames[app.language];
+  return findLabValue(labValueId)?.shortNames[app.language] ?? labValueId;
 }
 
 function getValueField(app: AppDriver, labValueId: string): Locator {
