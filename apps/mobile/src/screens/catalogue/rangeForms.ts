@@ -38,7 +38,7 @@ function isAmbiguousBound(text: string): boolean {
 
 const boundSchema = z
   .string()
-  .refine((text) => !isAmbiguousBound(text), 'ambiguous_bound')
+  .refine((text) => !isAmbiguousBound(text), { message: 'ambiguous_bound', abort: true })
   .pipe(numberTextSchema)
   .pipe(rangeFields.low);
 const boundFields = { low: boundSchema, high: boundSchema };
