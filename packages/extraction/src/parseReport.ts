@@ -7,8 +7,9 @@ import {
 import { assignSections } from './sections/assignSections.ts';
 import { checkReadings } from './candidates/checkReading.ts';
 import { createCandidate } from './candidates/createCandidate.ts';
-import { createOmittedLine } from './candidates/createOmittedLine.ts';
 import { interpretResult } from './candidates/interpretResult.ts';
+import { listOmittedLines } from './candidates/listOmittedLines.ts';
+import { pairUnreadNames } from './candidates/pairUnreadNames.ts';
 import { selectLabResults } from './candidates/selectLabResults.ts';
 import type { Reading } from './candidates/reading.ts';
 import { reconcileReadings } from './candidates/reconcileReadings.ts';
@@ -33,14 +34,31 @@ function inferSeparator(records: ReportRecord[]): DecimalSeparator | null {
   return inferDecimalSeparator(texts.flatMap(listNumberTexts));
 }
 
+/** Returns the lab results of `records` in their order: those of rows, and those of the fallback. */
 function interpretRecords(records: ReportRecord[]): Reading[] {
   const separator = inferSeparator(records);
   const sections = assignSections(records);
-  return records.flatMap((record) => {
-    const context = { section: sections.get(record) ?? NO_SECTION, separator };
-    const interpret = (result: PrintedResult) => interpretResult(record, result, context);
-    return record.results.flatMap((result) => repairReading(interpret(result), interpret) ?? []);
-  });
+  function interpretInSection(record: ReportRecord, result: PrintedResult, nameRecord = record) {
+    const section = sections.get(nameRecord) ?? NO_SECTION;
+    return interpretResult(record, result, { section, separator });
+  }
+
+  const rowReadings = selectLabResults(
+    records.flatMap((record) =>
+      record.results.flatMap(
+        (result) =>
+          repairReading(interpretInSection(record, result), (other) =>
+            interpretInSection(record, other),
+          ) ?? [],
+      ),
+    ),
+  );
+  const pairedReadings = pairUnreadNames(records, rowReadings, interpretInSection);
+  const readingsByRow = Map.groupBy(
+    [...rowReadings, ...pairedReadings],
+    ({ record }) => record.row,
+  );
+  return records.flatMap(({ row }) => readingsByRow.get(row) ?? []);
 }
 
 /** Turns the words of a report's pages into import candidates. docs/extraction.md lists the stages. */
@@ -53,13 +71,10 @@ export function parseReport(
   const linesByPage = Map.groupBy(assignDrawDates(lines, mentions), (line) => line.pageNumber);
   const panels = [...linesByPage.values()].flatMap(splitPanels);
   const records = splitTables(panels, mentions).flatMap((table) => readRecords(table, mentions));
-  const labResults = reviseReadings(selectLabResults(interpretRecords(records)));
+  const labResults = reviseReadings(interpretRecords(records));
   const readings = checkReadings(checkOcrReadings(labResults, lines, today));
-
-  const readRecordSet = new Set(readings.map((reading) => reading.record));
-  const unreadRecords = records.filter((record) => !readRecordSet.has(record));
   return {
     candidates: reconcileReadings(readings).map(createCandidate),
-    omittedLines: unreadRecords.flatMap((record) => createOmittedLine(record) ?? []),
+    omittedLines: listOmittedLines(records, readings),
   };
 }

@@ -11,7 +11,7 @@ const MIN_TRUNCATED_KEY_LENGTH = 8;
 const MIN_VARIANT_STEM_LENGTH = 10;
 
 /** Another digit or single letter is another analyte: vitamins B2 and K misspell no other. */
-function listIdentifiers(words: string[]): string {
+function joinIdentifiers(words: string[]): string {
   const letters = words.filter((word) => /^[a-z]$/.test(word));
   return letters.join('') + words.join('').replace(/\D/g, '');
 }
@@ -32,7 +32,7 @@ export function findLabValuesByMisspelling(name: string): LabValue[] {
   for (const other of getNameIndex()) {
     if (Math.abs(other.key.length - key.length) > bestDistance) continue;
     const editCount = distance(key, other.key);
-    if (editCount > bestDistance || listIdentifiers(other.words) !== listIdentifiers(words))
+    if (editCount > bestDistance || joinIdentifiers(other.words) !== joinIdentifiers(words))
       continue;
     if (!keepsShortWords(other.words, key) || !keepsShortWords(words, other.key)) continue;
     const otherStems = listStems(other.text);

@@ -13,7 +13,7 @@ const ADMINISTRATION = [
 const DEGREE = String.raw`optim\w+|desirable|deseable|borderline|limitrofe|grenzwertig|high|low|alt[oa]|baj[oa]|hoch|niedrig|elevad[oa]|erhoht\w*|normal\w*|moderad[oa]|moderate`;
 const RISK_TIERS = [
   `(?:(?:very|muy|sehr|near|casi|above|moderately) )?(?:${DEGREE})(?: (?:high|alto|risk|riesgo|risiko))?$`,
-  String.raw`risk|riesgo|risiko|(?:in)?suf+icien\w+|deficien\w+|toxi\w+|(?:schwerer |leichter )?mangel`,
+  String.raw`risk|riesgo|risiko|(?:in)?suf+icien\w+|deficien\w+|deficit$|toxi\w+|(?:schwerer |leichter )?mangel`,
   String.raw`(?:pre|pra|non-? ?|no )?diabet\w+|ziel\w*|target|goal|objetivo|graubereich|stage|stadium|estadio|g[1-5][ab]?`,
 ];
 const REFERENCE_GROUPS = [

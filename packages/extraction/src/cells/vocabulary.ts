@@ -38,6 +38,9 @@ const RESULT_LABEL =
   /(?:^|\s)(?:resultado|result|ergebnis|(?:ihr |mess)?wert|(?:your )?value|valor(?: (?:hallado|obtenido|encontrado))?|hallado)(?: actual| obtenido)? ?:?$/;
 const RANGE_LABEL =
   /(?:^|[\s(])(?:ref\b|referen|v\.? ?[rn]\b|norm(?:al)?(?:bereich|werte?|es)?\b|range\b|rango\b|interval|zielbereich|sollwert|richtwert)[^:]{0,25}:?$/;
+/** "In range" and "außerhalb der Norm" assess a result, although they end like the label of a range. */
+const VERDICT =
+  /^(?:in|within|out of|outside|above|below|im|innerhalb|ausserhalb|uber|unter|oberhalb|unterhalb|en|dentro|fuera|por (?:encima|debajo)) [^:]*$/;
 const PREVIOUS_LABEL =
   /^\(?(?:vor(?:wert|befund|ergebnis)e?|letzter wert|zuletzt|(?:previous|prior|last)(?: (?:result|value))?|(?:(?:resultado|valor) )?(?:anterior|previo))(?: (?:vom|am|on|del?))?[ :(]*$/;
 const SPECIMEN_LABEL =
@@ -53,7 +56,13 @@ export function isResultLabel(text: string): boolean {
 
 /** Whether `text` introduces a reference range, as "Valor de referencia:" does. */
 export function isRangeLabel(text: string): boolean {
-  return RANGE_LABEL.test(foldText(text));
+  return RANGE_LABEL.test(foldText(text)) && !isVerdict(text);
+}
+
+/** Whether `text` says where a result lies relative to its range, as "In range" does. */
+export function isVerdict(text: string): boolean {
+  const foldedText = foldText(text);
+  return VERDICT.test(foldedText) && RANGE_LABEL.test(foldedText);
 }
 
 /** Whether `text` states a method, a specimen or a unit, as "Método: HPLC" does. */

@@ -22,12 +22,11 @@ const MIN_FONT_SCALE = 0.25;
 const MAX_DUPLICATE_OFFSET = 0.15;
 
 /** Turns the page so that most of its text runs from left to right. */
-function turnUpright(runs: TextRun[]): TextRun[] {
+function rotateRunsUpright(runs: TextRun[]): TextRun[] {
   const groups = [...Map.groupBy(runs, (run) => run.angleDegrees)];
   const [mainAngle = 0] = findMinimum(groups, ([, group]) => -group.length) ?? [];
-  const [cosine, sine] = [Math.cos, Math.sin].map((project) =>
-    project((mainAngle * Math.PI) / 180),
-  ) as [number, number];
+  const cosine = Math.cos((mainAngle * Math.PI) / 180);
+  const sine = Math.sin((mainAngle * Math.PI) / 180);
   return runs.map((run) => ({
     ...run,
     x: run.x * cosine + run.y * sine,
@@ -88,7 +87,7 @@ function removeDuplicates(tokens: TextToken[]): TextToken[] {
 
 /** Splits runs into words, without watermarks and without text that is drawn twice. */
 export function convertRunsToTokens(runs: TextRun[]): TextToken[] {
-  const uprightRuns = selectHorizontalRuns(turnUpright(runs));
+  const uprightRuns = selectHorizontalRuns(rotateRunsUpright(runs));
   const medianFontSize = computeMedian(uprightRuns.map((run) => run.fontSize));
   const bodyRuns = uprightRuns.filter(
     ({ fontSize }) =>

@@ -1,17 +1,20 @@
 import { Util, type PDFPageProxy } from 'pdfjs-dist/legacy/build/pdf.mjs';
+import { computeMedian } from '../statistics.ts';
 import type { TextToken } from '../textToken.ts';
 import { convertRunsToTokens } from './convertRunsToTokens.ts';
-import { removeInvisibleText } from './removeInvisibleText.ts';
+import { correctTextItems } from './correctTextItems.ts';
+import { listDrawnCharacters } from './listDrawnCharacters.ts';
+import { readFormFields } from './readFormFields.ts';
 
 type Matrix = [number, number, number, number, number, number];
 
-/** Returns the visible words of a page's text layer. */
+/** Returns the visible words of a page's text layer and form fields. */
 export async function readTextLayer(page: PDFPageProxy): Promise<TextToken[]> {
   const content = await page.getTextContent({ disableNormalization: true });
   const items = content.items.filter((item) => 'str' in item).filter((item) => item.str.trim());
   const viewport = page.getViewport({ scale: 1 });
 
-  const runs = (await removeInvisibleText(page, items)).map((item) => {
+  const runs = correctTextItems(items, await listDrawnCharacters(page)).map((item) => {
     const [a, b, c, d, x, y] = Util.transform(viewport.transform, item.transform) as Matrix;
     return {
       text: item.str,
@@ -23,5 +26,6 @@ export async function readTextLayer(page: PDFPageProxy): Promise<TextToken[]> {
       isMonospaced: content.styles[item.fontName]?.fontFamily === 'monospace',
     };
   });
-  return convertRunsToTokens(runs);
+  const fieldRuns = await readFormFields(page, computeMedian(runs.map((run) => run.fontSize)));
+  return convertRunsToTokens([...runs, ...fieldRuns]);
 }

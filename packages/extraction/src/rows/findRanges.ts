@@ -16,10 +16,17 @@ export interface RangeText {
 
 const NORMAL_TIER =
   /(?:normal|deseable|desirable|optim\w+|recomend\w+|suficien\w+|sufficien\w+|adult\w*|erwachsene|ziel\w*|ideal) ?:?$/;
+const ABNORMAL_TIER = /^\(?(?:(?:schwerer|severe) )?(?:mangel|defici|insuf|toxi)/;
 
 function isConditional(label: Cell | undefined): boolean {
   if (label === undefined || NORMAL_TIER.test(foldText(label.text))) return false;
   return !isRangeLabel(label.text);
+}
+
+/** A tier can follow its limit: "< 20 Mangel" is not the range of a healthy person. */
+function precedesAbnormalTier(cells: Cell[], cell: Cell): boolean {
+  const nextCell = cells.slice(cells.indexOf(cell) + 1).find(({ kind }) => kind !== 'unit');
+  return nextCell?.startsSegment === false && ABNORMAL_TIER.test(foldText(nextCell.text));
 }
 
 function joinLimits(low: Cell | undefined, high: Cell | undefined): string {
@@ -40,7 +47,8 @@ export function findRanges(cells: Cell[], resultCells: Cell[], columns: Columns)
   const otherCells = cells.filter((cell) => !resultCells.includes(cell));
   function createRangeText(cell: Cell, text: string): RangeText {
     const unit = getUnitText(findUnitAfter(cells, cell));
-    return { text, unit, isConditional: isConditional(findLabel(cells, cell)) };
+    const hasCondition = isConditional(findLabel(cells, cell)) || precedesAbnormalTier(cells, cell);
+    return { text, unit, isConditional: hasCondition };
   }
 
   const [low, high] = findLimitPair(

@@ -12,16 +12,25 @@ const WORD = /\p{L}{3}/u;
 function isLabelledAsOther(row: Row, cell: Cell, columns: Columns): boolean {
   const label = findLabel(row.cells, cell);
   if (label === undefined || isResultLabel(label.text) || isPreviousLabel(label.text)) return false;
+  // Words in a column of their own say nothing about a number under the heading for results.
+  const column = columns.get(cell);
+  if (
+    cell.startsSegment &&
+    column?.role === 'result' &&
+    !column.isInferred &&
+    row.name !== '' &&
+    !label.text.endsWith(':')
+  )
+    return false;
   // A verdict can precede its number: "Positivo 3,2".
-  const isVerdict =
-    label.kind === 'textResult' && isPlainNumber(cell) && columns.get(cell)?.role === 'result';
+  const isVerdict = label.kind === 'textResult' && isPlainNumber(cell) && column?.role === 'result';
   return (
     isRangeLabel(label.text) || (WORD.test(label.text) && !isVerdict) || label.text.endsWith('.')
   );
 }
 
 /** Whether the words that follow a number, before any range, make its line a sentence. */
-function isInSentence({ cells, line }: Row, cell: Cell): boolean {
+export function isInSentence({ cells, line }: Row, cell: Cell): boolean {
   const segment = findSegment(cells, cell);
   const cellsAfter = segment.slice(segment.indexOf(cell) + 1);
   const rangeIndex = cellsAfter.findIndex(

@@ -5,15 +5,18 @@ import type { DateMentions } from '../dates/findDateMentions.ts';
 import { inferColumns, type Columns } from '../tables/inferColumns.ts';
 import type { Table } from '../tables/splitTables.ts';
 import { completeFromDetails, completeFromResult, listDetailRows } from './completeResult.ts';
+import type { TableContext } from './findResultDate.ts';
 import { completeQualifier, findContinuedRecord } from './inheritName.ts';
 import { mergeRangeCells } from './mergeRangeCells.ts';
 import { readRowResults, type PrintedResult } from './readRowResults.ts';
 import { resolveName, type NameContext } from './resolveName.ts';
+import { selectResultCells } from './selectResultCells.ts';
 import { splitRows, type Row } from './splitRows.ts';
 
 /** A row with its complete name. Without results it is a title, a comment or a text result. */
 export interface ReportRecord {
   row: Row;
+  table: TableContext;
   name: string;
   rawText: string;
   results: PrintedResult[];
@@ -54,8 +57,8 @@ function completeRecord(
   record: ReportRecord,
   recordsAbove: ReportRecord[],
   context: NameContext,
-  columns: Columns,
 ): Row[] {
+  const { columns } = record.table;
   const { name, pieces } = resolveName(context, record.row);
   const detailRows = listDetailRows(context, record.row, pieces);
   record.results = record.results.map((result) => completeFromDetails(result, detailRows, columns));
@@ -78,11 +81,13 @@ export function readRecords({ headings, lines }: Table, mentions: DateMentions):
     rows.filter(isTableRow).map((row) => row.cells),
     headings,
   );
+  const table = { headings, columns, mentions };
   const records = rows.map((row) => ({
     row,
+    table,
     name: row.name,
     rawText: joinCellTexts(row.line.cells),
-    results: readRowResults(row, { headings, columns, mentions }),
+    results: readRowResults(row, selectResultCells(row, columns), table),
   }));
   markRivalColumns(records, columns);
 
@@ -93,12 +98,8 @@ export function readRecords({ headings, lines }: Table, mentions: DateMentions):
   const absorbedRows = new Set<Row>();
   for (const [index, record] of records.entries()) {
     if (freeRecords.includes(record)) continue;
-    for (const piece of completeRecord(
-      record,
-      records.slice(0, index),
-      { rows, freeRows },
-      columns,
-    )) {
+    const pieces = completeRecord(record, records.slice(0, index), { rows, freeRows });
+    for (const piece of pieces) {
       freeRows.delete(piece);
       // A title that completes the name beneath it also heads the rows that follow.
       if (record.row.name === '' || rows.indexOf(piece) > index) absorbedRows.add(piece);

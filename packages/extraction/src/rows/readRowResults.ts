@@ -6,7 +6,6 @@ import { findFlag } from './findFlag.ts';
 import { findRanges, type RangeText } from './findRanges.ts';
 import { findResultDate, isPreviousResult, type TableContext } from './findResultDate.ts';
 import { findUnit } from './findUnit.ts';
-import { selectResultCells } from './selectResultCells.ts';
 import type { Row } from './splitRows.ts';
 
 /** One result as the report prints it, before its number is parsed and its name matched. */
@@ -40,10 +39,13 @@ function selectRange(
   );
 }
 
-/** Reads the results of one row, each with its unit, range, flag and date. */
-export function readRowResults(row: Row, table: TableContext): PrintedResult[] {
+/** Reads the `resultCells` of a row, each with its unit, range, flag and date. */
+export function readRowResults(
+  row: Row,
+  resultCells: Cell[],
+  table: TableContext,
+): PrintedResult[] {
   const { columns } = table;
-  const resultCells = selectResultCells(row, columns);
   const ranges = findRanges(row.cells, resultCells, columns);
   const entries = resultCells.map((cell) => ({
     cell,

@@ -1,7 +1,13 @@
 import { isLabValueName } from '@venula/catalogue';
 import { isMeasurementCell, isPlainNumber, joinCellTexts, type Cell } from '../cells/cell.ts';
 import { isNameCell } from '../cells/lineContent.ts';
-import { isAnnotation, isPreviousLabel, isRangeLabel, isResultLabel } from '../cells/vocabulary.ts';
+import {
+  isAnnotation,
+  isPreviousLabel,
+  isRangeLabel,
+  isResultLabel,
+  isVerdict,
+} from '../cells/vocabulary.ts';
 import type { DatedLine } from '../dates/assignDrawDates.ts';
 import { computeSum, findMinimum } from '../statistics.ts';
 import { parseSpecimenCode } from '../sections/sectionVocabulary.ts';
@@ -26,7 +32,10 @@ function canBeName(cell: Cell): boolean {
   if (cell.kind !== 'text' || !/\p{L}/u.test(cell.text)) return false;
   if (isNameCell(cell)) return true;
   const isLabel = isResultLabel(cell.text) && cell.text.split(' ').length <= MAX_LABEL_WORD_COUNT;
-  return !isLabel && ![isAnnotation, isRangeLabel, isPreviousLabel].some((test) => test(cell.text));
+  return (
+    !isLabel &&
+    ![isAnnotation, isRangeLabel, isPreviousLabel, isVerdict].some((test) => test(cell.text))
+  );
 }
 
 function isNumericCode(cell: Cell): boolean {
