@@ -49,6 +49,17 @@ describe('findTextDirection', () => {
     expect(Math.abs(findTextDirection(drawTable()).textHeight - TEXT_HEIGHT)).toBeLessThan(2);
   });
 
+  it('returns null for blobs that do not stand in lines', () => {
+    const image = drawImage(1400, 1400, (context) => {
+      let state = 1;
+      const getNextPosition = () => (state = (state * 16807) % 2147483647) % 1400;
+      for (let count = 0; count < 2500; count++)
+        context.fillRect(getNextPosition(), getNextPosition(), 8, 8);
+    });
+
+    expect(findTextDirection(image)).toBeNull();
+  });
+
   it('returns null for a blank page', () => {
     expect(findTextDirection(drawText(''))).toBeNull();
   });

@@ -10,6 +10,8 @@ const MAX_GLYPH_CORE_LEVEL = 80;
 const MIN_GLYPH_SIZE = 7;
 const MAX_GLYPH_SIZE = 120;
 const MIN_GLYPH_COUNT = 12;
+/** Of random blobs, up to 6 % happen to stand in lines. */
+const MIN_LINE_GLYPH_SHARE = 0.1;
 /** In glyph sizes. */
 const CLUSTER_SIZE = 8;
 const MIN_CLUSTER_GLYPH_COUNT = 4;
@@ -96,7 +98,8 @@ export function findTextDirection(image: GrayImage): TextDirection | null {
   )!;
   const alignedPairs = pairs.filter((pair) => getAgreement(pair.angle, angle) > 0.1);
   const lineGlyphs = removeIsolatedGlyphs(alignedPairs.map((pair) => pair.glyph));
-  if (lineGlyphs.length < MIN_GLYPH_COUNT) return null;
+  if (lineGlyphs.length < Math.max(MIN_GLYPH_COUNT, MIN_LINE_GLYPH_SHARE * glyphs.length))
+    return null;
 
   const getExtent = Math.abs(angle) < Math.PI / 4 ? getHeight : getWidth;
   const extents = lineGlyphs.map((glyph) => getExtent(glyph.component));

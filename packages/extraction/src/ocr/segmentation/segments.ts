@@ -23,6 +23,9 @@ const MAX_GLYPH_HEIGHT = 3.2;
 const MIN_MARK_SIZE = 0.1;
 const MAX_MARK_WIDTH = 1.6;
 
+/** Only noise has more, and grouping it would take minutes. */
+const MAX_COMPONENT_COUNT = 30_000;
+
 /** A glyph has a darker core than the remains of a crease or of a surface's texture. */
 const MAX_GLYPH_CORE_LEVEL = 120;
 
@@ -73,6 +76,7 @@ export function findSegments({ image, textHeight }: Page): Segment[] {
   const components = findComponents(image, INK_THRESHOLD);
   const glyphs = components.filter((component) => isGlyph(component, textHeight));
   const marks = components.filter((component) => isMark(component, textHeight));
+  if (glyphs.length + marks.length > MAX_COMPONENT_COUNT) return [];
   return groupIntoChains(glyphs, removeLeaders(marks, glyphs, textHeight), textHeight)
     .map((chain) => buildSegment(chain, textHeight))
     .sort((first, second) => first.baseline - second.baseline);
