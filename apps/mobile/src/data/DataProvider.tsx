@@ -1,4 +1,5 @@
 import 'react-native-get-random-values';
+import { replaceEqualDeep } from '@tanstack/query-core';
 import { findLabValue } from '@venula/catalogue';
 import {
   evaluateRecord,
@@ -60,16 +61,28 @@ function useCurrentDate(): IsoDate {
   return today;
 }
 
+/** Returns the previous value for as long as `value` is deeply equal to it. */
+function useStableValue<Value>(value: Value): Value {
+  const [previousValue, setPreviousValue] = useState(value);
+  const stableValue = replaceEqualDeep(previousValue, value);
+  if (stableValue !== previousValue) setPreviousValue(stableValue);
+  return stableValue;
+}
+
 /** Depends only on what a verdict depends on, so that a pin or a context entry costs no evaluation. */
 function useRecordEvaluation(snapshot: AccountSnapshot | null): EvaluatedRecord {
-  const { draws, customValues, overrides } = snapshot ?? {};
+  const { draws, customValues } = snapshot ?? {};
+  // The server's confirmation of an override changes only its `updatedAt`.
+  const overrides = useStableValue(
+    snapshot?.overrides.map(({ labValueId, low, high }) => ({ labValueId, low, high })) ?? [],
+  );
   const { sex = null, birthDate = null } = snapshot?.profile ?? {};
   return useMemo(() => {
     const record = {
       profile: { sex, birthDate },
       draws: draws ?? [],
       customValues: customValues ?? [],
-      overrides: overrides ?? [],
+      overrides,
     };
     return evaluateRecord(record, findLabValue);
   }, [sex, birthDate, draws, customValues, overrides]);

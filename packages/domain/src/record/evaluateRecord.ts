@@ -8,6 +8,7 @@ import { evaluateResult, type Evaluation } from '../ranges/evaluateResult.ts';
 import { countVerdicts, type VerdictCounts } from '../ranges/verdict.ts';
 import type { AccountSnapshot } from '../schemas/accountSnapshot.ts';
 import type { Draw } from '../schemas/draw.ts';
+import type { RangeOverride } from '../schemas/labValue.ts';
 import type { Profile } from '../schemas/profile.ts';
 import type { Result } from '../schemas/result.ts';
 
@@ -31,7 +32,8 @@ export interface EvaluatedRecord {
   histories: Map<string, Measurement[]>;
 }
 
-type RecordData = Pick<AccountSnapshot, 'draws' | 'customValues' | 'overrides'> & {
+type RecordData = Pick<AccountSnapshot, 'draws' | 'customValues'> & {
+  overrides: Pick<RangeOverride, 'labValueId' | 'low' | 'high'>[];
   profile: Pick<Profile, 'sex' | 'birthDate'>;
 };
 

@@ -1,6 +1,6 @@
-import { findLabValue } from '@venula/catalogue';
-import { formatUnit, getPatient } from '@venula/domain';
-import type { ReactNode } from 'react';
+import { findLabValue, type LabValue } from '@venula/catalogue';
+import { formatUnit, getPatient, type Profile } from '@venula/domain';
+import { memo, type ReactNode } from 'react';
 import { getCategoryIcon } from '../../components/categoryIcons';
 import { Disclaimer } from '../../components/Disclaimer';
 import { useOptionalProfile, useToday } from '../../data';
@@ -14,12 +14,18 @@ import { RangeRuleTable } from './RangeRuleTable';
 import { TrendButton } from './TrendButton';
 import { UnknownLabValue } from './UnknownLabValue';
 
-export function LabValueScreen({ route }: ScreenProps<'LabValue'>): ReactNode {
+interface LabValueDetailProps {
+  labValue: LabValue;
+  profile: Profile | null;
+}
+
+/** Memoised, so that an override renders only the range card. */
+const LabValueDetail = memo(function LabValueDetail({
+  labValue,
+  profile,
+}: LabValueDetailProps): ReactNode {
   const { t, language } = useI18n();
-  const profile = useOptionalProfile();
   const today = useToday();
-  const labValue = findLabValue(route.params.labValueId);
-  if (labValue === null) return <UnknownLabValue />;
 
   const { id, categoryId, specimen, unit, loinc, rangeRules } = labValue;
   const patient = profile && getPatient(profile, today);
@@ -69,4 +75,11 @@ export function LabValueScreen({ route }: ScreenProps<'LabValue'>): ReactNode {
       <Disclaimer />
     </StackScreen>
   );
+});
+
+export function LabValueScreen({ route }: ScreenProps<'LabValue'>): ReactNode {
+  const profile = useOptionalProfile();
+  const labValue = findLabValue(route.params.labValueId);
+  if (labValue === null) return <UnknownLabValue />;
+  return <LabValueDetail labValue={labValue} profile={profile} />;
 }
