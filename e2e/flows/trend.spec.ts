@@ -59,6 +59,20 @@ test('a drag selects the point under the finger', async ({ app, page }) => {
   await expect(getSelectedPoint(app, '84')).toBeVisible();
 });
 
+test('the list of a long history scrolls to its oldest measurement', async ({ app, page }) => {
+  const rows = Array.from({ length: 40 }, (_, index) => [
+    index * 30,
+    { ferritin: `${index + 20}` },
+  ]);
+  await openTrend(app, 'ferritin', { drawSet: buildDraws(app.today, rows) });
+  await getChart(app).hover();
+
+  await expect(async () => {
+    await page.mouse.wheel(0, 1000);
+    expect(await app.getButton(/^59 ng\/mL, /).isVisible()).toBe(true);
+  }).toPass();
+});
+
 test.describe('user report 6: fT4 1.2 ng/dL, then 15.4 pmol/L', () => {
   function openFreeT4Trend(app: AppDriver) {
     const drawSet = buildDraws(app.today, [

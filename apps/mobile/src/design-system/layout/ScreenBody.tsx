@@ -26,6 +26,8 @@ export interface ScreenContentProps<Item> {
     | 'renderItem'
     | 'keyExtractor'
     | 'getItemType'
+    | 'onEndReached'
+    | 'onEndReachedThreshold'
     | 'ListEmptyComponent'
     | 'ListFooterComponent'
   >;

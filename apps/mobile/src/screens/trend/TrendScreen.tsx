@@ -20,11 +20,15 @@ import { TrendActions } from './TrendActions';
 import { UnitNotice } from './UnitNotice';
 import { useTrend } from './useTrend';
 
+/** FlashList mounts a viewport of rows even when the chart pushes them out of view. */
+const INITIAL_ROW_COUNT = 8;
+
 export function TrendScreen({ route }: ScreenProps<'Trend'>): ReactNode {
   const { labValueId } = route.params;
   const { t, formatDate } = useI18n();
   const getLabValueName = useLabValueName();
   const [period, setPeriod] = useState<TrendPeriod>('all');
+  const [isListComplete, setIsListComplete] = useState(false);
   const { latest, measurements, chart } = useTrend(labValueId, period);
   const name = getLabValueName(labValueId);
 
@@ -46,7 +50,9 @@ export function TrendScreen({ route }: ScreenProps<'Trend'>): ReactNode {
       title={name}
       actions={<TrendActions labValueId={labValueId} />}
       list={{
-        data: measurements,
+        data: isListComplete ? measurements : measurements.slice(0, INITIAL_ROW_COUNT),
+        onEndReached: () => setIsListComplete(true),
+        onEndReachedThreshold: 0.25,
         keyExtractor: ({ result }) => result.id,
         renderItem: ({ item, index }) => (
           <GroupedRow isFirst={index === 0} isLast={index === measurements.length - 1}>
