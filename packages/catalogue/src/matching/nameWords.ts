@@ -46,6 +46,7 @@ const SYNONYMS = [
   'min minuten minutes minutos',
   '1 1a 1st 1ra 1era primera erste first',
   'aminotransferase transferase transaminase',
+  'cyclisch cycl zykl',
   'direct dir',
   'indirect indir ind',
   'corrected korrigiert korr corregido corr adjusted',
@@ -66,7 +67,7 @@ function createCanonicalSet(words: string): Set<string> {
 const NEUTRAL_STEMS = createStemSet(
   `serum ser srm plasma plas pla san suero sérico plasmático sangre sanguíneo blood blut vollblut whole
    edta naf fluorid fluoride citrat heparin hep venös venous venosa kapillär
-   im in en de del la el los of the by por nach mit using with method methode método test
+   im in en de del la el los of the by por nach gegen gg contra against mit using with method methode método test
    level levels nivel wert spiegel determinación dosaje dosificación bestimmung measurement
    formel equation ecuación abbreviated observation unidades units est estimación estimation
    lvl result estimate abschätzung estandarizado kompensiert compensado homogen mikr hämolysat

@@ -25,6 +25,7 @@ const WHOLE_UNITS = new Map<string, UnitReading>([
     'percent',
   ].map((spelling): [string, UnitReading] => [spelling, PERCENT]),
   ['‰', { dimension: 'fraction', exponent: -3 }],
+  ['o/oo', { dimension: 'fraction', exponent: -3 }],
   ['promille', { dimension: 'fraction', exponent: -3 }],
   ['l/l', { dimension: 'fraction', exponent: 0 }],
   ...['mmnw', 'mmin1hr', 'mmat1hr', 'mm1ahora'].map((spelling): [string, UnitReading] => [
@@ -46,9 +47,11 @@ function normalizeUnit(unit: string): string {
     .replace(/\{[^}]*\}|[\s[\]()]|\*+$/g, '')
     .replace(/μ|micro|mc(?=g|l|mol|iu|u)/g, 'u')
     .replace(/^[x×*·](?=10)/, '')
+    .replace(/^[x×]?e(?=\d+\/)/, '10e')
     .replace(/^(?:x|por|p[./])(?=campo|mm3|ul)/, '/')
     .replace(/mol\/(?:l[*·x/]?s|s[*·x/]?l)$/, 'kat/l')
-    .replace(/(?<=min)(?:\/|per|pro|x)?1[.,]?73?(?:m\^?2|qm|sq\.?m|m)?(?:kof?|sc)?/, '')
+    .replace(/(?<=min|ml\/s)(?:\/|per|pro|x)?1[.,]?73?(?:m\^?2|qm|sq\.?m|m)?(?:kof?|sc)?/, '')
+    .replace(/(?<=min)\/(?:bsa|kof)$|(?<=^pg)\/zelle$/, '')
     .replace(/(?<=mol)hb$|(?<=g)alb(?=\/)/, '')
     .replace(/(?:creatinine?|creatinina|kreatinin|[ck]reat?|(?<=\/m?g|mol)cr|h2o|stuhl)\.?$/, '')
     .replace(/\.|\^(?=3$)/g, '');

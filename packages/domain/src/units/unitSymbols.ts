@@ -34,6 +34,7 @@ const OTHER_SYMBOLS: [spellings: string[], dimension: string, exponent: number][
       'cells',
       'cell',
       'cel',
+      'cels',
       'celulas',
       'zellen',
       'ery',
@@ -53,8 +54,8 @@ const OTHER_SYMBOLS: [spellings: string[], dimension: string, exponent: number][
   // "mil" is a thousand in Spanish and a million in English.
   [['m', 'mio', 'mil', 'mill', 'million', 'millions', 'millon', 'millones'], COUNT, 6],
   // Reports do not keep G (giga) and g (gram) apart.
-  [['g', 'gpt', 'giga', 'mrd', 'mia'], COUNT, 9],
-  [['t', 'tpt', 'tera'], COUNT, 12],
+  [['g', 'gpt', 'giga', 'mrd', 'mia', 'bil'], COUNT, 9],
+  [['t', 'tpt', 'tera', 'tril'], COUNT, 12],
   [['s', 'sec', 'secs', 'sek', 'seg', 'segs', 'second', 'seconds', 'sekunden', 'segundos'], 's', 0],
   [['min'], 'min', 0],
   [

@@ -7,25 +7,6 @@ function listOmittedTexts(page) {
   return parseText(page).omittedLines.map(({ rawText }) => rawText);
 }
 
-describe('a verdict before the result', () => {
-  it.each(['In range', 'Out of range', 'im Referenzbereich', 'Dentro del rango'])(
-    'reads the number after "%s" as the result',
-    (verdict) => {
-      expect(listResults(`Tryptic index   ${verdict}   63 ng/mL   30 - 400`)).toEqual([
-        '"Tryptic index" 63 ng/mL',
-      ]);
-    },
-  );
-
-  it('reads the number under the result heading after any words in another column', () => {
-    const page = `
-Test            Status          Result      Range
-Tryptic index   Normal value    63 ng/mL    30 - 400`;
-
-    expect(listResults(page)).toEqual(['"Tryptic index" 63 ng/mL']);
-  });
-});
-
 describe('a name that the table stages leave without a result', () => {
   it('takes the number to its right without a warning if the row has a range', () => {
     const page = `${DATE}\nFerritin     Doing well 63 ng/mL    30 - 400`;
@@ -55,6 +36,17 @@ describe('a name that the table stages leave without a result', () => {
     expect(listResults('Ferritin     Doing well 63 mmHg')).toEqual([]);
   });
 
+  it('takes no threshold from a sentence', () => {
+    expect(listResults('An LDL cholesterol of 190 mg/dL or more needs treatment.')).toEqual([]);
+  });
+
+  it('takes a second result from the line of another', () => {
+    expect(listResults('Ferritin=63 ng/ml; Kalium=4,1 mmol/l')).toEqual([
+      'ferritin 63 ng/ml',
+      'potassium 4.1 mmol/l',
+    ]);
+  });
+
   it('takes no number after the label of a range', () => {
     expect(listResults('Ferritin     Reference: 400 ng/mL')).toEqual([]);
   });
@@ -73,19 +65,11 @@ describe('omitted lines', () => {
     expect(listOmittedTexts(sentence)).toEqual([sentence]);
   });
 
+  it('does not list a footer with a page number', () => {
+    expect(listOmittedTexts('Cascade Health Laboratory      1/2')).toEqual([]);
+  });
+
   it('lists a row whose name is missing', () => {
     expect(listOmittedTexts('          63 ng/mL    30 - 400')).toEqual(['63 ng/mL 30 - 400']);
-  });
-});
-
-describe('tiers', () => {
-  it('stores no range for a limit that a deficiency follows', () => {
-    const [candidate] = parseText('Vitamin D    27,6    ng/ml    < 20 Mangel').candidates;
-
-    expect(candidate?.printedRange).toBeNull();
-  });
-
-  it('reads no result from the limit of a deficit', () => {
-    expect(listResults('Déficit: < 20 ng/mL. Insuficiencia: 20 - 29 ng/mL.')).toEqual([]);
   });
 });

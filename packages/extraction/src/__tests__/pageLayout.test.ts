@@ -120,3 +120,18 @@ describe('page layout', () => {
     ]);
   });
 });
+
+describe('lab values as columns', () => {
+  it('gives each column its own unit', () => {
+    const page = `
+Parameter    Ferritin    Kalium     CRP
+Ergebnis     63          4,1        2,1
+Einheit      ng/ml       mmol/l     mg/l`;
+
+    expect(listResults(page)).toEqual([
+      'ferritin 63 ng/ml',
+      'potassium 4.1 mmol/l',
+      'crp 2.1 mg/l',
+    ]);
+  });
+});

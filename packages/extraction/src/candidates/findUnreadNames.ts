@@ -19,6 +19,8 @@ const MAX_NAME_WORD_COUNT = 6;
 /** The words between a name and its result in "Your ferritin is 63 ng/mL". */
 const STATEMENT =
   / (?:is|was|of|at|came back at|(?:ist|war|beträgt|betrug|von|mit|(?:liegt|lag)(?: bei)?)|(?:(?:es|fue|era) )?de|es|fue|está en)$/i;
+/** The words after the number in "An LDL of 190 mg/dL or more". */
+const THRESHOLD_SUFFIX = /^(?:or|oder|o) /i;
 
 function findNameInSentence(text: string): string | undefined {
   if (!STATEMENT.test(text)) return undefined;
@@ -30,8 +32,9 @@ function listNames(record: ReportRecord): UnreadName[] {
   const { cells } = record.row.line;
   return cells.flatMap((cell, index): UnreadName[] => {
     if (cell.kind !== 'text') return [];
-    const precedesNumber = cells[index + 1]?.kind === 'number';
-    const statedName = precedesNumber ? findNameInSentence(cell.text) : undefined;
+    const nextText = cells.slice(index + 1).find(({ kind }) => kind === 'text')?.text ?? '';
+    const precedesResult = cells[index + 1]?.kind === 'number' && !THRESHOLD_SUFFIX.test(nextText);
+    const statedName = precedesResult ? findNameInSentence(cell.text) : undefined;
     if (statedName !== undefined) return [{ text: statedName, cell, record, isStated: true }];
     if (!isNameCell(cell)) return [];
     const text = cell === record.row.nameCell ? record.name : cell.text;

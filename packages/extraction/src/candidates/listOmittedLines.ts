@@ -10,12 +10,14 @@ import type { Reading } from './reading.ts';
 
 /** In font sizes: the space between a name and a number beneath it. */
 const MAX_LINE_GAP = 3;
+/** "1/2" in a footer is spelled like a titre. */
+const PAGE_NUMBER = /^\d ?\/ ?\d$/;
 
 /** A word such as "negative" within a sentence is not a result. */
 function hasKnownTextResult(cells: Cell[]): boolean {
-  return cells.some(
-    (cell) => cell.kind === 'textResult' && (cell.startsSegment || cell === cells.at(-1)),
-  );
+  return cells
+    .filter((cell) => cell.kind === 'textResult' && !PAGE_NUMBER.test(cell.text))
+    .some((cell) => cell.startsSegment || cell === cells.at(-1));
 }
 
 /** Whether a word or an interval, as in "2-4", stands where the number would. */

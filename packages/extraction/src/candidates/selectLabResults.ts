@@ -1,5 +1,5 @@
 import { acceptsUnit } from '@venula/catalogue';
-import { hasComparator } from '../cells/cell.ts';
+import { isLimitCell } from '../cells/cell.ts';
 import { isResultLabel } from '../cells/vocabulary.ts';
 import { isNonAnalyteName } from './nonAnalyteNames.ts';
 import type { Reading } from './reading.ts';
@@ -58,7 +58,7 @@ function isTierRow({ record, result, comparator, unit }: Reading): boolean {
   const isLabelled = record.row.cells.some((cell) => isResultLabel(cell.text));
   if (record.row.name === '') return !hasOwnUnit && !isLabelled && !result.range?.unit;
   if (result.isInResultPosition && unit !== '') return false;
-  const cells = record.row.cells.filter((cell) => cell.kind === 'range' || hasComparator(cell));
+  const cells = record.row.cells.filter(isLimitCell);
   return cells.length > 2 || (!result.isInResultPosition && unit === '');
 }
 

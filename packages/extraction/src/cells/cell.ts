@@ -38,6 +38,10 @@ export function hasComparator(cell: Cell): boolean {
   return cell.kind === 'number' && !isPlainNumber(cell);
 }
 
+export function isLimitCell(cell: Cell): boolean {
+  return cell.kind === 'range' || hasComparator(cell);
+}
+
 /** "Normal" is a text result on its own, and a verdict beside a number or a range. */
 export function isNormalWord(cell: Cell): boolean {
   return cell.kind === 'textResult' && /^norm/i.test(cell.text);

@@ -1,5 +1,5 @@
 import { foldText } from '@venula/domain';
-import { hasComparator, type Cell } from '../cells/cell.ts';
+import { hasComparator, isLimitCell, type Cell } from '../cells/cell.ts';
 import { isRangeLabel } from '../cells/vocabulary.ts';
 import type { Columns } from '../tables/inferColumns.ts';
 import { findLabel, findUnitAfter, getUnitText } from './rowCells.ts';
@@ -59,7 +59,7 @@ export function findRanges(cells: Cell[], resultCells: Cell[], columns: Columns)
   if (lastLimit !== undefined) return [createRangeText(lastLimit, joinLimits(low, high))];
 
   return otherCells.flatMap((cell) => {
-    if (cell.kind === 'range' || hasComparator(cell)) return [createRangeText(cell, cell.text)];
+    if (isLimitCell(cell)) return [createRangeText(cell, cell.text)];
     // Some practice systems print an upper limit as "- 50" or "-50".
     const hasDash = cell.text.startsWith('-') || cells[cells.indexOf(cell) - 1]?.text === '-';
     const isLimit = cell.kind === 'number' && hasDash && columns.get(cell)?.role !== 'other';

@@ -4,7 +4,12 @@ import { isRangeLabel } from '../cells/vocabulary.ts';
 import type { DateMentions } from '../dates/findDateMentions.ts';
 import { inferColumns, type Columns } from '../tables/inferColumns.ts';
 import type { Table } from '../tables/splitTables.ts';
-import { completeFromDetails, completeFromResult, listDetailRows } from './completeResult.ts';
+import {
+  completeFromDetails,
+  completeFromResult,
+  completeUnitFromTiers,
+  listDetailRows,
+} from './completeResult.ts';
 import type { TableContext } from './findResultDate.ts';
 import { completeQualifier, findContinuedRecord } from './inheritName.ts';
 import { mergeRangeCells } from './mergeRangeCells.ts';
@@ -31,12 +36,15 @@ function isTableRow({ name, cells }: Row): boolean {
   return isLabValueName(name) || cells.some((cell) => cell.startsSegment && cell.kind !== 'text');
 }
 
-/** "Normal" beside a range is a verdict, and "negativ" in the column of ranges a reference. */
+/** "Normal" beside a range is a verdict, and "negativ" after a range or in their column a reference. */
 function hasTextResult(row: Row, columns: Columns): boolean {
   const hasRange = row.cells.some((cell) => cell.kind === 'range' || isRangeLabel(cell.text));
-  return row.cells.some((cell) => {
+  return row.cells.some((cell, index) => {
     const isVerdict = isNormalWord(cell) && (hasRange || row.name === '');
-    return cell.kind === 'textResult' && !isVerdict && columns.get(cell)?.role !== 'range';
+    const isTier = !cell.startsSegment && row.cells[index - 1]?.kind === 'range';
+    return (
+      cell.kind === 'textResult' && !isVerdict && !isTier && columns.get(cell)?.role !== 'range'
+    );
   });
 }
 
@@ -61,7 +69,9 @@ function completeRecord(
   const { columns } = record.table;
   const { name, pieces } = resolveName(context, record.row);
   const detailRows = listDetailRows(context, record.row, pieces);
-  record.results = record.results.map((result) => completeFromDetails(result, detailRows, columns));
+  record.results = record.results
+    .map((result) => completeFromDetails(result, detailRows, columns))
+    .map((result) => completeUnitFromTiers(result, record.row, context));
 
   // A method can stand between a result and the previous one beneath it.
   const isOnlyPrevious =

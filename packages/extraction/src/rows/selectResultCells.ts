@@ -1,5 +1,11 @@
 import { areUnitsEquivalent } from '@venula/domain';
-import { hasComparator, isNormalWord, isPlainNumber, type Cell } from '../cells/cell.ts';
+import {
+  hasComparator,
+  isLimitCell,
+  isNormalWord,
+  isPlainNumber,
+  type Cell,
+} from '../cells/cell.ts';
 import type { ColumnRole } from '../tables/headingVocabulary.ts';
 import type { Columns } from '../tables/inferColumns.ts';
 import { listRowNumbers } from './listRowNumbers.ts';
@@ -40,7 +46,7 @@ function isLimitBeforeResult({ cells }: Row, cell: Cell, numbers: Cell[]): boole
 /** A result on a gauge, or in columns headed "Low", "Normal" and "High", lies where limits do. */
 function isDisplacedResult({ name, cells }: Row, cell: Cell, numbers: Cell[]): boolean {
   const [onlyNumber, otherNumber] = numbers.filter(isPlainNumber);
-  const hasRange = cells.some((other) => other.kind === 'range' || hasComparator(other));
+  const hasRange = cells.some(isLimitCell);
   const hasTextResult = cells.some((other) => other.kind === 'textResult' && !isNormalWord(other));
   return (
     name !== '' && cell === onlyNumber && otherNumber === undefined && hasRange && !hasTextResult

@@ -23,8 +23,13 @@ function inheritDateHeadings(headings: Heading[], previousHeadings: Heading[]): 
 function getContinuedHeadings(table: Table | undefined, firstLine: Line | undefined): Heading[] {
   const lastLine = table?.lines.at(-1);
   if (table === undefined || lastLine === undefined || firstLine === undefined) return [];
+  if (lastLine.pageNumber === firstLine.pageNumber) {
+    // The unit of a column does not hold for the panel beside it.
+    const isBeside = firstLine.top < lastLine.bottom;
+    return table.headings.filter(({ unit }) => !isBeside || unit === undefined);
+  }
   const hasOcrCells = [...lastLine.cells, ...firstLine.cells].some(isOcrCell);
-  return lastLine.pageNumber === firstLine.pageNumber || !hasOcrCells ? table.headings : [];
+  return hasOcrCells ? [] : table.headings;
 }
 
 /** A range under "Result" and a number under "Range" show that another table has begun. */
