@@ -14,6 +14,7 @@ import { describe, expect, it } from 'vitest';
 import { buildPdf, drawRow } from '../../test/buildPdf.ts';
 import { formatResult, TODAY } from '../../test/parseText.ts';
 import { extractReport } from '../index.ts';
+import { listPageSources } from '../pages/listPageSources.ts';
 
 const ROW = ['Ferritin', '112', 'ng/ml', '30 - 400'];
 
@@ -62,6 +63,15 @@ describe('the text of a PDF', () => {
     });
 
     expect(results).toEqual(['ferritin 112 ng/ml']);
+  });
+
+  it('sends a page of singly positioned, spaced letters to OCR', async () => {
+    const pdf = await buildPdf((page) => {
+      const letters = [...'Entnahme: 18.11.2025 Ferritin 112 ng/ml 30 - 400 Kalium 4,2'];
+      letters.forEach((letter, index) => page.drawText(letter, { x: 50 + 9 * index, y: 700 }));
+    });
+
+    expect(await listPageSources([pdf])).toMatchObject([{ kind: 'image' }]);
   });
 
   it('reads a result in a form field', async () => {

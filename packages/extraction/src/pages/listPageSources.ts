@@ -17,6 +17,18 @@ const MAX_UNDECODABLE_WORD_SHARE = 0.3;
 /** Control and private-use characters, which a font without a Unicode mapping yields. */
 const UNDECODABLE_CHARACTER = /[\p{Cc}\p{Co}\ufffd]/u;
 
+const MAX_FRAGMENT_LENGTH = 2;
+const MAX_FRAGMENT_SHARE = 0.9;
+
+/** Letters that are positioned singly, and spaced or overprinted, do not join into the true words. */
+function isFragmented(tokens: TextToken[]): boolean {
+  const fragments = tokens.filter((token) => token.text.length <= MAX_FRAGMENT_LENGTH);
+  return (
+    tokens.length > MAX_SCAN_STAMP_WORD_COUNT &&
+    fragments.length > tokens.length * MAX_FRAGMENT_SHARE
+  );
+}
+
 function assertAtMost(count: number, limit: number, code: ExtractionError['code']): void {
   if (count > limit) throw new ExtractionError(code, `${code}: limit ${limit}, received ${count}`);
 }
@@ -24,6 +36,7 @@ function assertAtMost(count: number, limit: number, code: ExtractionError['code'
 async function needsOcr(file: Uint8Array, pageNumber: number, tokens: TextToken[]) {
   const undecodableTokens = tokens.filter((token) => UNDECODABLE_CHARACTER.test(token.text));
   if (undecodableTokens.length > tokens.length * MAX_UNDECODABLE_WORD_SHARE) return true;
+  if (isFragmented(tokens)) return true;
   return tokens.length <= MAX_SCAN_STAMP_WORD_COUNT && hasRasterContent(file, pageNumber);
 }
 
