@@ -10,18 +10,20 @@ export function ConfirmDialog({ state }: { state: ConfirmState }): ReactNode {
   const { request, isOpen, submitAnswer } = state;
   if (request === null) return null;
 
-  const footer = (
+  const confirmProps = { label: request.confirmLabel, onPress: () => submitAnswer(true) };
+  const cancelProps = {
+    label: request.cancelLabel ?? t('common.cancel'),
+    onPress: () => submitAnswer(false),
+  };
+  const footer = request.isCancelPreferred ? (
     <>
-      <Button
-        label={request.confirmLabel}
-        variant={request.isDestructive ? 'destructive' : 'primary'}
-        onPress={() => submitAnswer(true)}
-      />
-      <Button
-        label={request.cancelLabel ?? t('common.cancel')}
-        variant="plain"
-        onPress={() => submitAnswer(false)}
-      />
+      <Button {...cancelProps} variant="primary" />
+      <Button {...confirmProps} variant="plain" />
+    </>
+  ) : (
+    <>
+      <Button {...confirmProps} variant={request.isDestructive ? 'destructive' : 'primary'} />
+      <Button {...cancelProps} variant="plain" />
     </>
   );
   return (

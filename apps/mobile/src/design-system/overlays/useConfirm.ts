@@ -6,6 +6,8 @@ interface ConfirmRequest {
   confirmLabel: string;
   cancelLabel?: string;
   isDestructive?: boolean;
+  /** Makes the cancel button the primary one, for a confirmation that overrides a warning. */
+  isCancelPreferred?: boolean;
 }
 
 /** Resolves to true if the user confirms, and to false if they cancel or dismiss the dialog. */

@@ -27,6 +27,7 @@ export function useWarningPrompt(
       message: paragraphs.join('\n\n'),
       confirmLabel: t('editor.warning.confirm'),
       cancelLabel: t('editor.warning.cancel'),
+      isCancelPreferred: true,
     });
     if (!isConfirmed) focusEntry(entries.findIndex((entry) => findEntryWarning(entry) !== null));
     return isConfirmed;
