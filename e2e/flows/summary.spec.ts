@@ -7,7 +7,6 @@ import { startTestServer } from '../support/testServer.ts';
 
 const test = baseTest.extend({
   model: [
-    // eslint-disable-next-line no-empty-pattern -- Playwright reads the dependencies from the pattern.
     async ({}, use) => {
       const model = await startLanguageModelServer();
       await use(model);

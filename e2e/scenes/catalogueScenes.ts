@@ -19,7 +19,7 @@ export const catalogueScenes: Scene[] = [
   { name: 'catalogue', isMain: true, open: (app) => openCatalogue(app) },
   {
     name: 'catalogue-search',
-    async open(app) {
+    async open(app: AppDriver): Promise<void> {
       await openVisitorCatalogue(app);
       await searchCatalogue(app, 'vitamin');
       await app.getButton(/B12/).first().waitFor();
@@ -27,7 +27,7 @@ export const catalogueScenes: Scene[] = [
   },
   {
     name: 'catalogue-no-match',
-    async open(app) {
+    async open(app: AppDriver): Promise<void> {
       await openCatalogue(app);
       await searchCatalogue(app, 'Zonulin');
       await app.getText(app.t('catalogue.noMatch.title')).waitFor();
@@ -35,7 +35,7 @@ export const catalogueScenes: Scene[] = [
   },
   {
     name: 'category',
-    async open(app) {
+    async open(app: AppDriver): Promise<void> {
       await openVisitorCatalogue(app);
       await app.getButton(/^(Blood count|Blutbild|Hemograma), /).click();
       await app
@@ -47,21 +47,21 @@ export const catalogueScenes: Scene[] = [
   {
     name: 'lab-value',
     isMain: true,
-    async open(app) {
+    async open(app: AppDriver): Promise<void> {
       await openCatalogue(app, { draws: [buildDraw()] });
       await openLabValue(app, 'ferritin');
     },
   },
   {
     name: 'lab-value-visitor',
-    async open(app) {
+    async open(app: AppDriver): Promise<void> {
       await openVisitorCatalogue(app);
       await openLabValue(app, 'transferrin-saturation');
     },
   },
   {
     name: 'lab-value-own-range',
-    async open(app) {
+    async open(app: AppDriver): Promise<void> {
       await openCatalogue(app, { overrides: [buildRangeOverride()] });
       await openLabValue(app, 'ferritin');
       await app.pressButton(app.t('catalogue.override.edit'));
@@ -70,7 +70,7 @@ export const catalogueScenes: Scene[] = [
   },
   {
     name: 'custom-value-editor',
-    async open(app) {
+    async open(app: AppDriver): Promise<void> {
       const customValue = buildCustomLabValue();
       const results = [buildResult({ labValueId: null, customLabValueId: customValue.id })];
       await openCatalogue(app, {

@@ -18,7 +18,7 @@ export const contextScenes: Scene[] = [
   { name: 'context-empty', open: openEmptyContext },
   {
     name: 'context-editor',
-    async open(app) {
+    async open(app: AppDriver): Promise<void> {
       await openDemoContext(app);
       await app.pressButton(/^Levothyroxine, /);
       await app.getButton(app.t('context.editor.endToday')).waitFor();
@@ -26,7 +26,7 @@ export const contextScenes: Scene[] = [
   },
   {
     name: 'context-editor-suggestions',
-    async open(app) {
+    async open(app: AppDriver): Promise<void> {
       await openEmptyContext(app);
       await app.pressButton(app.t('context.add'));
       await app.getField(app.t('context.editor.textLabel.medication')).fill('met');

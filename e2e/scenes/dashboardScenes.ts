@@ -1,4 +1,5 @@
 import { buildDraws } from '../support/buildDraws.ts';
+import type { AppDriver } from '../support/appDriver.ts';
 import type { Scene } from './scene.ts';
 
 const ABNORMAL_RESULTS = {
@@ -18,7 +19,7 @@ export const dashboardScenes: Scene[] = [
   {
     name: 'dashboard',
     isMain: true,
-    async open(app) {
+    async open(app: AppDriver): Promise<void> {
       await app.openWithDemoRecord();
       await app.getText(app.t('dashboard.latestDraw')).waitFor();
     },
@@ -26,14 +27,14 @@ export const dashboardScenes: Scene[] = [
   {
     name: 'dashboard-empty',
     isMain: true,
-    async open(app) {
+    async open(app: AppDriver): Promise<void> {
       await app.openSignedIn();
       await app.getText(app.t('dashboard.empty.title')).waitFor();
     },
   },
   {
     name: 'dashboard-offline-many-abnormal',
-    async open(app) {
+    async open(app: AppDriver): Promise<void> {
       await app.openSignedIn({ drawSet: buildDraws(app.today, [[3, ABNORMAL_RESULTS]]) });
       await app.getText(app.t('dashboard.latestDraw')).waitFor();
       await app.setOffline(true);
@@ -43,10 +44,19 @@ export const dashboardScenes: Scene[] = [
   {
     name: 'all-values',
     isMain: true,
-    async open(app) {
+    async open(app: AppDriver): Promise<void> {
       await app.openWithDemoRecord();
       await app.page.getByRole('button', { name: app.t('dashboard.allValues.title') }).click();
       await app.page.getByRole('searchbox').waitFor();
+    },
+  },
+  {
+    name: 'all-values-no-match',
+    async open(app: AppDriver): Promise<void> {
+      await app.openWithDemoRecord();
+      await app.page.getByRole('button', { name: app.t('dashboard.allValues.title') }).click();
+      await app.page.getByRole('searchbox').fill('Zonulin');
+      await app.getText(app.t('dashboard.allValues.noMatchTitle')).waitFor();
     },
   },
 ];

@@ -30,7 +30,7 @@ export const summaryScenes: Scene[] = [
   {
     name: 'summary',
     isMain: true,
-    async open(app) {
+    async open(app: AppDriver): Promise<void> {
       await openEmptySummary(app);
       await app.pressButton(app.t('summary.generate'));
       await app.getButton(app.t('summary.generateAgain')).waitFor();
@@ -39,7 +39,7 @@ export const summaryScenes: Scene[] = [
   { name: 'summary-empty', open: openEmptySummary },
   {
     name: 'summary-generating',
-    async open(app) {
+    async open(app: AppDriver): Promise<void> {
       await openEmptySummary(app);
       // The handler never answers, which holds the request open.
       await app.page.route('**/summaries', () => undefined);
@@ -49,7 +49,7 @@ export const summaryScenes: Scene[] = [
   },
   {
     name: 'summary-outdated-offline',
-    async open(app) {
+    async open(app: AppDriver): Promise<void> {
       const account = await app.createAccount(buildDemoRecord(app.today));
       await storeLatestSummary(account, app.language);
       await account.sendRequest('POST', '/overrides', buildRangeOverride());

@@ -37,7 +37,7 @@ export const trendScenes: Scene[] = [
   {
     name: 'trend',
     isMain: true,
-    async open(app) {
+    async open(app: AppDriver): Promise<void> {
       await openTrend(app, 'ferritin', buildDemoRecord(app.today));
       const { width = 0 } = (await getChart(app).boundingBox()) ?? {};
       await getChart(app).click({ position: { x: width * 0.57, y: 100 } });
@@ -83,7 +83,7 @@ export const trendScenes: Scene[] = [
   }),
   {
     name: 'trend-empty-period',
-    async open(app) {
+    async open(app: AppDriver): Promise<void> {
       await openHistory(app, { labValueId: 'ferritin', results: ['62', '41'], intervalDays: 500 });
       await app.page.getByRole('radio', { name: app.t('trend.periods.1y') }).click();
       await app.getText(app.t('trend.emptyPeriod.title')).waitFor();

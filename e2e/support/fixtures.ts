@@ -16,7 +16,6 @@ export const test = baseTest.extend<TestFixtures, { server: TestServer }>({
   baseURL: process.env.PREVIEW_URL,
 
   server: [
-    // eslint-disable-next-line no-empty-pattern -- Playwright reads the dependencies from the pattern.
     async ({}, use) => {
       const server = await startTestServer();
       await use(server);
