@@ -23,7 +23,9 @@ export function Sparkline({ history, width = 170 }: SparklineProps): ReactNode {
   if (lastPoint === undefined) return null;
 
   const { verdict, result } = lastPoint.measurement;
-  const markerColor = getVerdictColor(verdict, colors);
+  // The verdict colour of an earlier point would read as the verdict of the row's result.
+  const isLatest = lastPoint.measurement === history.at(-1);
+  const markerColor = isLatest ? getVerdictColor(verdict, colors) : colors.accent;
   const limitsPath = points
     .filter(({ measurement }) => measurement.result.comparator !== null)
     .map((point) => getMarkerPath(point, LIMIT_RADIUS))

@@ -1,4 +1,4 @@
-import { createSeries, getEpochDay, haveSameBounds, type Measurement } from '@venula/domain';
+import { getEpochDay, haveSameBounds, selectSeries, type Measurement } from '@venula/domain';
 import type { ChartPoint } from './chartPaths';
 
 export const SPARKLINE_HEIGHT = 56;
@@ -18,12 +18,15 @@ function createScale(values: number[], fallbackFraction: number): (value: number
   return (value) => (span === 0 ? fallbackFraction : (value - min) / span);
 }
 
-/** Plots the measurements of `history` (oldest first) that are in the unit of the latest one. */
+/**
+ * Plots the same series of `history` (oldest first) as the trend. The time axis ends at the latest
+ * measurement, so the line stops short of the edge if that one is in another unit.
+ */
 export function getSparklineGeometry(history: Measurement[], width: number): SparklineGeometry {
-  const latest = history.at(-1);
-  if (latest === undefined) return { points: [], bands: [] };
+  const series = selectSeries(history);
+  if (series === null) return { points: [], bands: [] };
 
-  const { measurements, isInDefinitionUnit } = createSeries(history, latest);
+  const { measurements, isInDefinitionUnit } = series;
   const rangeChanges = measurements.filter(
     ({ range }, index) =>
       isInDefinitionUnit && !haveSameBounds(range, measurements[index - 1]?.range ?? null),
@@ -36,7 +39,7 @@ export function getSparklineGeometry(history: Measurement[], width: number): Spa
     0.5,
   );
   const scaleDay = createScale(
-    measurements.map(({ draw }) => getEpochDay(draw.date)),
+    [...measurements, ...history.slice(-1)].map(({ draw }) => getEpochDay(draw.date)),
     1,
   );
 

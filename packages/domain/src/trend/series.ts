@@ -11,7 +11,7 @@ export interface Series {
 }
 
 /** Returns the measurements of `history` that are in the unit of `reference`, one of them. */
-export function createSeries(history: Measurement[], reference: Measurement): Series {
+function createSeries(history: Measurement[], reference: Measurement): Series {
   const isInDefinitionUnit = reference.verdict !== 'unit_differs';
   return {
     unit: isInDefinitionUnit ? reference.definition.unit : reference.result.unit,

@@ -30,7 +30,17 @@ it('leaves out a point in another unit than the latest', () => {
   expect(getSparklineGeometry(history, WIDTH).points).toHaveLength(1);
 });
 
-it('has no band when the latest unit differs from the range', () => {
+it('ends the line before the edge when the latest point is in another unit', () => {
+  const history = [
+    buildMeasurement({ date: '2025-12-28' }),
+    buildMeasurement({ date: '2025-12-30' }),
+    otherUnitMeasurement,
+  ];
+
+  expect(getSparklineGeometry(history, WIDTH).points.map(({ x }) => x)).toEqual([8, 58]);
+});
+
+it('has no band when no point is in the unit of the range', () => {
   expect(getSparklineGeometry([otherUnitMeasurement], WIDTH).bands).toEqual([]);
 });
 
