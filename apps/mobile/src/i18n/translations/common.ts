@@ -181,7 +181,7 @@ export const commonTranslations = defineTranslations({
       high: 'Alto',
       no_range: 'Sin rango',
       indeterminate: 'Indeterminado',
-      unit_differs: 'Unidad distinta',
+      unit_differs: 'Otra unidad',
     },
     sex: { female: 'Mujer', male: 'Hombre' },
     specimen: {

@@ -4,6 +4,7 @@ import { ConvertAllBanner } from '../../components/ConvertAllBanner';
 import { DeletedDraw } from '../../components/DeletedDraw';
 import { describeReasonAndFasting } from '../../components/drawText';
 import { SummaryButton } from '../../components/SummaryButton';
+import { useDateTitle } from '../../components/useDateTitle';
 import { useEvaluatedDraw, useRefresh } from '../../data';
 import {
   GroupedRow,
@@ -30,7 +31,8 @@ type ResultFilter = 'all' | 'outOfRange';
 function DrawDetail({ evaluatedDraw }: { evaluatedDraw: EvaluatedDraw }): ReactNode {
   const { draw, measurements } = evaluatedDraw;
   const localization = useI18n();
-  const { t, formatDate } = localization;
+  const { t } = localization;
+  const formatDateTitle = useDateTitle();
   const navigation = useAppNavigation();
   const refresh = useRefresh();
   const actions = useResultActions();
@@ -55,7 +57,7 @@ function DrawDetail({ evaluatedDraw }: { evaluatedDraw: EvaluatedDraw }): ReactN
 
   return (
     <StackScreen
-      title={formatDate(draw.date, 'long')}
+      title={formatDateTitle(draw.date)}
       isTitleLarge
       subtitle={describeReasonAndFasting(draw, t) || undefined}
       actions={

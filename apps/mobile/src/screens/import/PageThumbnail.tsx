@@ -26,14 +26,15 @@ export function PageThumbnail({ uri, page, onRetake, onRemove }: PageThumbnailPr
           style={IMAGE_STYLE}
         />
       </View>
-      <XStack items="center">
+      {/* The negative margins keep the label on one line at 320 pt. */}
+      <XStack mx={-6} items="center">
         <IconButton
           icon="refresh-outline"
           variant="plain"
           label={t('import.capture.retake', { page })}
           onPress={onRetake}
         />
-        <Text variant="smallStrong" text="center" flex={1} aria-hidden>
+        <Text variant="smallStrong" text="center" flex={1} mx={-6} aria-hidden>
           {label}
         </Text>
         <IconButton

@@ -1,5 +1,6 @@
 import { setGroupDate, updateGroup } from '@venula/domain';
 import type { ReactNode } from 'react';
+import { useDateTitle } from '../../components/useDateTitle';
 import { useProfile, useToday } from '../../data';
 import {
   DatePicker,
@@ -16,13 +17,14 @@ import { useI18n } from '../../i18n';
 import { GroupNotes, type GroupProps } from './GroupNotes';
 
 export function GroupHeader({ evaluatedGroup, editReview }: GroupProps): ReactNode {
-  const { t, formatDate } = useI18n();
+  const { t } = useI18n();
+  const formatDateTitle = useDateTitle();
   const { isTextLarge } = useLayout();
   const today = useToday();
   const { birthDate } = useProfile();
   const { group, includedCount } = evaluatedGroup;
   const { key, date, isSkipped, lines } = group;
-  const title = date === null ? t('review.group.noDate') : formatDate(date);
+  const title = date === null ? t('review.group.noDate') : formatDateTitle(date);
 
   function describeSelection(): string {
     if (isSkipped) return t('review.group.skipped');
