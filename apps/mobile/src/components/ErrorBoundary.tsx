@@ -1,5 +1,5 @@
 import { Component, type ReactNode } from 'react';
-import { ErrorState, Logo, PlainScreen } from '../design-system';
+import { ErrorState, Logo, PlainScreen, View } from '../design-system';
 import { useI18n } from '../i18n';
 
 /** Shows a way back into the app when a screen throws while rendering. */
@@ -20,7 +20,9 @@ function CrashScreen({ onRetry }: { onRetry: () => void }): ReactNode {
   const { t } = useI18n();
   return (
     <PlainScreen>
-      <Logo />
+      <View px="1" pb="6">
+        <Logo />
+      </View>
       <ErrorState
         title={t('common.crash.title')}
         message={t('common.crash.message')}

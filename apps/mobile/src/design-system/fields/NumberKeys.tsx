@@ -56,7 +56,7 @@ export function NumberKeys({
         ))}
       {hasMinusKey && (
         <NumberKey
-          symbol="−"
+          symbol="+/−"
           label={t('common.field.negative')}
           isChecked={isNegative}
           onPress={toggleSign}

@@ -105,7 +105,7 @@ export const authTranslations = defineTranslations({
       verifiedOnly:
         'Nur eine bestätigte Adresse erhält einen Code. So gelangen Ihre Daten nicht durch einen Tippfehler an Fremde.',
       codeSubtitle:
-        'Falls {{email}} die bestätigte Adresse eines Kontos ist, ist ein Code unterwegs.',
+        'Falls {{email}} die bestätigte Adresse eines Kontos ist, erhalten Sie dort einen Code.',
       codeRequested: 'Neuer Code angefordert',
       newPassword: 'Neues Passwort',
       signsOutDevices: 'Ein neues Passwort meldet Sie auf allen anderen Geräten ab.',

@@ -27,7 +27,6 @@ function CameraDenied({ onPickPdf }: { onPickPdf: () => void }): ReactNode {
       <Button
         label={t('import.capture.openSettings')}
         icon="settings-outline"
-        variant="secondary"
         onPress={() => void device.openSystemSettings()}
       />
       <Button
@@ -62,6 +61,7 @@ export function PhotoCaptureView({ files, onPickPdf, onRead }: PhotoCaptureViewP
       <Button
         label={t('import.capture.takePhoto')}
         icon="camera-outline"
+        variant={isCameraDenied ? 'secondary' : 'primary'}
         isBusy={isPicking}
         onPress={files.takePhoto}
       />
