@@ -21,6 +21,16 @@ export const authScenes: Scene[] = [
     },
   },
   {
+    name: 'register-invalid',
+    async open(app: AppDriver): Promise<void> {
+      await app.openAsVisitor();
+      await app.pressButton(app.t('auth.createAccount'));
+      const credentials = { email: 'patient', password: 'short' };
+      await submitCredentials(app, credentials, app.t('auth.createAccount'));
+      await app.page.getByRole('alert').first().waitFor();
+    },
+  },
+  {
     name: 'sign-in-refused',
     async open(app: AppDriver): Promise<void> {
       await app.openAsVisitor();

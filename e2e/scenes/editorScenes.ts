@@ -67,4 +67,13 @@ export const editorScenes: Scene[] = [
       await app.getButton(app.t('editor.warning.confirm')).waitFor();
     },
   },
+  {
+    name: 'draw-editor-discard',
+    async open(app: AppDriver): Promise<void> {
+      await openFilledEditor(app);
+      await getValueField(app, 'haemoglobin').fill('12');
+      await app.pressButton(app.t('common.back'));
+      await app.getText(app.t('common.discard.title')).waitFor();
+    },
+  },
 ];

@@ -42,6 +42,18 @@ export const importScenes: Scene[] = [
     },
   },
   {
+    name: 'import-camera-denied',
+    async open(app: AppDriver): Promise<void> {
+      await app.openSignedIn(WITH_CONSENT);
+      // Chromium denies every permission that the list omits.
+      await app.page.context().grantPermissions([]);
+      await openAddSheet(app);
+      await selectEntryMethod(app, 'photo');
+      await app.pressButton(app.t('import.capture.takePhoto'));
+      await app.getText(app.t('import.capture.deniedTitle')).waitFor();
+    },
+  },
+  {
     name: 'import-pages',
     isMain: true,
     async open(app: AppDriver): Promise<void> {

@@ -37,6 +37,15 @@ export const syncScenes: Scene[] = [
     },
   },
   {
+    name: 'account-loading',
+    async open(app: AppDriver): Promise<void> {
+      // The handler never answers, which holds the request open.
+      await app.page.route(`${app.server.url}/account`, () => undefined);
+      await app.openSignedIn();
+      await app.page.getByRole('progressbar').first().waitFor();
+    },
+  },
+  {
     name: 'load-error',
     async open(app: AppDriver): Promise<void> {
       await app.page.route(`${app.server.url}/account`, (route) => route.abort());
