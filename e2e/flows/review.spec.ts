@@ -5,7 +5,7 @@ import { confirmReview, getLine } from '../support/importSteps.ts';
 test('the server stores each decision of the review', async ({ app, page }) => {
   const account = await openReviewOf(app, DOUBTFUL_REPORT);
 
-  await app.pressButton('Convert all');
+  await app.pressButton('Convert');
   await app.pressButton('Edit value: Creatinine');
   await app.getField('Value').fill('0,82');
   await app.pressButton('Apply');

@@ -21,7 +21,7 @@ export function ConvertAllBanner({
       variant="neutral"
       icon="swap-horizontal"
       message={t('result.convert.offer', { count: convertibleCount })}
-      action={{ label: t('result.convert.all'), onPress: onConvert }}
+      action={{ label: t('result.convert.all', { count: convertibleCount }), onPress: onConvert }}
     />
   );
 }

@@ -19,7 +19,7 @@ export const resultTranslations = defineTranslations({
         one: '{{count}} value is in another unit and has no verdict yet.',
         other: '{{count}} values are in another unit and have no verdict yet.',
       },
-      all: 'Convert all',
+      all: { one: 'Convert', other: 'Convert all' },
       done: {
         one: '{{count}} value converted. The original is kept.',
         other: '{{count}} values converted. The originals are kept.',
@@ -44,7 +44,7 @@ export const resultTranslations = defineTranslations({
         one: '{{count}} Wert hat eine andere Einheit und ist noch nicht bewertet.',
         other: '{{count}} Werte haben eine andere Einheit und sind noch nicht bewertet.',
       },
-      all: 'Alle umrechnen',
+      all: { one: 'Umrechnen', other: 'Alle umrechnen' },
       done: {
         one: '{{count}} Wert umgerechnet. Das Original bleibt erhalten.',
         other: '{{count}} Werte umgerechnet. Die Originale bleiben erhalten.',
@@ -69,7 +69,7 @@ export const resultTranslations = defineTranslations({
         one: '{{count}} valor está en otra unidad y aún no se ha evaluado.',
         other: '{{count}} valores están en otra unidad y aún no se han evaluado.',
       },
-      all: 'Convertir todos',
+      all: { one: 'Convertir', other: 'Convertir todos' },
       done: {
         one: '{{count}} valor convertido. Se conserva el original.',
         other: '{{count}} valores convertidos. Se conservan los originales.',

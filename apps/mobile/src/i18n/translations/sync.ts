@@ -84,7 +84,7 @@ export const syncTranslations = defineTranslations({
         one: '{{count}} Änderung wurde nicht übernommen',
         other: '{{count}} Änderungen wurden nicht übernommen',
       },
-      toast: 'Eine Änderung wurde nicht übernommen',
+      toast: 'Änderung nicht übernommen',
       summaryMessage: 'Ihre Eingaben bleiben auf diesem Gerät erhalten.',
       show: 'Meine Eingaben anzeigen',
       title: 'Nicht übernommen',

@@ -83,7 +83,10 @@ export function ExtractionProgressView({
   }
 
   return (
-    <StackScreen title={t('import.title')}>
+    <StackScreen
+      title={t('import.title')}
+      footer={<Button label={t('common.cancel')} variant="secondary" onPress={onCancel} />}
+    >
       <YStack pt="6" pb="2" gap="6">
         <ReportIllustration isScanning />
         <YStack gap={2}>
@@ -125,8 +128,6 @@ export function ExtractionProgressView({
         ))}
       </ListGroup>
       <Footnote icon="lock-closed" text={t('import.privacy')} isCentered />
-      <View grow={1} />
-      <Button label={t('common.cancel')} variant="plain" onPress={onCancel} />
     </StackScreen>
   );
 }
