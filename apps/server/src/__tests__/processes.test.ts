@@ -143,7 +143,9 @@ describe('after a worker is killed', () => {
   });
 
   it('the files are deleted at the timeout, without a polling client', async () => {
-    await waitUntil(async () => expect(await countStoredFiles({ query }, killedImport.id)).toBe(0));
+    await waitUntil(async () =>
+      expect(await countStoredFiles({ query: runQuery }, killedImport.id)).toBe(0),
+    );
   });
 
   it('the import fails', async () => {
