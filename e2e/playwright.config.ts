@@ -4,7 +4,7 @@ import { findChromium } from './support/findChromium.ts';
 export default defineConfig({
   globalSetup: './support/servePreview.ts',
   fullyParallel: true,
-  workers: '75%',
+  workers: '100%',
   timeout: 90_000,
   expect: { timeout: 15_000 },
   reporter: 'list',
