@@ -15,6 +15,7 @@ describe('names', () => {
     ['Magnesium S   0,79   mmol/l', 'magnesium 0.79 mmol/l'],
     ['Sodium   钠   141   mmol/L', 'sodium 141 mmol/L'],
     ['TSH   Chemilumineszenz   1,9   mU/l', 'tsh 1.9 mU/l'],
+    ['COLESTEROL DE ALTA DENSIDAD   44.2   mg/dL', 'hdl-cholesterol 44.2 mg/dL'],
   ])('finds the name in "%s"', (line, expected) => {
     expect(listResults(line)).toEqual([expected]);
   });
