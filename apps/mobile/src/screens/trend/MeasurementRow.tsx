@@ -23,21 +23,21 @@ export function MeasurementRow({ measurement }: { measurement: Measurement }): R
       onPress={() => navigation.navigate('DrawDetail', { drawId: draw.id })}
     >
       <YStack py={13} gap={2}>
-        <XStack flexWrap="wrap" columnGap="2" rowGap="1" items="center">
-          <Text>{localization.formatDate(draw.date, 'medium')}</Text>
-          <XStack
-            grow={1}
-            shrink={1}
-            flexWrap="wrap"
-            columnGap="2"
-            items="center"
-            justify="flex-end"
-          >
+        {/* The source order is that of the label. The date shows on the left, or above if the row wraps. */}
+        <XStack
+          flexDirection="row-reverse"
+          flexWrap="wrap-reverse"
+          columnGap="2"
+          rowGap="1"
+          items="center"
+        >
+          <XStack shrink={1} flexWrap="wrap" columnGap="2" items="center" justify="flex-end">
             <ResultValue result={result} definition={definition} />
             <View minW={VERDICT_COLUMN_WIDTH} items="flex-end">
               <VerdictChip verdict={verdict} />
             </View>
           </XStack>
+          <Text grow={1}>{localization.formatDate(draw.date, 'medium')}</Text>
         </XStack>
         {originalText !== null && (
           <Text variant="small" color="textSecondary">
