@@ -1,6 +1,7 @@
 import type { LabValue } from '../schema.ts';
 import { findLabValuesByStems, isInVocabulary } from './findByName.ts';
 import { findLabValuesByParts, splitRemarks } from './findByParts.ts';
+import { hasOnlyOwnIdentifiers } from './identifiers.ts';
 import { isDistinguishingStem, listStems } from './nameWords.ts';
 
 /** A shorter word after a name is a letter or a number that identifies another analyte. */
@@ -19,8 +20,10 @@ function findContainedLabValues(name: string): LabValue[] {
 }
 
 function hasOnlyOwnQualifiers(text: string, labValue: LabValue): boolean {
-  return listStems(text).every(
-    (stem) => !isDistinguishingStem(stem) || isInVocabulary(labValue, stem),
+  const qualifiers = listStems(text).filter(isDistinguishingStem);
+  return (
+    qualifiers.every((stem) => isInVocabulary(labValue, stem)) &&
+    hasOnlyOwnIdentifiers(text, labValue)
   );
 }
 

@@ -8,7 +8,7 @@ const BLOOD_ABBREVIATION =
 
 /** A code after the name, as in "Zink S". After these nouns a letter names another analyte. */
 const SPECIMEN_CODE =
-  /(?<!(?:[Pp]rote[ií]n|PROTE[IÍ]N|globin|GLOBIN|itamin|ITAMIN|Vit\.?|Apo|Hb)[aeA]?) (?:[SPE]|SE|EB|HB|HP|CP|EP|VB|NF)(?=,|$)/;
+  /(?<!(?:[Pp]rote[ií]n|PROTE[IÍ]N|moglobin|MOGLOBIN|itamin|ITAMIN|Vit\.?|Apo|Hb)[aeA]?) (?:[SPE]|SE|EB|HB|HP|CP|EP|VB|NF)(?=,|$)/;
 
 /** Without spaces, these titles would equal "Vitamin E", "Vitamin A" and "Protein S". */
 const PLURAL_TITLE = /^(?:vitamin[ae]|proteins)\W*$/i;

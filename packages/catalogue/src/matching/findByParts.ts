@@ -5,6 +5,7 @@ import {
   isInVocabulary,
   removeBloodAbbreviation,
 } from './findByName.ts';
+import { hasOtherSeriesNumber } from './identifiers.ts';
 import { isDistinguishingStem, isOptionalStem, isTimeStem, listStems } from './nameWords.ts';
 
 const MAX_STEM_COUNT = 12;
@@ -49,8 +50,10 @@ function applyRemark(matches: LabValue[], head: string, remark: string): LabValu
   const remarkMatches = findLabValuesByPart(remark);
   if (remarkMatches.length > 0) return intersectLabValues(matches, remarkMatches);
   const qualifiers = listStems(remark).filter(isDistinguishingStem);
-  return matches.filter((labValue) =>
-    qualifiers.every((stem) => !isTimeStem(stem) && isInVocabulary(labValue, stem)),
+  return matches.filter(
+    (labValue) =>
+      !hasOtherSeriesNumber(remark, labValue) &&
+      qualifiers.every((stem) => !isTimeStem(stem) && isInVocabulary(labValue, stem)),
   );
 }
 

@@ -14,6 +14,11 @@ import {
   findLabValuesByVocabulary,
 } from './findBySimilarName.ts';
 import {
+  hasOtherFinalLetter,
+  hasOtherSeriesNumber,
+  removeUnidentifiedCandidates,
+} from './identifiers.ts';
+import {
   getSpecimenGroup,
   isWholeBloodVariant,
   splitSpecimen,
@@ -105,7 +110,9 @@ const APPROXIMATIONS: {
 /** An approximate name needs a fitting unit: Kalium and Kalzium differ by one edit. */
 function matchApproximately(name: string, query: MatchQuery): LabValueMatch | null {
   for (const { findLabValues, isConfirmed } of APPROXIMATIONS) {
-    const candidates = findLabValues(name).filter((labValue) => acceptsUnit(labValue, query.unit));
+    const candidates = removeUnidentifiedCandidates(name, findLabValues(name)).filter(
+      (labValue) => acceptsUnit(labValue, query.unit) && !hasOtherSeriesNumber(name, labValue),
+    );
     const match = selectCandidate(candidates, query);
     if (match === null) continue;
     return { ...match, isCertain: match.isCertain && isConfirmed?.(name, match.labValue) === true };
@@ -118,7 +125,10 @@ export function findLabValuesByPrintedName(name: string): LabValue[] {
   if (name.length > MAX_NAME_LENGTH) return [];
   const matches = findLabValuesByParts(name);
   const { analyte } = splitSpecimen(name);
-  return analyte === name ? matches : [...new Set([...matches, ...findLabValuesByParts(analyte)])];
+  const analyteMatches = analyte === name ? [] : findLabValuesByParts(analyte);
+  return [...new Set([...matches, ...analyteMatches])].filter(
+    (labValue) => !hasOtherFinalLetter(name, labValue),
+  );
 }
 
 export function isLabValueName(name: string): boolean {

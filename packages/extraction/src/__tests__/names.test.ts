@@ -187,3 +187,22 @@ describe('specimens', () => {
     ]);
   });
 });
+
+describe('identifying numbers', () => {
+  it.each([
+    ['CD3 lymphocytes   1450   /µl   700-2100', '"CD3 lymphocytes" 1450 /µl'],
+    ['CD3 lymphocytes   41   %   20-45', '"CD3 lymphocytes" 41 %'],
+    ['IgG 4   0,52   g/l   0,03-2,0', '"IgG 4" 0.52 g/l'],
+    ['CA 72-4   3,1   U/ml   <6,9', '"CA 72-4" 3.1 U/ml'],
+    ['CA 72-4   <1,5   U/ml   <6,9', '"CA 72-4" <1.5 U/ml'],
+  ])('proposes no lab value for "%s"', (line, expected) => {
+    expect(listResults(line)).toEqual([expected]);
+  });
+
+  it.each(['ALT 18   <45 U/l', 'ALT 18   10 - 45 U/l'])(
+    'reads the number after the abbreviation in "%s" as the result',
+    (line) => {
+      expect(listResults(line)).toEqual(['alt 18 U/l']);
+    },
+  );
+});

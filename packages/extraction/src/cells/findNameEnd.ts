@@ -1,5 +1,6 @@
 import { isLabValueName } from '@venula/catalogue';
 import type { Lexeme } from './lineText.ts';
+import { measureUnit } from './unitText.ts';
 import { isRangeLabel } from './vocabulary.ts';
 
 /** The lexemes between two wide gaps of a line. */
@@ -11,6 +12,8 @@ export interface Segment {
 }
 
 const OPEN_BRACKET = /\([^)]*$/;
+const FINAL_ABBREVIATION = /(?<!\p{L})\p{L}{0,2}\p{Lu}$/u;
+const NUMBER_AFTER_GAP = /^\t+([<>] ?)?\d[\d.,]*\s+/;
 
 export function isResultLexeme({ kind }: Lexeme): boolean {
   return kind === 'number' || kind === 'textResult';
@@ -57,6 +60,18 @@ function endsBareName(segment: Segment, index: number): boolean {
   return !isResult && !hasUnit && isLabValueName(getPrefix(segment, lexemes.length));
 }
 
+/** In "IgG 4   0.5 g/l" and "CA 72-4   <2 U/ml", the result with its unit follows in the next column. */
+function isNumberOfAbbreviation(segment: Segment, index: number): boolean {
+  const lexeme = segment.lexemes[index];
+  if (lexeme === undefined || !FINAL_ABBREVIATION.test(getPrefix(segment, index))) return false;
+  const rest = segment.lineText.slice(lexeme.end);
+  const [numberText, comparator] = NUMBER_AFTER_GAP.exec(rest) ?? [];
+  // In "ALT 18   <45 U/l", the second number is the limit of the first.
+  if (numberText === undefined || (comparator !== undefined && lexeme.kind === 'number'))
+    return false;
+  return measureUnit(rest.slice(numberText.length)) > 0;
+}
+
 /** Before the real result, a small integer is part of an unknown name, or the code of a site. */
 function isDigitOfName(segment: Segment, index: number): boolean {
   const [lexeme, next] = segment.lexemes.slice(index);
@@ -76,7 +91,7 @@ function isDigitOfName(segment: Segment, index: number): boolean {
     return false;
   if (/^0\d/.test(text)) return next === undefined;
   if (next?.kind === 'text') return !/^[,;(]/.test(getText(segment, next));
-  return !isLabValueName(getPrefix(segment, index));
+  return !isLabValueName(getPrefix(segment, index)) || isNumberOfAbbreviation(segment, index);
 }
 
 /** Whether the lexeme at `index` continues the name before it, as in "CA 125   12 U/ml". */

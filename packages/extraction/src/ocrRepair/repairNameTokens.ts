@@ -6,6 +6,7 @@ import { isCellBoundary, isNumberToken, listReadings } from './ocrToken.ts';
 const WORD = /[\p{L}\d|£]+/gu;
 /** Long enough that a look-alike is no coincidence. */
 const LONG_WORD = /\p{L}[\p{L}\d|]{4,}/gu;
+const NUMBERED_WORD = /^(.*?)(\d+|(?<!\p{L})[IVX]+)\W*$/u;
 const MAX_NAME_TOKEN_COUNT = 8;
 const MAX_VARIANT_COUNT = 32;
 
@@ -39,6 +40,14 @@ function getCatalogueWords(skeleton: string): string[] {
   return wordsBySkeleton.get(skeleton) ?? [];
 }
 
+/** Whether two words differ only in their final number, as "CD3" and "CD8" or "II" and "I" do. */
+function differInNumber(first: string, second: string): boolean {
+  const [, firstLetters, firstNumber] = NUMBERED_WORD.exec(first) ?? [];
+  const [, secondLetters, secondNumber] = NUMBERED_WORD.exec(second) ?? [];
+  if (firstLetters === undefined || secondLetters === undefined) return false;
+  return foldText(firstLetters) === foldText(secondLetters) && firstNumber !== secondNumber;
+}
+
 /** Returns the catalogue's other words that look like `word`. */
 function findLookalikes(word: string): string[] {
   if (!/\p{L}/u.test(word)) return [];
@@ -63,7 +72,9 @@ function listVariants(token: TextToken): string[] {
       findLookalikes(word).map((lookalike) => reading.replace(word, lookalike)),
     ),
   );
-  return [...new Set([...readings, ...variants])];
+  return [...new Set([...readings, ...variants])].filter(
+    (variant) => !differInNumber(token.text, variant),
+  );
 }
 
 /** Returns the texts with which `tokens` spell a catalogue name, or undefined if none do. */

@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { matchLabValue } from '../matchLabValue.ts';
+import { findMentionedLabValue, matchLabValue } from '../matchLabValue.ts';
 
 function matchId(query) {
   return matchLabValue(query)?.labValue.id ?? null;
@@ -87,5 +87,61 @@ describe('matchLabValue', () => {
 
   it('prefers the specimen in the name to that of the section', () => {
     expect(matchId({ name: 'Glucemia', unit: 'mg/dl', specimen: 'urine' })).toBe('glucose');
+  });
+});
+
+describe('identifying numbers and letters', () => {
+  it.each([
+    ['CD3 lymphocytes', '/µl'],
+    ['CD3+ T-Lymphozyten', '/µl'],
+    ['Linfocitos T CD3', '/µl'],
+    ['T-Zellen', '/µl'],
+    ['Vitamin B', 'pg/ml'],
+  ])('proposes nothing for "%s", which lacks the identifier of the lab value', (name, unit) => {
+    expect(matchId({ name, unit })).toBeNull();
+  });
+
+  it.each([
+    ['Complement C5', 'mg/dl'],
+    ['Vitamin B7', 'pg/ml'],
+    ['Free T2', 'pg/ml'],
+    ['IgG4', 'g/l'],
+    ['CA 72-4', 'U/ml'],
+    ['Insulin-like growth factor II', 'ng/ml'],
+    ['Cystatin A', 'mg/l'],
+  ])('proposes nothing for "%s", which has another identifier', (name, unit) => {
+    expect(matchId({ name, unit })).toBeNull();
+  });
+
+  it.each([
+    ['Lymphozyten (CD3)', '/µl'],
+    ['Lymphocytes (CD19+)', '%'],
+    ['Lymphocytes, CD19', '%'],
+    ['IgG (IgG1)', 'g/l'],
+    ['Vitamin D (D2)', 'ng/ml'],
+  ])('proposes nothing for "%s", whose remark has another identifier', (name, unit) => {
+    expect(matchId({ name, unit })).toBeNull();
+  });
+
+  it.each([
+    ['CD3 lymphocytes', '%'],
+    ['B-Lymphozyten', '%'],
+    ['HDL2 cholesterol', 'mg/dl'],
+    ['Apolipoprotein B-48', 'mg/dl'],
+  ])('finds no mentioned lab value in "%s", which adds an identifier', (name, unit) => {
+    expect(findMentionedLabValue({ name, unit })).toBeNull();
+  });
+
+  it.each([
+    ['CD3+CD4+ lymphocytes', '/µl', 'cd4-cells'],
+    ['T-Helferzellen (CD3+/CD4+)', '/µl', 'cd4-cells'],
+    ['T helper lymphocytes', '/µl', 'cd4-cells'],
+    ['Vitamin D (D2+D3)', 'ng/ml', 'vitamin-d'],
+    ['Ferritin (cobas e801)', 'ng/ml', 'ferritin'],
+    ['IL6, Luminex', 'pg/ml', 'interleukin-6'],
+    ['Haptoglobin S', 'g/l', 'haptoglobin'],
+    ['Vitamn B12', 'pg/ml', 'vitamin-b12'],
+  ])('proposes the lab value that "%s" identifies', (name, unit, expectedId) => {
+    expect(matchId({ name, unit })).toBe(expectedId);
   });
 });

@@ -6,6 +6,7 @@ const ROW = 'Kalium    4,7    mmol/l    3,5 - 5,1';
 describe('names from OCR', () => {
   it.each([
     ['HbAlc    5,4    %    <5,7', 'hba1c 5.4 %'],
+    ['Vitamin Bl2    410    pg/ml    200 - 900', 'vitamin-b12 410 pg/ml'],
     ['Het    42.0    %    40.0 - 52.0', 'haematocrit 42 %'],
     ['Yy-GT    26    U/l    <40', 'ggt 26 U/l'],
     ['Antithrombin Ill    88    %    80 - 120', 'antithrombin 88 %'],
@@ -16,6 +17,14 @@ describe('names from OCR', () => {
 
   it('takes the second reading if only that is a lab value', () => {
     expect(listOcrResults('PUT{PLT}    244    /nl    150 - 370')).toEqual(['platelets 244 /nl']);
+  });
+
+  it.each([
+    'Apolipoprotein A-II    35    mg/dl',
+    'Vitamin B11    41    µg/l',
+    'CD3{CD8}    1200    /µl',
+  ])('does not repair the identifying number of "%s"', (row) => {
+    expect(parseOcrText(row)).toMatchObject([{ proposedLabValueId: null }]);
   });
 
   it('restores an umlaut from the catalogue', () => {
