@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { listResults, parseText } from '../../test/parseText.ts';
+import { listResults, listWarnings, parseText } from '../../test/parseText.ts';
 
 describe('names', () => {
   it.each([
@@ -185,6 +185,23 @@ describe('specimens', () => {
     expect(listResults('Gasometría venosa\n\npO2   38   mmHg   30 - 50')).toEqual([
       '"pO2" 38 mmHg',
     ]);
+  });
+});
+
+describe('flag words', () => {
+  it.each([
+    ['1234 Colesterol de alta densidad   44   mg/dL', 'hdl-cholesterol 44 mg/dL'],
+    ['1234 Low density lipoprotein   96   mg/dL', 'ldl-cholesterol 96 mg/dL'],
+    ['1234 Proteína C reactiva de alta sensibilidad   1.2   mg/L', 'hs-crp 1.2 mg/L'],
+    ['1234 Colesterol (alta precisión)   180   mg/dL', 'total-cholesterol 180 mg/dL'],
+  ])('reads no flag inside the catalogue name of "%s"', (line, expected) => {
+    expect(listResults(line)).toEqual([expected]);
+  });
+
+  it('reads a flag word that is followed by a word of no catalogue name', () => {
+    expect(listWarnings('Glucosa   80 alta confirmada   mg/dL   70-100')).toContain(
+      'flag_mismatch',
+    );
   });
 });
 

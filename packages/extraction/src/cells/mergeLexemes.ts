@@ -1,5 +1,6 @@
 import { findNameEnd, isResultLexeme, type Segment } from './findNameEnd.ts';
 import type { Lexeme } from './lineText.ts';
+import { markNamesWithFlagWords } from './markNamesWithFlagWords.ts';
 
 function splitAtWideGaps(lineText: string, lexemes: Lexeme[]): Segment[] {
   const groups: Lexeme[][] = [];
@@ -43,6 +44,6 @@ function mergeAdjacentWords(lexemes: Lexeme[]): Lexeme[] {
 /** Merges the lexemes that belong to one name or phrase. */
 export function mergeLexemes(lineText: string, lexemes: Lexeme[]): Lexeme[] {
   return splitAtWideGaps(lineText, lexemes).flatMap((segment) =>
-    mergeAdjacentWords(mergeName(segment)),
+    mergeAdjacentWords(mergeName(markNamesWithFlagWords(segment))),
   );
 }

@@ -19,12 +19,10 @@ export const TEXT_RESULT = createStickyPattern([
 const HIGH_FLAG = String.raw`\++|[↑▲⬆⇑↗]+|hh?|hi|high|hoch|erh[öo]ht|alt[oa]|elevad[oa]|above(?: high)?(?: reference)?(?: limit| range| normal)?`;
 const LOW_FLAG = String.raw`-+|[↓▼⬇⇓↘]+|ll?|lo|low|niedrig|erniedrigt|vermindert|baj[oa]|disminuid[oa]|below(?: low)?(?: reference)?(?: limit| range| normal)?`;
 const OTHER_FLAG = String.raw`(?<=\s[(\[])[abn](?=[)\]] \d)|[*#!]+|abnormal|borderline|critical|[\p{So}\p{Co}]+`;
-/** After these, "high" or "alta" belongs to a name, as in "colesterol de alta densidad". */
-const NAME_CONTINUATION = '(?:densi|sensi)';
 
 /** A symbol may be joined to the number that follows it, as in "*244". */
 export const FLAG = new RegExp(
-  String.raw`[(\[]?[*!]*(?:${HIGH_FLAG}|${LOW_FLAG}|${OTHER_FLAG})(?! ${NAME_CONTINUATION})[*!]*[)\]]?(?=$|[\s,;])|[*#!↑↓▲▼]+(?=[\d<>\p{L}])`,
+  String.raw`[(\[]?[*!]*(?:${HIGH_FLAG}|${LOW_FLAG}|${OTHER_FLAG})[*!]*[)\]]?(?=$|[\s,;])|[*#!↑↓▲▼]+(?=[\d<>\p{L}])`,
   'iuy',
 );
 
