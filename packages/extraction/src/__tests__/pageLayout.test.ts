@@ -15,6 +15,41 @@ describe('page layout', () => {
     ]);
   });
 
+  it('does not offer a range as a result beside a table of unknown names', () => {
+    expect(
+      listResults(`
+        ALT   <20   18    U/L      Zonulin    10-48   31   ng/mL
+        CRP   <5    2.1   mg/L     Leptin     2-11    4    ng/mL`),
+    ).toEqual(['alt 18 U/L', 'crp 2.1 mg/L', '"Zonulin" 31 ng/mL', '"Leptin" 4 ng/mL']);
+  });
+
+  it('does not offer a range as the result of an unknown name beside a second table', () => {
+    expect(listResults('Zonulin   ng/mL   <20   12      Glucose   mg/dL   70-100   86')).toEqual([
+      '"Zonulin" 12 ng/mL',
+      'glucose 86 mg/dL',
+    ]);
+  });
+
+  it('does not give a pending test the result of the table beside it', () => {
+    expect(listResults('CRP   pending   <5   mg/L      Zonulin   44   <50   ng/mL')).toEqual([
+      '"Zonulin" 44 ng/mL',
+    ]);
+  });
+
+  it('does not apply the headings of a table to the table beside it', () => {
+    expect(
+      listResults(`
+        Test   Unit   Range   Result
+        ALT    U/L    <20     18        LDL   mg/dL   <116   96`),
+    ).toEqual(['alt 18 U/L', 'ldl-cholesterol 96 mg/dL']);
+  });
+
+  it('does not take a method between two units of a result for a second table', () => {
+    expect(
+      listResults('Glucose   92   mg/dL   70-100   Photometry   5.1   mmol/L   3.9-5.5'),
+    ).toEqual(['glucose 92 mg/dL']);
+  });
+
   it('reads cards whose names wrap differently', () => {
     expect(
       listResults(`

@@ -20,13 +20,16 @@ function inheritDateHeadings(headings: Heading[], previousHeadings: Heading[]): 
 }
 
 /** A table continues on the next page of a PDF. Photos differ in scale and position. */
-function getContinuedHeadings(table: Table | undefined, firstLine: Line | undefined): Heading[] {
+function getContinuedHeadings(table: Table | undefined, panel: Line[]): Heading[] {
+  const [firstLine] = panel;
   const lastLine = table?.lines.at(-1);
   if (table === undefined || lastLine === undefined || firstLine === undefined) return [];
   if (lastLine.pageNumber === firstLine.pageNumber) {
-    // The unit of a column does not hold for the panel beside it.
     const isBeside = firstLine.top < lastLine.bottom;
-    return table.headings.filter(({ unit }) => !isBeside || unit === undefined);
+    if (!isBeside) return table.headings;
+    // The panel beside a table inherits only the headings above itself, and no unit of a column.
+    const panelLeft = Math.min(...panel.map((line) => line.left));
+    return table.headings.filter(({ right, unit }) => right > panelLeft && unit === undefined);
   }
   const hasOcrCells = [...lastLine.cells, ...firstLine.cells].some(isOcrCell);
   return hasOcrCells ? [] : table.headings;
@@ -59,7 +62,7 @@ function splitAtResultLines(lines: DatedLine[]): DatedLine[][] {
 export function splitTables(panels: DatedLine[][], mentions: DateMentions): Table[] {
   const tables: Table[] = [];
   for (const panel of panels) {
-    let table: Table = { headings: getContinuedHeadings(tables.at(-1), panel[0]), lines: [] };
+    let table: Table = { headings: getContinuedHeadings(tables.at(-1), panel), lines: [] };
     tables.push(table);
     for (const run of splitAtResultLines(panel)) {
       const header = readHeader(
