@@ -5,13 +5,18 @@ const MAX_SUGGESTION_COUNT = 10;
 
 /** Lower is better. */
 const MATCH_RANKS = { exact: 0, prefix: 1, wordPrefix: 2, leadingWords: 3 };
-/** Ranks a rare ingredient after any common one, unless its name is typed in full. */
-const RARE_INGREDIENT_PENALTY = 4;
 
 interface SearchTerm {
   text: string;
   ingredient: Ingredient;
   brandName: string | null;
+}
+
+interface TermMatch extends SearchTerm {
+  rank: number;
+  /** Whether the term is the ingredient's name in the requested language. */
+  isDisplayedName: boolean;
+  lengthDifference: number;
 }
 
 function normalizeText(text: string): string {
@@ -43,22 +48,38 @@ function findMatchRank(termText: string, query: string): number | null {
   return query.startsWith(`${termText} `) ? MATCH_RANKS.leadingWords : null;
 }
 
+function matchTerm(term: SearchTerm, query: string, language: Language): TermMatch | null {
+  const rank = findMatchRank(term.text, query);
+  if (rank === null) return null;
+  return {
+    ...term,
+    rank,
+    isDisplayedName: term.text === normalizeText(term.ingredient[language]),
+    lengthDifference: Math.abs(term.text.length - query.length),
+  };
+}
+
+/** Orders matches best first. Each criterion breaks the ties of the one before it. */
+function compareMatches(first: TermMatch, second: TermMatch): number {
+  const prefer = (test: (match: TermMatch) => boolean) =>
+    Number(test(second)) - Number(test(first));
+  return (
+    prefer(({ rank }) => rank === MATCH_RANKS.exact) ||
+    prefer(({ ingredient }) => ingredient.isCommon) ||
+    prefer(({ isDisplayedName }) => isDisplayedName) ||
+    first.rank - second.rank ||
+    prefer(({ brandName }) => brandName === null) ||
+    first.lengthDifference - second.lengthDifference
+  );
+}
+
 /** Finds ingredients by a name in any language or by a brand name, best match first. */
 export function searchDrugs(queryText: string, language: Language): Drug[] {
   const query = normalizeText(queryText);
   if (query === '') return [];
 
-  const matches = SEARCH_TERMS.flatMap((term) => {
-    const rank = findMatchRank(term.text, query);
-    if (rank === null) return [];
-    const hasPenalty = !term.ingredient.isCommon && rank !== MATCH_RANKS.exact;
-    const lengthDifference = Math.abs(term.text.length - query.length);
-    return [{ ...term, rank: rank + (hasPenalty ? RARE_INGREDIENT_PENALTY : 0), lengthDifference }];
-  }).sort(
-    (first, second) =>
-      first.rank - second.rank ||
-      Number(first.brandName !== null) - Number(second.brandName !== null) ||
-      first.lengthDifference - second.lengthDifference,
+  const matches = SEARCH_TERMS.flatMap((term) => matchTerm(term, query, language) ?? []).sort(
+    compareMatches,
   );
 
   const drugs = new Map<Ingredient, Drug>();

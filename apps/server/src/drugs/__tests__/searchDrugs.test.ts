@@ -68,6 +68,28 @@ describe('searchDrugs', () => {
     expect(searchDrugs(query, 'en')[0].name).toBe(name);
   });
 
+  it.each(languageSchema.options)('ranks displayed names above a synonym in %s', (language) => {
+    const names = searchDrugs('met', language).map(({ name }) => name);
+
+    expect(names.slice(0, 5).filter((name) => !name.startsWith('Met'))).toEqual([]);
+  });
+
+  it('ranks a displayed name above a partly typed brand', () => {
+    expect(
+      searchDrugs('asp', 'en')
+        .map(({ name }) => name)
+        .slice(0, 2),
+    ).toEqual(['Insulin aspart', 'Acetylsalicylic acid']);
+  });
+
+  it('ranks a brand that is typed in full above a displayed name', () => {
+    expect(searchDrugs('Omep', 'de')[0]).toMatchObject({ name: 'Omeprazol', brandName: 'Omep' });
+  });
+
+  it('ranks the brand of a common ingredient above the name of a rare one', () => {
+    expect(searchDrugs('eli', 'en')[0].brandName).toBe('Eliquis');
+  });
+
   it('names no brand when the ingredient itself matches', () => {
     expect(searchDrugs('omepr', 'en')[0].brandName).toBeNull();
   });
