@@ -8,12 +8,8 @@ import { z } from 'zod';
 import type { Database } from '../database/database.ts';
 import type { HttpServer } from '../http/httpServer.ts';
 import { errorResponses, idParamsSchema } from '../http/routeSchemas.ts';
-import {
-  describeChangeResponses,
-  describeCreationResponses,
-  sendWriteOutcome,
-} from '../revisions/writeResponses.ts';
-import { writeRevision } from '../revisions/writeRevision.ts';
+import { createRecordWriter } from '../revisions/createRecordWriter.ts';
+import { describeChangeResponses, describeCreationResponses } from '../revisions/writeResponses.ts';
 import {
   deleteContextEntry,
   findContextEntry,
@@ -47,51 +43,33 @@ const schemas = {
 };
 
 export function registerContextRoutes(server: HttpServer, database: Database): void {
+  const writeContextEntry = createRecordWriter(database, findContextEntry);
+
   server.get('/context', { schema: schemas.list }, ({ userId }) =>
     listContextEntries({ database, userId }),
   );
 
-  server.post('/context', { schema: schemas.create }, async ({ userId, body }, reply) => {
-    const outcome = await writeRevision(
-      { database, userId },
-      {
-        revision: body,
-        findRecord: (scope) => findContextEntry(scope, body.id),
-        applyChange: (account) => insertContextEntries(account, [body]),
-      },
-    );
-    return sendWriteOutcome(reply, outcome);
-  });
-
-  server.put(
-    '/context/:id',
-    { schema: schemas.update },
-    async ({ userId, params, body }, reply) => {
-      const outcome = await writeRevision(
-        { database, userId },
-        {
-          revision: body,
-          findRecord: (scope) => findContextEntry(scope, params.id),
-          applyChange: (account) => updateContextEntry(account, params.id, body),
-        },
-      );
-      return sendWriteOutcome(reply, outcome);
-    },
+  server.post('/context', { schema: schemas.create }, ({ body }, reply) =>
+    writeContextEntry(reply, {
+      id: body.id,
+      revision: body,
+      applyChange: (account) => insertContextEntries(account, [body]),
+    }),
   );
 
-  server.delete(
-    '/context/:id',
-    { schema: schemas.delete },
-    async ({ userId, params, body }, reply) => {
-      const outcome = await writeRevision(
-        { database, userId },
-        {
-          revision: body,
-          findRecord: (scope) => findContextEntry(scope, params.id),
-          applyChange: (account) => deleteContextEntry(account, params.id),
-        },
-      );
-      return sendWriteOutcome(reply, outcome);
-    },
+  server.put('/context/:id', { schema: schemas.update }, ({ params, body }, reply) =>
+    writeContextEntry(reply, {
+      id: params.id,
+      revision: body,
+      applyChange: (account) => updateContextEntry(account, params.id, body),
+    }),
+  );
+
+  server.delete('/context/:id', { schema: schemas.delete }, ({ params, body }, reply) =>
+    writeContextEntry(reply, {
+      id: params.id,
+      revision: body,
+      applyChange: (account) => deleteContextEntry(account, params.id),
+    }),
   );
 }

@@ -8,12 +8,8 @@ import { z } from 'zod';
 import type { Database } from '../database/database.ts';
 import type { HttpServer } from '../http/httpServer.ts';
 import { errorResponses, idParamsSchema } from '../http/routeSchemas.ts';
-import {
-  describeChangeResponses,
-  describeCreationResponses,
-  sendWriteOutcome,
-} from '../revisions/writeResponses.ts';
-import { writeRevision } from '../revisions/writeRevision.ts';
+import { createRecordWriter } from '../revisions/createRecordWriter.ts';
+import { describeChangeResponses, describeCreationResponses } from '../revisions/writeResponses.ts';
 import { findCustomValue, listCustomValues } from './customValueQueries.ts';
 import { deleteCustomValue, insertCustomValues, updateCustomValue } from './customValueWrites.ts';
 
@@ -42,51 +38,33 @@ const schemas = {
 };
 
 export function registerCustomValueRoutes(server: HttpServer, database: Database): void {
+  const writeCustomValue = createRecordWriter(database, findCustomValue);
+
   server.get('/custom-values', { schema: schemas.list }, ({ userId }) =>
     listCustomValues({ database, userId }),
   );
 
-  server.post('/custom-values', { schema: schemas.create }, async ({ userId, body }, reply) => {
-    const outcome = await writeRevision(
-      { database, userId },
-      {
-        revision: body,
-        findRecord: (scope) => findCustomValue(scope, body.id),
-        applyChange: (account) => insertCustomValues(account, [body]),
-      },
-    );
-    return sendWriteOutcome(reply, outcome);
-  });
-
-  server.put(
-    '/custom-values/:id',
-    { schema: schemas.update },
-    async ({ userId, params, body }, reply) => {
-      const outcome = await writeRevision(
-        { database, userId },
-        {
-          revision: body,
-          findRecord: (scope) => findCustomValue(scope, params.id),
-          applyChange: (account) => updateCustomValue(account, params.id, body),
-        },
-      );
-      return sendWriteOutcome(reply, outcome);
-    },
+  server.post('/custom-values', { schema: schemas.create }, ({ body }, reply) =>
+    writeCustomValue(reply, {
+      id: body.id,
+      revision: body,
+      applyChange: (account) => insertCustomValues(account, [body]),
+    }),
   );
 
-  server.delete(
-    '/custom-values/:id',
-    { schema: schemas.delete },
-    async ({ userId, params, body }, reply) => {
-      const outcome = await writeRevision(
-        { database, userId },
-        {
-          revision: body,
-          findRecord: (scope) => findCustomValue(scope, params.id),
-          applyChange: (account) => deleteCustomValue(account, params.id, body.revisionId),
-        },
-      );
-      return sendWriteOutcome(reply, outcome);
-    },
+  server.put('/custom-values/:id', { schema: schemas.update }, ({ params, body }, reply) =>
+    writeCustomValue(reply, {
+      id: params.id,
+      revision: body,
+      applyChange: (account) => updateCustomValue(account, params.id, body),
+    }),
+  );
+
+  server.delete('/custom-values/:id', { schema: schemas.delete }, ({ params, body }, reply) =>
+    writeCustomValue(reply, {
+      id: params.id,
+      revision: body,
+      applyChange: (account) => deleteCustomValue(account, params.id, body.revisionId),
+    }),
   );
 }

@@ -4,12 +4,8 @@ import type { Database } from '../database/database.ts';
 import type { HttpServer } from '../http/httpServer.ts';
 import { errorResponses, idParamsSchema } from '../http/routeSchemas.ts';
 import { runConsistentRead } from '../revisions/accountTransaction.ts';
-import {
-  describeChangeResponses,
-  describeCreationResponses,
-  sendWriteOutcome,
-} from '../revisions/writeResponses.ts';
-import { writeRevision } from '../revisions/writeRevision.ts';
+import { createRecordWriter } from '../revisions/createRecordWriter.ts';
+import { describeChangeResponses, describeCreationResponses } from '../revisions/writeResponses.ts';
 import { findDraw, listDraws } from './drawQueries.ts';
 import { deleteDraw, insertDraws, updateDraw } from './drawWrites.ts';
 
@@ -38,47 +34,33 @@ const schemas = {
 };
 
 export function registerDrawRoutes(server: HttpServer, database: Database): void {
+  const writeDraw = createRecordWriter(database, findDraw);
+
   server.get('/draws', { schema: schemas.list }, ({ userId }) =>
     runConsistentRead(database, userId, listDraws),
   );
 
-  server.post('/draws', { schema: schemas.create }, async ({ userId, body }, reply) => {
-    const outcome = await writeRevision(
-      { database, userId },
-      {
-        revision: body,
-        findRecord: (scope) => findDraw(scope, body.id),
-        applyChange: (account) => insertDraws(account, [body]),
-      },
-    );
-    return sendWriteOutcome(reply, outcome);
-  });
+  server.post('/draws', { schema: schemas.create }, ({ body }, reply) =>
+    writeDraw(reply, {
+      id: body.id,
+      revision: body,
+      applyChange: (account) => insertDraws(account, [body]),
+    }),
+  );
 
-  server.put('/draws/:id', { schema: schemas.update }, async ({ userId, params, body }, reply) => {
-    const outcome = await writeRevision(
-      { database, userId },
-      {
-        revision: body,
-        findRecord: (scope) => findDraw(scope, params.id),
-        applyChange: (account) => updateDraw(account, params.id, body),
-      },
-    );
-    return sendWriteOutcome(reply, outcome);
-  });
+  server.put('/draws/:id', { schema: schemas.update }, ({ params, body }, reply) =>
+    writeDraw(reply, {
+      id: params.id,
+      revision: body,
+      applyChange: (account) => updateDraw(account, params.id, body),
+    }),
+  );
 
-  server.delete(
-    '/draws/:id',
-    { schema: schemas.delete },
-    async ({ userId, params, body }, reply) => {
-      const outcome = await writeRevision(
-        { database, userId },
-        {
-          revision: body,
-          findRecord: (scope) => findDraw(scope, params.id),
-          applyChange: (account) => deleteDraw(account, params.id),
-        },
-      );
-      return sendWriteOutcome(reply, outcome);
-    },
+  server.delete('/draws/:id', { schema: schemas.delete }, ({ params, body }, reply) =>
+    writeDraw(reply, {
+      id: params.id,
+      revision: body,
+      applyChange: (account) => deleteDraw(account, params.id),
+    }),
   );
 }

@@ -9,12 +9,8 @@ import { z } from 'zod';
 import type { Database } from '../database/database.ts';
 import type { HttpServer } from '../http/httpServer.ts';
 import { errorResponses } from '../http/routeSchemas.ts';
-import {
-  describeChangeResponses,
-  describeCreationResponses,
-  sendWriteOutcome,
-} from '../revisions/writeResponses.ts';
-import { writeRevision } from '../revisions/writeRevision.ts';
+import { createRecordWriter } from '../revisions/createRecordWriter.ts';
+import { describeChangeResponses, describeCreationResponses } from '../revisions/writeResponses.ts';
 import {
   deleteOverride,
   findOverride,
@@ -50,51 +46,33 @@ const schemas = {
 };
 
 export function registerOverrideRoutes(server: HttpServer, database: Database): void {
+  const writeOverride = createRecordWriter(database, findOverride);
+
   server.get('/overrides', { schema: schemas.list }, ({ userId }) =>
     listOverrides({ database, userId }),
   );
 
-  server.post('/overrides', { schema: schemas.create }, async ({ userId, body }, reply) => {
-    const outcome = await writeRevision(
-      { database, userId },
-      {
-        revision: body,
-        findRecord: (scope) => findOverride(scope, body.labValueId),
-        applyChange: (account) => insertOverrides(account, [body]),
-      },
-    );
-    return sendWriteOutcome(reply, outcome);
-  });
-
-  server.put(
-    '/overrides/:labValueId',
-    { schema: schemas.update },
-    async ({ userId, params, body }, reply) => {
-      const outcome = await writeRevision(
-        { database, userId },
-        {
-          revision: body,
-          findRecord: (scope) => findOverride(scope, params.labValueId),
-          applyChange: (account) => updateOverride(account, params.labValueId, body),
-        },
-      );
-      return sendWriteOutcome(reply, outcome);
-    },
+  server.post('/overrides', { schema: schemas.create }, ({ body }, reply) =>
+    writeOverride(reply, {
+      id: body.labValueId,
+      revision: body,
+      applyChange: (account) => insertOverrides(account, [body]),
+    }),
   );
 
-  server.delete(
-    '/overrides/:labValueId',
-    { schema: schemas.delete },
-    async ({ userId, params, body }, reply) => {
-      const outcome = await writeRevision(
-        { database, userId },
-        {
-          revision: body,
-          findRecord: (scope) => findOverride(scope, params.labValueId),
-          applyChange: (account) => deleteOverride(account, params.labValueId),
-        },
-      );
-      return sendWriteOutcome(reply, outcome);
-    },
+  server.put('/overrides/:labValueId', { schema: schemas.update }, ({ params, body }, reply) =>
+    writeOverride(reply, {
+      id: params.labValueId,
+      revision: body,
+      applyChange: (account) => updateOverride(account, params.labValueId, body),
+    }),
+  );
+
+  server.delete('/overrides/:labValueId', { schema: schemas.delete }, ({ params, body }, reply) =>
+    writeOverride(reply, {
+      id: params.labValueId,
+      revision: body,
+      applyChange: (account) => deleteOverride(account, params.labValueId),
+    }),
   );
 }

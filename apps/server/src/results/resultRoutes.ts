@@ -9,12 +9,8 @@ import type { Database } from '../database/database.ts';
 import { ApiError } from '../http/apiError.ts';
 import type { HttpServer } from '../http/httpServer.ts';
 import { errorResponses, idParamsSchema } from '../http/routeSchemas.ts';
-import {
-  describeChangeResponses,
-  describeCreationResponses,
-  sendWriteOutcome,
-} from '../revisions/writeResponses.ts';
-import { writeRevision } from '../revisions/writeRevision.ts';
+import { createRecordWriter } from '../revisions/createRecordWriter.ts';
+import { describeChangeResponses, describeCreationResponses } from '../revisions/writeResponses.ts';
 import { findResult, listResults } from './resultQueries.ts';
 import { appendResults, deleteResult, updateResult } from './resultWrites.ts';
 
@@ -43,54 +39,36 @@ const schemas = {
 };
 
 export function registerResultRoutes(server: HttpServer, database: Database): void {
+  const writeResult = createRecordWriter(database, findResult);
+
   server.get('/results', { schema: schemas.list }, ({ userId }) =>
     listResults({ database, userId }),
   );
 
-  server.post('/results', { schema: schemas.create }, async ({ userId, body }, reply) => {
+  server.post('/results', { schema: schemas.create }, ({ body }, reply) => {
     const { revisionId, ...result } = body;
-    const outcome = await writeRevision(
-      { database, userId },
-      {
-        revision: body,
-        findRecord: (scope) => findResult(scope, body.id),
-        applyChange: (account) => appendResults(account, [result], revisionId),
-      },
-    );
-    return sendWriteOutcome(reply, outcome);
+    return writeResult(reply, {
+      id: body.id,
+      revision: body,
+      applyChange: (account) => appendResults(account, [result], revisionId),
+    });
   });
 
-  server.put(
-    '/results/:id',
-    { schema: schemas.update },
-    async ({ userId, params, body }, reply) => {
-      const { revisionId, baseRevisionId, ...result } = body;
-      if (result.id !== params.id) throw new ApiError('invalid_input', 'id: differs from the path');
-      const outcome = await writeRevision(
-        { database, userId },
-        {
-          revision: body,
-          findRecord: (scope) => findResult(scope, params.id),
-          applyChange: (account) => updateResult(account, result, revisionId),
-        },
-      );
-      return sendWriteOutcome(reply, outcome);
-    },
-  );
+  server.put('/results/:id', { schema: schemas.update }, ({ params, body }, reply) => {
+    const { revisionId, baseRevisionId, ...result } = body;
+    if (result.id !== params.id) throw new ApiError('invalid_input', 'id: differs from the path');
+    return writeResult(reply, {
+      id: params.id,
+      revision: body,
+      applyChange: (account) => updateResult(account, result, revisionId),
+    });
+  });
 
-  server.delete(
-    '/results/:id',
-    { schema: schemas.delete },
-    async ({ userId, params, body }, reply) => {
-      const outcome = await writeRevision(
-        { database, userId },
-        {
-          revision: body,
-          findRecord: (scope) => findResult(scope, params.id),
-          applyChange: (account) => deleteResult(account, params.id, body.revisionId),
-        },
-      );
-      return sendWriteOutcome(reply, outcome);
-    },
+  server.delete('/results/:id', { schema: schemas.delete }, ({ params, body }, reply) =>
+    writeResult(reply, {
+      id: params.id,
+      revision: body,
+      applyChange: (account) => deleteResult(account, params.id, body.revisionId),
+    }),
   );
 }

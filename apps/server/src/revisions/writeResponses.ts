@@ -1,7 +1,5 @@
-import type { FastifyReply } from 'fastify';
 import type { z } from 'zod';
 import { noContentResponses } from '../http/routeSchemas.ts';
-import type { WriteOutcome } from './writeRevision.ts';
 
 /** The responses of a PUT or DELETE that goes through `writeRevision`. */
 export function describeChangeResponses(recordSchema: z.ZodType): Record<string, z.ZodType> {
@@ -11,12 +9,4 @@ export function describeChangeResponses(recordSchema: z.ZodType): Record<string,
 /** The responses of a POST that goes through `writeRevision`. A replay answers 200 or 204. */
 export function describeCreationResponses(recordSchema: z.ZodType): Record<string, z.ZodType> {
   return { 201: recordSchema, ...describeChangeResponses(recordSchema) };
-}
-
-export function sendWriteOutcome(
-  reply: FastifyReply,
-  { isCreated, record }: WriteOutcome<unknown>,
-): FastifyReply {
-  if (record === undefined) return reply.code(204).send();
-  return reply.code(isCreated ? 201 : 200).send(record);
 }

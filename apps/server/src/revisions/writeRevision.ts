@@ -17,7 +17,7 @@ export interface RevisionWrite<Stored extends RevisedRecord> {
   applyChange: (account: LockedAccount) => Promise<void>;
 }
 
-export interface WriteOutcome<Stored> {
+interface WriteOutcome<Stored> {
   isCreated: boolean;
   /** The record as stored after the write. Undefined if it is deleted. */
   record: Stored | undefined;
