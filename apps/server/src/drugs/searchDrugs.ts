@@ -66,8 +66,8 @@ function compareMatches(first: TermMatch, second: TermMatch): number {
   return (
     prefer(({ rank }) => rank === MATCH_RANKS.exact) ||
     prefer(({ ingredient }) => ingredient.isCommon) ||
-    prefer(({ isDisplayedName }) => isDisplayedName) ||
     first.rank - second.rank ||
+    prefer(({ isDisplayedName }) => isDisplayedName) ||
     prefer(({ brandName }) => brandName === null) ||
     first.lengthDifference - second.lengthDifference
   );

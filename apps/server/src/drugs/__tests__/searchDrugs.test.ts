@@ -74,12 +74,12 @@ describe('searchDrugs', () => {
     expect(names.slice(0, 5).filter((name) => !name.startsWith('Met'))).toEqual([]);
   });
 
-  it('ranks a displayed name above a partly typed brand', () => {
+  it('ranks the start of a brand above a later word of a name', () => {
     expect(
       searchDrugs('asp', 'en')
         .map(({ name }) => name)
         .slice(0, 2),
-    ).toEqual(['Insulin aspart', 'Acetylsalicylic acid']);
+    ).toEqual(['Acetylsalicylic acid', 'Insulin aspart']);
   });
 
   it('ranks a brand that is typed in full above a displayed name', () => {
