@@ -8,7 +8,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { ErrorBoundary } from './components/ErrorBoundary';
-import { DataProvider, usePreferences, useSession } from './data';
+import { DataProvider, useIsSessionRestored, usePreferences } from './data';
 import { DesignSystemProvider, FONT_ASSETS } from './design-system';
 import { getDeviceLanguage, I18nProvider, useI18n } from './i18n';
 import { createNavigationTheme } from './navigation/createNavigationTheme';
@@ -38,10 +38,10 @@ export function App({ services }: { services: Services }): ReactNode {
 /** Keeps the splash screen up until the fonts, the session and the preferences are loaded. */
 function SplashGate(): ReactNode {
   const { language } = usePreferences();
-  const session = useSession();
+  const isSessionRestored = useIsSessionRestored();
   const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
   // After a font error the app still works, in the system font.
-  const isReady = (areFontsLoaded || fontError !== null) && session.status !== 'restoring';
+  const isReady = (areFontsLoaded || fontError !== null) && isSessionRestored;
 
   useEffect(() => {
     if (isReady) void SplashScreen.hideAsync();

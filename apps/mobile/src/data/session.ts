@@ -14,8 +14,13 @@ export type SessionState =
       isExpired: boolean;
     };
 
+/** Unlike `useSession`, it does not render its caller for each change of the record. */
+export function useIsSessionRestored(): boolean {
+  return useAppField('isRestored');
+}
+
 export function useSession(): SessionState {
-  const isRestored = useAppField('isRestored');
+  const isRestored = useIsSessionRestored();
   const session = useAppField('session');
   const isExpired = useObservedField(useAppField('account')?.client, 'isExpired') ?? false;
   const profileEmail = useOptionalSnapshot()?.profile.email;
