@@ -26,11 +26,14 @@ export interface ScreenContentProps<Item> {
     | 'renderItem'
     | 'keyExtractor'
     | 'getItemType'
-    | 'onEndReached'
-    | 'onEndReachedThreshold'
     | 'ListEmptyComponent'
     | 'ListFooterComponent'
   >;
+  /**
+   * How many items `list` starts with, for tall `children`: FlashList mounts a viewport of items
+   * even if they are out of view. The rest follow on the first scroll, or at once if there is room.
+   */
+  initialItemCount?: number;
   /** Enables pull to refresh. The spinner shows until the promise settles. */
   onRefresh?: () => Promise<unknown>;
 }
@@ -52,6 +55,7 @@ export function ScreenBody<Item>({
   ref,
   children,
   list,
+  initialItemCount,
   onRefresh,
   padding,
   footerHeight = 0,
@@ -59,7 +63,7 @@ export function ScreenBody<Item>({
 }: ScreenBodyProps<Item>): ReactNode {
   const colors = useColors();
   const [isRefreshing, setIsRefreshing] = useState(false);
-  const [hasScrolled, setHasScrolled] = useState(false);
+  const [isListComplete, setIsListComplete] = useState(false);
   const listRef = useRef<FlashListRef<Item>>(null);
   const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
 
@@ -85,7 +89,7 @@ export function ScreenBody<Item>({
     scrollEventThrottle: 32,
     tabIndex: 0,
     onScroll: (event) => {
-      setHasScrolled(true);
+      setIsListComplete(true);
       onScrolledChange(event.nativeEvent.contentOffset.y > COLLAPSE_OFFSET);
     },
     refreshControl: onRefresh && (
@@ -101,12 +105,16 @@ export function ScreenBody<Item>({
   } satisfies ScrollViewProps;
 
   if (list !== undefined) {
+    const isTruncated = !isListComplete && initialItemCount !== undefined;
     return (
       <FlashList
         {...scrollProps}
         {...list}
         ref={listRef}
-        drawDistance={hasScrolled ? DRAW_DISTANCE : 0}
+        data={isTruncated ? list.data?.slice(0, initialItemCount) : list.data}
+        onEndReached={isTruncated ? () => setIsListComplete(true) : undefined}
+        onEndReachedThreshold={0}
+        drawDistance={isListComplete ? DRAW_DISTANCE : 0}
         automaticallyAdjustKeyboardInsets
         // Android has no keyboard insets, so the last rows would stay behind the keyboard.
         keyboardDismissMode="on-drag"

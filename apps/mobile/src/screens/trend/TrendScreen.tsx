@@ -20,15 +20,14 @@ import { TrendActions } from './TrendActions';
 import { UnitNotice } from './UnitNotice';
 import { useTrend } from './useTrend';
 
-/** FlashList mounts a viewport of rows even when the chart pushes them out of view. */
-const INITIAL_ROW_COUNT = 8;
+/** Fills what the chart leaves of the tallest phone. */
+const INITIAL_ROW_COUNT = 5;
 
 export function TrendScreen({ route }: ScreenProps<'Trend'>): ReactNode {
   const { labValueId } = route.params;
   const { t, formatDate } = useI18n();
   const getLabValueName = useLabValueName();
   const [period, setPeriod] = useState<TrendPeriod>('all');
-  const [isListComplete, setIsListComplete] = useState(false);
   const { latest, measurements, chart } = useTrend(labValueId, period);
   const name = getLabValueName(labValueId);
 
@@ -49,10 +48,9 @@ export function TrendScreen({ route }: ScreenProps<'Trend'>): ReactNode {
     <StackScreen
       title={name}
       actions={<TrendActions labValueId={labValueId} />}
+      initialItemCount={INITIAL_ROW_COUNT}
       list={{
-        data: isListComplete ? measurements : measurements.slice(0, INITIAL_ROW_COUNT),
-        onEndReached: () => setIsListComplete(true),
-        onEndReachedThreshold: 0.25,
+        data: measurements,
         keyExtractor: ({ result }) => result.id,
         renderItem: ({ item, index }) => (
           <GroupedRow isFirst={index === 0} isLast={index === measurements.length - 1}>
