@@ -82,7 +82,7 @@ function LabValueList({
             ) : null
           }
           ListEmptyComponent={
-            <Text color="textSecondary" text="center" p="5" aria-live="polite">
+            <Text color="textSecondary" align="center" aria-live="polite" style={{ padding: 20 }}>
               {t('addResults.picker.noMatch')}
             </Text>
           }

@@ -8,8 +8,9 @@ import {
   type Verdict,
 } from '@venula/domain';
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Path, Rect } from 'react-native-svg';
-import { Text, useColors, View, XStack } from '../design-system';
+import { Text, useColors } from '../design-system';
 import { useI18n } from '../i18n';
 import { getVerdictColor } from './verdictStyles';
 
@@ -23,6 +24,13 @@ const TRACK_PROPS = {
 };
 const LABEL_WIDTH = 96;
 const ARROW_PATHS = { below: 'M2 9 14.5 2.5v13Z', above: 'M16 9 3.5 2.5v13Z' };
+
+const styles = StyleSheet.create({
+  marker: { position: 'absolute', top: 0, marginLeft: -MARKER_CENTER },
+  labels: { flexDirection: 'row' },
+  // The negative margins centre a label on its position and keep it from moving the next one.
+  label: { position: 'relative', width: LABEL_WIDTH, marginHorizontal: -LABEL_WIDTH / 2 },
+});
 
 function formatPercent(fraction: number): `${number}%` {
   return `${fraction * 100}%`;
@@ -61,10 +69,10 @@ export function ReferenceBar({ range, measurement }: ReferenceBarProps): ReactNo
           isHollow={measurement.result.comparator !== null}
         />
       )}
-      <XStack>
+      <View style={styles.labels}>
         <BoundLabel bound={range.low} position={scale.bandStart} />
         <BoundLabel bound={range.high} position={scale.bandEnd} />
-      </XStack>
+      </View>
     </View>
   );
 }
@@ -82,33 +90,37 @@ function Marker({
   const paint = { fill: isHollow ? colors.surface : color, stroke: color, strokeWidth: 2 };
   const center = { cx: MARKER_CENTER, cy: MARKER_CENTER };
   return (
-    <View position="absolute" t={0} l={formatPercent(marker.position)} ml={-MARKER_CENTER}>
-      <Svg width={MARKER_SIZE} height={MARKER_SIZE}>
-        <Circle {...center} r={MARKER_CENTER} fill={colors.surface} />
-        {marker.overflow === null ? (
-          <Circle {...center} {...paint} r={5} />
-        ) : (
-          <Path
-            {...paint}
-            testID={`overflow-${marker.overflow}`}
-            d={ARROW_PATHS[marker.overflow]}
-            strokeLinejoin="round"
-          />
-        )}
-      </Svg>
-    </View>
+    <Svg
+      width={MARKER_SIZE}
+      height={MARKER_SIZE}
+      style={[styles.marker, { left: formatPercent(marker.position) }]}
+    >
+      <Circle {...center} r={MARKER_CENTER} fill={colors.surface} />
+      {marker.overflow === null ? (
+        <Circle {...center} {...paint} r={5} />
+      ) : (
+        <Path
+          {...paint}
+          testID={`overflow-${marker.overflow}`}
+          d={ARROW_PATHS[marker.overflow]}
+          strokeLinejoin="round"
+        />
+      )}
+    </Svg>
   );
 }
 
-/** Centred on `position`. The negative margin keeps it from moving the next label. */
 function BoundLabel({ bound, position }: { bound: number | null; position: number }): ReactNode {
   const { language } = useI18n();
   if (bound === null) return null;
   return (
-    <View width={LABEL_WIDTH} l={formatPercent(position)} x={-LABEL_WIDTH / 2} mr={-LABEL_WIDTH}>
-      <Text variant="caption" color="textTertiary" text="center">
-        {formatNumber(bound, language)}
-      </Text>
-    </View>
+    <Text
+      variant="caption"
+      color="textTertiary"
+      align="center"
+      style={[styles.label, { left: formatPercent(position) }]}
+    >
+      {formatNumber(bound, language)}
+    </Text>
   );
 }

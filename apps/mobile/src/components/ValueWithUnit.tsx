@@ -12,14 +12,13 @@ interface ValueWithUnitProps {
 export function ValueWithUnit({ valueText, unit, isLarge = false }: ValueWithUnitProps): ReactNode {
   const unitText = formatUnitSuffix(unit);
   return (
-    <Text variant={isLarge ? 'hero' : 'value'} shrink={1}>
+    <Text variant={isLarge ? 'hero' : 'value'} style={{ flexShrink: 1 }}>
       {valueText}
       {unitText !== '' && (
         <Text
           variant={isLarge ? 'paragraph' : 'small'}
           color="textSecondary"
-          letterSpacing={0}
-          lineHeight={isLarge ? '46px' : '22px'}
+          style={{ letterSpacing: 0, lineHeight: isLarge ? 46 : 22 }}
         >
           {` ${unitText}`}
         </Text>

@@ -3,24 +3,16 @@ import type { FieldValues, Path, UseFormReturn } from 'react-hook-form';
 import { getErrorCode, type ErrorCode } from '../data';
 import { useErrorMessage } from './useErrorMessage';
 
-export interface FormSubmission {
-  submitForm: () => void;
-  isSubmitting: boolean;
-  /** The failure of the last submission, unless it belongs to a field. */
-  errorMessage: string | undefined;
-}
-
 /**
- * Validates `form` and passes its values to `onSubmit`. A rejection keeps the input, and is shown
- * at the field that `fieldsByErrorCode` names or else returned as `errorMessage`.
+ * Returns a function that validates `form` and passes its values to `onSubmit`. A rejection keeps
+ * the input, and becomes the error of the field that `fieldsByErrorCode` names, or else of `root`.
  */
 export function useFormSubmit<Input extends FieldValues, Output>(
   form: UseFormReturn<Input, unknown, Output>,
   onSubmit: (values: Output) => Promise<void>,
   fieldsByErrorCode: Partial<Record<ErrorCode, Path<Input>>> = {},
-): FormSubmission {
+): () => void {
   const getErrorMessage = useErrorMessage();
-  const { isSubmitting, errors } = form.formState;
   const isSubmittingRef = useRef(false);
 
   async function submitValues(values: Output): Promise<void> {
@@ -43,5 +35,5 @@ export function useFormSubmit<Input extends FieldValues, Output>(
       });
   }
 
-  return { submitForm, isSubmitting, errorMessage: errors.root?.message };
+  return submitForm;
 }

@@ -5,7 +5,7 @@ import { useI18n } from '../i18n';
 import { useAppNavigation } from '../navigation/useAppNavigation';
 import { useDiscardPrompt } from './useDiscardPrompt';
 import { useErrorToast } from './useErrorToast';
-import { useFormSubmit, type FormSubmission } from './useFormSubmit';
+import { useFormSubmit } from './useFormSubmit';
 import { useSuccessToast } from './useSuccessToast';
 
 interface RecordEditorOptions<Input extends FieldValues, Content, Stored> {
@@ -31,7 +31,9 @@ interface DeleteTexts {
 }
 
 interface RecordEditor {
-  submission: FormSubmission;
+  submitForm: () => void;
+  /** True from the start of a save or delete until the screen has closed. */
+  isWriting: boolean;
   /** Another device deleted the record during the edit. Saving then creates a new record. */
   isDeletedElsewhere: boolean;
   requestDeletion: (texts: DeleteTexts) => Promise<void>;
@@ -73,7 +75,7 @@ export function useRecordEditor<Input extends FieldValues, Content, Stored>({
     }
   }
 
-  const formSubmission = useFormSubmit(form, async (content) => {
+  const submitForm = useFormSubmit(form, async (content) => {
     if (isWriting || (confirmContent && !(await confirmContent(content)))) return;
     const storedOriginal = isStored ? original : null;
     const record = await runWrite(() => saveRecord(content, storedOriginal), t('common.saved'));
@@ -94,7 +96,8 @@ export function useRecordEditor<Input extends FieldValues, Content, Stored>({
   }
 
   return {
-    submission: { ...formSubmission, isSubmitting: formSubmission.isSubmitting || isWriting },
+    submitForm,
+    isWriting,
     isDeletedElsewhere: original !== null && !isStored && !isWriting,
     requestDeletion,
   };

@@ -1,13 +1,12 @@
-import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
+import type { ReactNode } from 'react';
 import { TamaguiProvider } from 'tamagui';
 import { ConfirmDialog } from './overlays/ConfirmDialog';
+import { OverlayStateProvider } from './overlays/OverlayStateProvider';
 import { Toast } from './overlays/Toast';
-import { ConfirmContext, useConfirmState } from './overlays/useConfirm';
-import { SheetStackContext } from './overlays/useSheetStack';
-import { ToastContext, useToastState } from './overlays/useToast';
+import { ViewBehindSheets } from './overlays/ViewBehindSheets';
 import type { ColorScheme } from './theme/colors';
 import { tamaguiConfig } from './theme/tamaguiConfig';
+import { ColorSchemeContext } from './theme/useColors';
 
 interface DesignSystemProviderProps {
   colorScheme: ColorScheme;
@@ -19,25 +18,15 @@ export function DesignSystemProvider({
   colorScheme,
   children,
 }: DesignSystemProviderProps): ReactNode {
-  const sheetStack = useState<string[]>([]);
-  const [openSheetIds] = sheetStack;
-  const confirmState = useConfirmState();
-  const { toast, showToast } = useToastState();
-
   return (
-    <SheetStackContext value={sheetStack}>
-      <ConfirmContext value={confirmState.requestConfirmation}>
-        <ToastContext value={showToast}>
-          <TamaguiProvider config={tamaguiConfig} defaultTheme={colorScheme}>
-            {/* Without `collapsable`, each change of `aria-hidden` would re-parent the native views. */}
-            <View style={{ flex: 1 }} collapsable={false} aria-hidden={openSheetIds.length > 0}>
-              {children}
-            </View>
-            <ConfirmDialog state={confirmState} />
-            {toast && <Toast {...toast} />}
-          </TamaguiProvider>
-        </ToastContext>
-      </ConfirmContext>
-    </SheetStackContext>
+    <ColorSchemeContext value={colorScheme}>
+      <OverlayStateProvider>
+        <TamaguiProvider config={tamaguiConfig} defaultTheme={colorScheme}>
+          <ViewBehindSheets>{children}</ViewBehindSheets>
+          <ConfirmDialog />
+          <Toast />
+        </TamaguiProvider>
+      </OverlayStateProvider>
+    </ColorSchemeContext>
   );
 }

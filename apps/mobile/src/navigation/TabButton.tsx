@@ -52,7 +52,7 @@ export function TabButton({ name, isSelected, isInRail, onPress }: TabButtonProp
         bg={isSelected ? 'accentSurface' : undefined}
       >
         <Icon name={isSelected ? icon : `${icon}-outline`} size={22} color={color} />
-        <Text variant="tab" color={color} fontSize={isNarrow ? 10 : 11}>
+        <Text variant="tab" color={color} style={{ fontSize: isNarrow ? 10 : 11 }}>
           {label}
         </Text>
       </YStack>

@@ -8,7 +8,7 @@ function renderSubmission(onSubmit) {
 
 it('submits once for two taps that precede the next render', async () => {
   const onSubmit = jest.fn().mockResolvedValue(undefined);
-  const { submitForm } = (await renderSubmission(onSubmit)).result.current;
+  const submitForm = (await renderSubmission(onSubmit)).result.current;
 
   await act(async () => {
     submitForm();
@@ -21,9 +21,9 @@ it('submits once for two taps that precede the next render', async () => {
 it('submits again after a failure', async () => {
   const onSubmit = jest.fn().mockRejectedValue(new Error('storage is full'));
   const { result } = await renderSubmission(onSubmit);
-  await act(async () => result.current.submitForm());
+  await act(async () => result.current());
 
-  await act(async () => result.current.submitForm());
+  await act(async () => result.current());
 
   expect(onSubmit).toHaveBeenCalledTimes(2);
 });

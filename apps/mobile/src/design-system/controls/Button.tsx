@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
-import { ActivityIndicator } from 'react-native';
-import { XStack } from 'tamagui';
+import { ActivityIndicator, StyleSheet } from 'react-native';
 import { Icon, type IconName } from '../primitives/Icon';
 import { Text } from '../primitives/Text';
 import { Touchable } from '../primitives/Touchable';
@@ -12,8 +11,23 @@ const VARIANTS = {
   primary: TONES.solid,
   secondary: TONES.accent,
   destructive: TONES.high,
-  plain: { color: 'accent', surface: undefined },
+  plain: TONES.accent,
 } as const;
+
+const styles = StyleSheet.create({
+  button: {
+    minHeight: BUTTON_HEIGHT,
+    paddingHorizontal: 12,
+    paddingVertical: 8,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 8,
+    borderRadius: RADII.button,
+  },
+  compact: { minHeight: MIN_TOUCH_SIZE },
+  label: { flexShrink: 1 },
+});
 
 interface ButtonProps {
   label: string;
@@ -41,31 +55,20 @@ export function Button({
 }: ButtonProps): ReactNode {
   const colors = useColors();
   const { color, surface } = isDisabled ? TONES.neutral : VARIANTS[variant];
+  const backgroundColor = variant === 'plain' ? undefined : colors[surface];
   return (
     <Touchable
       aria-label={label}
       aria-busy={isBusy}
       disabled={isDisabled || isBusy}
       onPress={onPress}
-      style={{ flex }}
+      style={[styles.button, isCompact && styles.compact, { flex, backgroundColor }]}
     >
-      <XStack
-        minH={isCompact ? MIN_TOUCH_SIZE : BUTTON_HEIGHT}
-        grow={1}
-        px="3"
-        py="2"
-        gap="2"
-        items="center"
-        justify="center"
-        rounded={RADII.button}
-        bg={variant === 'plain' ? undefined : surface}
-      >
-        {isBusy && <ActivityIndicator color={colors[color]} aria-hidden />}
-        {!isBusy && icon && <Icon name={icon} color={color} />}
-        <Text variant="heading" color={color} text="center" shrink={1}>
-          {label}
-        </Text>
-      </XStack>
+      {isBusy && <ActivityIndicator color={colors[color]} aria-hidden />}
+      {!isBusy && icon && <Icon name={icon} color={color} />}
+      <Text variant="heading" color={color} align="center" style={styles.label}>
+        {label}
+      </Text>
     </Touchable>
   );
 }

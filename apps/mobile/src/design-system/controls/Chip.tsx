@@ -1,22 +1,49 @@
 import type { ReactNode } from 'react';
-import { XStack } from 'tamagui';
+import { StyleSheet, View } from 'react-native';
 import { Icon, type IconName } from '../primitives/Icon';
 import { Text } from '../primitives/Text';
 import { Touchable } from '../primitives/Touchable';
 import { TONES, type Tone } from '../theme/colors';
 import { MIN_TOUCH_SIZE } from '../theme/metrics';
+import { useColors } from '../theme/useColors';
+
+const styles = StyleSheet.create({
+  chip: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 4,
+    maxWidth: '100%',
+    paddingVertical: 2,
+  },
+  small: { minHeight: 24, paddingHorizontal: 9, borderRadius: 12 },
+  large: { minHeight: 34, paddingHorizontal: 12, borderRadius: 17 },
+  // A glyph has a margin of its own.
+  smallWithIcon: { paddingLeft: 7 },
+  largeWithIcon: { paddingLeft: 10 },
+  label: { flexShrink: 1 },
+  // The negative margin keeps the full touch target without spreading the rows of a `ChipRow`.
+  target: {
+    minHeight: MIN_TOUCH_SIZE,
+    marginVertical: -4,
+    maxWidth: '100%',
+    justifyContent: 'center',
+  },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 8 },
+});
 
 const SIZES = {
-  small: { height: 24, padding: 9, iconSize: 15, textVariant: 'smallStrong' },
-  large: { height: 34, padding: 12, iconSize: 17, textVariant: 'control' },
-} as const;
-
-/** The negative margin keeps the full touch target without spreading the rows of a `ChipRow`. */
-const TARGET_STYLE = {
-  minHeight: MIN_TOUCH_SIZE,
-  marginVertical: -4,
-  maxWidth: '100%',
-  justifyContent: 'center',
+  small: {
+    style: styles.small,
+    iconStyle: styles.smallWithIcon,
+    iconSize: 15,
+    textVariant: 'smallStrong',
+  },
+  large: {
+    style: styles.large,
+    iconStyle: styles.largeWithIcon,
+    iconSize: 17,
+    textVariant: 'control',
+  },
 } as const;
 
 export interface ChipProps {
@@ -40,25 +67,16 @@ export function Chip({
   isSelected,
   accessibilityLabel,
 }: ChipProps): ReactNode {
+  const colors = useColors();
   const { color, surface } = TONES[isSelected ? 'solid' : tone];
-  const { height, padding, iconSize, textVariant } = SIZES[size ?? (onPress ? 'large' : 'small')];
+  const { style, iconStyle, iconSize, textVariant } = SIZES[size ?? (onPress ? 'large' : 'small')];
   const chip = (
-    <XStack
-      minH={height}
-      maxW="100%"
-      pl={icon ? padding - 2 : padding}
-      pr={padding}
-      py={2}
-      gap="1"
-      items="center"
-      rounded={height / 2}
-      bg={surface}
-    >
+    <View style={[styles.chip, style, icon && iconStyle, { backgroundColor: colors[surface] }]}>
       {icon && <Icon name={icon} size={iconSize} color={color} />}
-      <Text variant={textVariant} color={color} shrink={1}>
+      <Text variant={textVariant} color={color} style={styles.label}>
         {label}
       </Text>
-    </XStack>
+    </View>
   );
   if (onPress === undefined) return chip;
 
@@ -68,7 +86,7 @@ export function Chip({
       aria-label={accessibilityLabel ?? label}
       aria-checked={isSelected}
       onPress={onPress}
-      style={TARGET_STYLE}
+      style={styles.target}
     >
       {chip}
     </Touchable>
@@ -77,9 +95,5 @@ export function Chip({
 
 /** Lays chips out in lines that wrap. */
 export function ChipRow({ children }: { children: ReactNode }): ReactNode {
-  return (
-    <XStack flexWrap="wrap" items="center" gap="2">
-      {children}
-    </XStack>
-  );
+  return <View style={styles.row}>{children}</View>;
 }

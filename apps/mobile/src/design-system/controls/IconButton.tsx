@@ -1,14 +1,26 @@
 import type { ReactNode } from 'react';
-import { View } from 'tamagui';
+import { StyleSheet } from 'react-native';
 import { Icon, type IconName } from '../primitives/Icon';
 import { Touchable } from '../primitives/Touchable';
 import { MIN_TOUCH_SIZE, RADII, SHADOWS } from '../theme/metrics';
+import { useColors } from '../theme/useColors';
 
 const VARIANTS = {
-  surface: { color: 'textPrimary', surface: 'surface', shadow: SHADOWS.card, iconSize: 20 },
-  primary: { color: 'onAccent', surface: 'accent', shadow: SHADOWS.card, iconSize: 26 },
-  plain: { color: 'textTertiary', surface: undefined, shadow: undefined, iconSize: 20 },
+  surface: { color: 'textPrimary', surface: 'surface', iconSize: 20 },
+  primary: { color: 'onAccent', surface: 'accent', iconSize: 26 },
+  plain: { color: 'textTertiary', surface: undefined, iconSize: 20 },
 } as const;
+
+const styles = StyleSheet.create({
+  button: {
+    width: MIN_TOUCH_SIZE,
+    height: MIN_TOUCH_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADII.pill,
+  },
+  disabled: { opacity: 0.4 },
+});
 
 interface IconButtonProps {
   icon: IconName;
@@ -26,21 +38,17 @@ export function IconButton({
   variant = 'surface',
   isDisabled = false,
 }: IconButtonProps): ReactNode {
-  const { color, surface, shadow, iconSize } = VARIANTS[variant];
+  const colors = useColors();
+  const { color, surface, iconSize } = VARIANTS[variant];
+  const surfaceStyle = surface && { backgroundColor: colors[surface], boxShadow: SHADOWS.card };
   return (
-    <Touchable aria-label={label} disabled={isDisabled} onPress={onPress}>
-      <View
-        width={MIN_TOUCH_SIZE}
-        height={MIN_TOUCH_SIZE}
-        items="center"
-        justify="center"
-        rounded={RADII.pill}
-        bg={surface}
-        boxShadow={shadow}
-        opacity={isDisabled ? 0.4 : 1}
-      >
-        <Icon name={icon} size={iconSize} color={color} />
-      </View>
+    <Touchable
+      aria-label={label}
+      disabled={isDisabled}
+      onPress={onPress}
+      style={[styles.button, surfaceStyle, isDisabled && styles.disabled]}
+    >
+      <Icon name={icon} size={iconSize} color={color} />
     </Touchable>
   );
 }

@@ -1,12 +1,24 @@
 import type { ReactNode } from 'react';
-import { View, XStack } from 'tamagui';
+import { StyleSheet, View } from 'react-native';
 import { Text } from '../primitives/Text';
 import { Touchable } from '../primitives/Touchable';
 import { MIN_TOUCH_SIZE, RADII, SHADOWS } from '../theme/metrics';
+import { useColors } from '../theme/useColors';
 import type { Option } from './option';
 
 const TRACK_PADDING = 3;
-const SEGMENT_STYLE = { flex: 1, minHeight: MIN_TOUCH_SIZE, padding: TRACK_PADDING } as const;
+
+const styles = StyleSheet.create({
+  track: { flexDirection: 'row', borderRadius: RADII.field },
+  target: { flex: 1, minHeight: MIN_TOUCH_SIZE, padding: TRACK_PADDING },
+  segment: {
+    flexGrow: 1,
+    paddingHorizontal: 4,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADII.field - TRACK_PADDING,
+  },
+});
 
 interface SegmentedControlProps<Value extends string> {
   /** The accessible name of the group. */
@@ -22,8 +34,14 @@ export function SegmentedControl<Value extends string>({
   value,
   onChange,
 }: SegmentedControlProps<Value>): ReactNode {
+  const colors = useColors();
+  const selectedStyle = { backgroundColor: colors.surface, boxShadow: SHADOWS.control };
   return (
-    <XStack role="radiogroup" aria-label={label} rounded={RADII.field} bg="surfaceMuted">
+    <View
+      role="radiogroup"
+      aria-label={label}
+      style={[styles.track, { backgroundColor: colors.surfaceMuted }]}
+    >
       {options.map((option) => {
         const isSelected = option.value === value;
         return (
@@ -32,21 +50,13 @@ export function SegmentedControl<Value extends string>({
             role="radio"
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
-            style={SEGMENT_STYLE}
+            style={styles.target}
           >
-            <View
-              grow={1}
-              px="1"
-              items="center"
-              justify="center"
-              rounded={RADII.field - TRACK_PADDING}
-              bg={isSelected ? 'surface' : undefined}
-              boxShadow={isSelected ? SHADOWS.control : undefined}
-            >
+            <View style={[styles.segment, isSelected && selectedStyle]}>
               <Text
                 variant="control"
                 color={isSelected ? 'textPrimary' : 'textSecondary'}
-                text="center"
+                align="center"
                 maxFontSizeMultiplier={1.4}
               >
                 {option.label}
@@ -55,6 +65,6 @@ export function SegmentedControl<Value extends string>({
           </Touchable>
         );
       })}
-    </XStack>
+    </View>
   );
 }

@@ -35,8 +35,10 @@ export function TextButton({
       <Text
         variant={isSmall ? 'smallStrong' : 'bodyStrong'}
         color={color}
-        py="3"
-        textDecorationLine={color === 'accent' ? 'none' : 'underline'}
+        style={{
+          paddingVertical: 12,
+          textDecorationLine: color === 'accent' ? 'none' : 'underline',
+        }}
       >
         {label}
       </Text>

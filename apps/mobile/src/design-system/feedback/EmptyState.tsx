@@ -42,10 +42,10 @@ export function EmptyState({
             <Icon name={icon} size={38} color={color} />
           </View>
         )}
-        <Text variant="title" headingLevel={2} text="center">
+        <Text variant="title" headingLevel={2} align="center">
           {title}
         </Text>
-        <Text color="textSecondary" text="center">
+        <Text color="textSecondary" align="center">
           {message}
         </Text>
       </YStack>

@@ -13,7 +13,7 @@ export function Footnote({ icon, text, isCentered = false }: FootnoteProps): Rea
   return (
     <XStack px="1" gap={isCentered ? 6 : 8} justify={isCentered ? 'center' : 'flex-start'}>
       <Icon name={icon} size={17} />
-      <Text variant="small" color="textSecondary" shrink={1}>
+      <Text variant="small" color="textSecondary" style={{ flexShrink: 1 }}>
         {text}
       </Text>
     </XStack>

@@ -34,8 +34,7 @@ export function DateField({
               <Text
                 variant="paragraph"
                 color={value === null ? 'textSecondary' : 'textPrimary'}
-                flex={1}
-                py="2"
+                style={{ flex: 1, paddingVertical: 8 }}
               >
                 {value === null ? emptyText : formatDate(value)}
               </Text>

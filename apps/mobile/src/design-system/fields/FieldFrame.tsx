@@ -1,8 +1,22 @@
 import { useEffect, type ReactNode } from 'react';
-import { XStack, YStack } from 'tamagui';
+import { StyleSheet, View } from 'react-native';
 import { announceMessage } from '../feedback/announceMessage';
 import { Text } from '../primitives/Text';
 import { FIELD_HEIGHT, RADII } from '../theme/metrics';
+import { useColors } from '../theme/useColors';
+
+const styles = StyleSheet.create({
+  frame: { gap: 6 },
+  box: {
+    minHeight: FIELD_HEIGHT,
+    paddingHorizontal: 12,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 8,
+    borderRadius: RADII.field,
+    borderWidth: 2,
+  },
+});
 
 export interface FieldProps {
   /** Shown above the field, and its accessible name. */
@@ -31,7 +45,7 @@ export function FieldFrame({
   children,
 }: FieldProps & { children: ReactNode }): ReactNode {
   return (
-    <YStack gap={6}>
+    <View style={styles.frame}>
       {!isLabelHidden && (
         <Text variant="small" color="textSecondary" aria-hidden>
           {label}
@@ -44,7 +58,7 @@ export function FieldFrame({
           {hint}
         </Text>
       )}
-    </YStack>
+    </View>
   );
 }
 
@@ -59,19 +73,12 @@ export function FieldBox({
   isInvalid = false,
   children,
 }: FieldBoxProps): ReactNode {
-  const validBorderColor = isFocused ? 'accent' : 'surfaceMuted';
+  const colors = useColors();
+  const validBorderColor = isFocused ? colors.accent : colors.surfaceMuted;
+  const borderColor = isInvalid ? colors.high : validBorderColor;
   return (
-    <XStack
-      minH={FIELD_HEIGHT}
-      px="3"
-      gap="2"
-      items="center"
-      rounded={RADII.field}
-      bg="surfaceMuted"
-      borderWidth={2}
-      borderColor={isInvalid ? 'high' : validBorderColor}
-    >
+    <View style={[styles.box, { backgroundColor: colors.surfaceMuted, borderColor }]}>
       {children}
-    </XStack>
+    </View>
   );
 }

@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
-import { YStack } from 'tamagui';
+import { StyleSheet, View } from 'react-native';
 import { FONT_FAMILIES } from '../theme/typography';
 import { NumberKeys } from './NumberKeys';
 import { TextField, type TextFieldProps } from './TextField';
@@ -15,6 +14,7 @@ export interface NumberFieldProps extends TextFieldProps {
 }
 
 const styles = StyleSheet.create({
+  stack: { gap: 8 },
   number: { fontFamily: FONT_FAMILIES.semibold, fontVariant: ['tabular-nums'] },
   compact: { fontFamily: FONT_FAMILIES.bold, fontSize: 18, textAlign: 'right' },
 });
@@ -27,7 +27,7 @@ export function NumberField({
   ...props
 }: NumberFieldProps): ReactNode {
   return (
-    <YStack gap="2">
+    <View style={styles.stack}>
       <TextField
         inputMode="decimal"
         autoCorrect={false}
@@ -44,6 +44,6 @@ export function NumberField({
           hasMinusKey={hasMinusKey}
         />
       )}
-    </YStack>
+    </View>
   );
 }

@@ -31,10 +31,10 @@ export function SelectField<Value extends string>({
       <OptionPicker label={label} options={options} value={value} onChange={onChange}>
         {isInline ? (
           <XStack minH={MIN_TOUCH_SIZE} gap="2" items="center">
-            <Text variant="heading" flex={1}>
+            <Text variant="heading" style={{ flex: 1 }}>
               {label}
             </Text>
-            <Text variant="bodyStrong" color="accent" shrink={1}>
+            <Text variant="bodyStrong" color="accent" style={{ flexShrink: 1 }}>
               {text}
             </Text>
             {icon}
@@ -44,8 +44,7 @@ export function SelectField<Value extends string>({
             <Text
               variant="paragraph"
               color={value === null ? 'textSecondary' : 'textPrimary'}
-              flex={1}
-              py="2"
+              style={{ flex: 1, paddingVertical: 8 }}
             >
               {text}
             </Text>

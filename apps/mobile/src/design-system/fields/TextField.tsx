@@ -88,7 +88,7 @@ export function TextField({
           {...inputProps}
         />
         {suffix !== undefined && (
-          <Text variant="small" color="textSecondary" maxW="50%">
+          <Text variant="small" color="textSecondary" style={{ maxWidth: '50%' }}>
             {suffix}
           </Text>
         )}

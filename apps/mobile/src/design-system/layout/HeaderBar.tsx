@@ -1,12 +1,25 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { View, XStack } from 'tamagui';
 import { Divider } from '../lists/Divider';
-import { Fade } from '../primitives/Fade';
 import { TranslucentSurface } from '../primitives/TranslucentSurface';
+import { MOTION_DURATION_MS } from '../theme/metrics';
 
 export const HEADER_HEIGHT = 60;
+
+const styles = StyleSheet.create({
+  bar: { position: 'absolute', top: 0, left: 0, right: 0, zIndex: 1 },
+  clear: { pointerEvents: 'box-none' },
+  backdrop: { position: 'absolute', inset: 0, justifyContent: 'flex-end', pointerEvents: 'none' },
+  content: {
+    height: HEADER_HEIGHT,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    pointerEvents: 'box-none',
+  },
+});
 
 interface HeaderBarProps {
   isScrolled: boolean;
@@ -18,28 +31,18 @@ interface HeaderBarProps {
 export function HeaderBar({ isScrolled, sidePadding, children }: HeaderBarProps): ReactNode {
   const insets = useSafeAreaInsets();
   return (
-    <View
-      position="absolute"
-      t={0}
-      l={0}
-      r={0}
-      z={1}
-      pt={insets.top}
-      pointerEvents={isScrolled ? 'auto' : 'box-none'}
-    >
-      <Fade isVisible={isScrolled} style={StyleSheet.absoluteFill}>
-        <TranslucentSurface />
-        <Divider position="absolute" l={0} r={0} b={0} />
-      </Fade>
-      <XStack
-        height={HEADER_HEIGHT}
-        px={sidePadding}
-        gap={10}
-        items="center"
-        pointerEvents="box-none"
-      >
-        {children}
-      </XStack>
+    <View style={[styles.bar, !isScrolled && styles.clear, { paddingTop: insets.top }]}>
+      {isScrolled && (
+        <Animated.View
+          entering={FadeIn.duration(MOTION_DURATION_MS)}
+          exiting={FadeOut.duration(MOTION_DURATION_MS)}
+          style={styles.backdrop}
+        >
+          <TranslucentSurface />
+          <Divider />
+        </Animated.View>
+      )}
+      <View style={[styles.content, { paddingHorizontal: sidePadding }]}>{children}</View>
     </View>
   );
 }

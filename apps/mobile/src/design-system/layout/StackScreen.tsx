@@ -1,5 +1,6 @@
 import { useNavigation, useNavigationState, useRoute } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
+import type { LayoutChangeEvent } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { View, YStack } from 'tamagui';
@@ -57,6 +58,11 @@ export function StackScreen<Item>({
     side,
   };
 
+  /** A list does not need the height, and would render all its rows again for it. */
+  function storeFooterHeight(event: LayoutChangeEvent): void {
+    setFooterHeight(event.nativeEvent.layout.height);
+  }
+
   return (
     <View role="main" flex={1} bg="background">
       {hasGradient && <HeaderGradient isVisible={!isScrolled} />}
@@ -72,10 +78,10 @@ export function StackScreen<Item>({
           {(!isTitleLarge || isScrolled) && (
             <Text
               variant="heading"
-              fontSize={17}
               headingLevel={1}
               numberOfLines={2}
               maxFontSizeMultiplier={1.3}
+              style={{ fontSize: 17 }}
             >
               {title}
             </Text>
@@ -104,7 +110,7 @@ export function StackScreen<Item>({
       {footer && (
         <KeyboardStickyView
           offset={{ opened: insets.bottom }}
-          onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
+          onLayout={contentProps.list ? undefined : storeFooterHeight}
         >
           <YStack
             px={footerSide}

@@ -24,7 +24,7 @@ export function ActionRow({
     <Touchable aria-label={label} onPress={onPress}>
       <XStack minH={FIELD_HEIGHT} py="3" gap={10} items="center">
         <Icon name={icon} size={21} color={color} />
-        <Text variant="bodyStrong" color={color} flex={1}>
+        <Text variant="bodyStrong" color={color} style={{ flex: 1 }}>
           {label}
         </Text>
       </XStack>

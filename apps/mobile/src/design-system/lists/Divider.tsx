@@ -1,3 +1,7 @@
-import { styled, View } from 'tamagui';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useColors } from '../theme/useColors';
 
-export const Divider = styled(View, { height: 1, bg: 'border' });
+export function Divider(): ReactNode {
+  return <View style={{ height: 1, backgroundColor: useColors().border }} />;
+}

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
-import { View } from 'tamagui';
+import { StyleSheet, View } from 'react-native';
 import { RADII } from '../theme/metrics';
+import { useColors } from '../theme/useColors';
 import { Divider } from './Divider';
 
 interface GroupedRowProps {
@@ -9,23 +10,22 @@ interface GroupedRowProps {
   children: ReactNode;
 }
 
-/** Offset and inset so that it falls below the last row and not on the row above it. */
-const BOTTOM_SHADOW = '0 9px 12px -4px rgba(18, 38, 63, 0.06)';
+const styles = StyleSheet.create({
+  row: { paddingHorizontal: 16 },
+  first: { borderTopLeftRadius: RADII.card, borderTopRightRadius: RADII.card },
+  last: {
+    borderBottomLeftRadius: RADII.card,
+    borderBottomRightRadius: RADII.card,
+    // Offset and inset so that it falls below the last row and not on the row above it.
+    boxShadow: '0 9px 12px -4px rgba(18, 38, 63, 0.06)',
+  },
+});
 
 /** One item of a virtualised list. Adjacent items join to look like a `ListGroup`. */
 export function GroupedRow({ isFirst, isLast, children }: GroupedRowProps): ReactNode {
-  const topRadius = isFirst ? RADII.card : 0;
-  const bottomRadius = isLast ? RADII.card : 0;
+  const backgroundColor = useColors().surface;
   return (
-    <View
-      px="4"
-      bg="surface"
-      borderTopLeftRadius={topRadius}
-      borderTopRightRadius={topRadius}
-      borderBottomLeftRadius={bottomRadius}
-      borderBottomRightRadius={bottomRadius}
-      boxShadow={isLast ? BOTTOM_SHADOW : undefined}
-    >
+    <View style={[styles.row, isFirst && styles.first, isLast && styles.last, { backgroundColor }]}>
       {!isFirst && <Divider />}
       {children}
     </View>

@@ -47,7 +47,7 @@ export function ListRow({
         {children}
       </YStack>
       {value !== undefined && (
-        <Text color="textSecondary" maxW="40%" text="right">
+        <Text color="textSecondary" align="right" style={{ maxWidth: '40%' }}>
           {value}
         </Text>
       )}

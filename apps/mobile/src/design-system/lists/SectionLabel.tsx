@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { XStack } from 'tamagui';
+import { StyleSheet, View } from 'react-native';
 import { Text } from '../primitives/Text';
 
 interface SectionLabelProps {
@@ -11,6 +11,19 @@ interface SectionLabelProps {
   isOnGradient?: boolean;
 }
 
+const styles = StyleSheet.create({
+  row: {
+    paddingHorizontal: 4,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: 12,
+  },
+  inStack: { paddingTop: 8, marginBottom: -2 },
+  inList: { paddingTop: 20, paddingBottom: 10 },
+  label: { flexShrink: 1 },
+});
+
 export function SectionLabel({
   label,
   action,
@@ -18,24 +31,16 @@ export function SectionLabel({
   isOnGradient = false,
 }: SectionLabelProps): ReactNode {
   return (
-    <XStack
-      px="1"
-      pt={isListItem ? 20 : 8}
-      pb={isListItem ? 10 : 0}
-      mb={isListItem ? 0 : -2}
-      gap="3"
-      items="center"
-      justify="space-between"
-    >
+    <View style={[styles.row, isListItem ? styles.inList : styles.inStack]}>
       <Text
         variant="label"
         color={isOnGradient ? 'textPrimary' : 'textTertiary'}
         headingLevel={2}
-        shrink={1}
+        style={styles.label}
       >
         {label}
       </Text>
       {action}
-    </XStack>
+    </View>
   );
 }

@@ -1,15 +1,16 @@
-import type { ReactNode } from 'react';
+import { use, type ReactNode } from 'react';
 import { useI18n } from '../../i18n';
 import { Button } from '../controls/Button';
 import { Text } from '../primitives/Text';
 import { Sheet } from './Sheet';
-import type { ConfirmState } from './useConfirm';
+import { ConfirmStateContext } from './useConfirm';
 
-export function ConfirmDialog({ state }: { state: ConfirmState }): ReactNode {
+export function ConfirmDialog(): ReactNode {
   const { t } = useI18n();
-  const { request, isOpen, submitAnswer } = state;
-  if (request === null) return null;
+  const state = use(ConfirmStateContext);
+  if (state === null) return null;
 
+  const { request, isOpen, submitAnswer } = state;
   const confirmProps = { label: request.confirmLabel, onPress: () => submitAnswer(true) };
   const cancelProps = {
     label: request.cancelLabel ?? t('common.cancel'),

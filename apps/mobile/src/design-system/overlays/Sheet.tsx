@@ -1,7 +1,7 @@
 import { useEffect, useState, type ReactNode } from 'react';
-import { Keyboard } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
-import { Sheet as TamaguiSheet, View } from 'tamagui';
+import { Sheet as TamaguiSheet } from 'tamagui';
 import { READABLE_WIDTH } from '../layout/useLayout';
 import { MOTION_DURATION_MS, RADII } from '../theme/metrics';
 import { SheetContent, type SheetContentProps } from './SheetContent';
@@ -33,7 +33,6 @@ export function Sheet(props: SheetProps): ReactNode {
 function MountedSheet({ isOpen, isDragDisabled, ...contentProps }: SheetProps): ReactNode {
   const { onClose, title, isTall = false } = contentProps;
   const duration = useReducedMotion() ? 0 : MOTION_DURATION_MS;
-  const { isCovered } = useSheetStack(isOpen);
   useAndroidBack(isOpen, onClose);
 
   return (
@@ -54,14 +53,28 @@ function MountedSheet({ isOpen, isDragDisabled, ...contentProps }: SheetProps): 
           borderTopLeftRadius={RADII.sheet}
           borderTopRightRadius={RADII.sheet}
         />
-        <View
-          aria-hidden={!isOpen || isCovered}
-          pointerEvents={isOpen ? 'auto' : 'none'}
-          onAccessibilityEscape={onClose}
-        >
+        <SheetLayer isOpen={isOpen} onClose={onClose}>
           <SheetContent {...contentProps} />
-        </View>
+        </SheetLayer>
       </TamaguiSheet.Container>
     </TamaguiSheet>
+  );
+}
+
+interface SheetLayerProps extends Pick<SheetProps, 'isOpen' | 'onClose'> {
+  children: ReactNode;
+}
+
+/** Separate from `MountedSheet`, so that a change of the sheet stack renders only this view. */
+function SheetLayer({ isOpen, onClose, children }: SheetLayerProps): ReactNode {
+  const { isCovered } = useSheetStack(isOpen);
+  return (
+    <View
+      aria-hidden={!isOpen || isCovered}
+      style={{ pointerEvents: isOpen ? 'auto' : 'none' }}
+      onAccessibilityEscape={onClose}
+    >
+      {children}
+    </View>
   );
 }

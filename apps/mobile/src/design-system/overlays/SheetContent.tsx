@@ -50,7 +50,7 @@ export function SheetContent({
       >
         <View width={38} height={5} mt={10} self="center" rounded={RADII.pill} bg="border" />
         <XStack pl={SHEET_PADDING} pr="2" py={2} items="center">
-          <Text variant="title" headingLevel={1} flex={1} py="2">
+          <Text variant="title" headingLevel={1} style={{ flex: 1, paddingVertical: 8 }}>
             {title}
           </Text>
           <IconButton icon="close" label={t('common.close')} variant="plain" onPress={onClose} />

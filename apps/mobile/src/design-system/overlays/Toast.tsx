@@ -1,11 +1,11 @@
-import type { ReactNode } from 'react';
+import { use, type ReactNode } from 'react';
 import Animated, { FadeInUp } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Portal, View, XStack } from 'tamagui';
 import { Icon } from '../primitives/Icon';
 import { Text } from '../primitives/Text';
 import { MOTION_DURATION_MS, RADII, SHADOWS } from '../theme/metrics';
-import type { ToastContent } from './useToast';
+import { ToastContentContext } from './useToast';
 
 const VARIANTS = {
   success: { icon: 'checkmark-circle', color: 'inRange' },
@@ -16,9 +16,12 @@ const VARIANTS = {
 const TOAST_Z_INDEX = 1_000_000;
 
 /** Appears at the top, where neither the keyboard nor the tab bar covers it. */
-export function Toast({ message, variant }: ToastContent): ReactNode {
+export function Toast(): ReactNode {
   const insets = useSafeAreaInsets();
-  const { icon, color } = VARIANTS[variant];
+  const toast = use(ToastContentContext);
+  if (toast === null) return null;
+
+  const { icon, color } = VARIANTS[toast.variant];
   return (
     <Portal zIndex={TOAST_Z_INDEX}>
       <View
@@ -46,8 +49,8 @@ export function Toast({ message, variant }: ToastContent): ReactNode {
             boxShadow={SHADOWS.floating}
           >
             <Icon name={icon} color={color} />
-            <Text variant="control" shrink={1}>
-              {message}
+            <Text variant="control" style={{ flexShrink: 1 }}>
+              {toast.message}
             </Text>
           </XStack>
         </Animated.View>

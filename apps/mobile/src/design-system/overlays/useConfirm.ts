@@ -1,4 +1,4 @@
-import { createContext, use, useCallback, useRef, useState } from 'react';
+import { createContext, use, useCallback, useMemo, useRef, useState } from 'react';
 
 interface ConfirmRequest {
   title: string;
@@ -13,15 +13,16 @@ interface ConfirmRequest {
 /** Resolves to true if the user confirms, and to false if they cancel or dismiss the dialog. */
 type RequestConfirmation = (request: ConfirmRequest) => Promise<boolean>;
 
-export interface ConfirmState {
+interface ConfirmState {
   /** Outlives `isOpen`, so that the texts stay while the dialog closes. */
-  request: ConfirmRequest | null;
+  request: ConfirmRequest;
   isOpen: boolean;
-  requestConfirmation: RequestConfirmation;
   submitAnswer: (isConfirmed: boolean) => void;
 }
 
 export const ConfirmContext = createContext<RequestConfirmation | null>(null);
+/** Null until the first request. */
+export const ConfirmStateContext = createContext<ConfirmState | null>(null);
 
 export function useConfirm(): RequestConfirmation {
   const requestConfirmation = use(ConfirmContext);
@@ -29,7 +30,10 @@ export function useConfirm(): RequestConfirmation {
   return requestConfirmation;
 }
 
-export function useConfirmState(): ConfirmState {
+export function useConfirmState(): {
+  confirmState: ConfirmState | null;
+  requestConfirmation: RequestConfirmation;
+} {
   const [request, setRequest] = useState<ConfirmRequest | null>(null);
   const [isOpen, setIsOpen] = useState(false);
   const resolveRef = useRef<(isConfirmed: boolean) => void>(null);
@@ -43,10 +47,13 @@ export function useConfirmState(): ConfirmState {
     });
   }, []);
 
-  function submitAnswer(isConfirmed: boolean): void {
-    setIsOpen(false);
-    resolveRef.current?.(isConfirmed);
-  }
+  const confirmState = useMemo(() => {
+    function submitAnswer(isConfirmed: boolean): void {
+      setIsOpen(false);
+      resolveRef.current?.(isConfirmed);
+    }
+    return request && { request, isOpen, submitAnswer };
+  }, [request, isOpen]);
 
-  return { request, isOpen, requestConfirmation, submitAnswer };
+  return { confirmState, requestConfirmation };
 }

@@ -1,15 +1,26 @@
 import { createContext, use, useEffect, useId, type Dispatch, type SetStateAction } from 'react';
 
-/** The ids of the open sheets in the order of opening, with their setter. */
-type SheetStack = [string[], Dispatch<SetStateAction<string[]>>];
+interface SheetStack {
+  /** In the order of opening. */
+  openSheetIds: string[];
+  setOpenSheetIds: Dispatch<SetStateAction<string[]>>;
+}
 
 export const SheetStackContext = createContext<SheetStack | null>(null);
 
+function useProvidedSheetStack(): SheetStack {
+  const sheetStack = use(SheetStackContext);
+  if (sheetStack === null) throw new Error('A sheet needs a DesignSystemProvider');
+  return sheetStack;
+}
+
+export function useIsSheetOpen(): boolean {
+  return useProvidedSheetStack().openSheetIds.length > 0;
+}
+
 /** Registers a sheet while `isOpen`. `isCovered` is true while a later sheet lies over it. */
 export function useSheetStack(isOpen: boolean): { isCovered: boolean } {
-  const sheetStack = use(SheetStackContext);
-  if (sheetStack === null) throw new Error('useSheetStack needs a DesignSystemProvider');
-  const [openSheetIds, setOpenSheetIds] = sheetStack;
+  const { openSheetIds, setOpenSheetIds } = useProvidedSheetStack();
   const sheetId = useId();
 
   useEffect(() => {

@@ -3,7 +3,7 @@ import { announceMessage } from '../feedback/announceMessage';
 
 const DURATIONS_MS = { success: 2500, error: 6000 };
 
-export interface ToastContent {
+interface ToastContent {
   message: string;
   variant: keyof typeof DURATIONS_MS;
 }
@@ -11,6 +11,7 @@ export interface ToastContent {
 type ShowToast = (message: string, variant?: ToastContent['variant']) => void;
 
 export const ToastContext = createContext<ShowToast | null>(null);
+export const ToastContentContext = createContext<ToastContent | null>(null);
 
 export function useToast(): ShowToast {
   const showToast = use(ToastContext);

@@ -1,30 +1,32 @@
 import type { ReactNode } from 'react';
-import { Text as TamaguiText, type TextProps as TamaguiTextProps } from 'tamagui';
+import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 import type { ColorName } from '../theme/colors';
-import { TEXT_VARIANTS, type TextVariant } from '../theme/typography';
+import { MAX_FONT_SCALES, TEXT_STYLES, type TextVariant } from '../theme/typography';
+import { useColors } from '../theme/useColors';
 
-interface TextProps extends Omit<TamaguiTextProps, 'color'> {
+interface TextProps extends NativeTextProps {
   variant?: TextVariant;
   color?: ColorName;
+  align?: 'center' | 'right';
   /** Marks the text as a heading for screen readers. */
   headingLevel?: 1 | 2;
 }
 
-const TABULAR_FIGURES = { fontVariant: ['tabular-nums' as const] };
-
 export function Text({
   variant = 'body',
   color = 'textPrimary',
+  align,
   headingLevel,
+  style,
   ...props
 }: TextProps): ReactNode {
+  const colors = useColors();
   const headingProps = headingLevel && { role: 'heading' as const, 'aria-level': headingLevel };
   return (
-    <TamaguiText
-      {...TEXT_VARIANTS[variant]}
-      {...(variant === 'value' && TABULAR_FIGURES)}
+    <NativeText
+      maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
+      style={[TEXT_STYLES[variant], { color: colors[color], textAlign: align }, style]}
       {...headingProps}
-      color={color}
       {...props}
     />
   );

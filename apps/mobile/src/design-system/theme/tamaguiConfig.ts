@@ -1,8 +1,7 @@
 import { animations } from '@tamagui/config/animations-reanimated';
 import { createV6Config } from '@tamagui/config/v6-base';
-import { createFont, createTamagui } from 'tamagui';
+import { createTamagui } from 'tamagui';
 import { PALETTES, type Palette } from './colors';
-import { FONT_FAMILIES } from './typography';
 
 /** Adds the names that Tamagui's own components read. */
 function createTheme(palette: Palette) {
@@ -13,21 +12,9 @@ const baseConfig = createV6Config({
   themes: { light: createTheme(PALETTES.light), dark: createTheme(PALETTES.dark) },
 });
 
-function defineFont(family: string) {
-  return createFont({ family, size: baseConfig.fonts.body.size });
-}
-
 export const tamaguiConfig = createTamagui({
   ...baseConfig,
   animations,
-  fonts: {
-    body: defineFont(FONT_FAMILIES.body),
-    medium: defineFont(FONT_FAMILIES.medium),
-    semibold: defineFont(FONT_FAMILIES.semibold),
-    bold: defineFont(FONT_FAMILIES.bold),
-    extrabold: defineFont(FONT_FAMILIES.extrabold),
-    mono: defineFont(FONT_FAMILIES.mono),
-  },
   settings: {
     ...baseConfig.settings,
     onlyAllowShorthands: false,

@@ -4,7 +4,7 @@ import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
 import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
 import { Inter_800ExtraBold } from '@expo-google-fonts/inter/800ExtraBold';
 import Ionicons from '@expo/vector-icons/Ionicons';
-import { Platform, type TextStyle } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 
 export const FONT_ASSETS = {
   Inter_400Regular,
@@ -25,63 +25,53 @@ export const FONT_FAMILIES = {
   mono: Platform.OS === 'ios' ? 'Menlo' : 'monospace',
 };
 
-interface TextVariantStyle extends Pick<TextStyle, 'letterSpacing'> {
-  fontFamily: keyof typeof FONT_FAMILIES;
-  fontSize: number;
-  /** Tamagui reads a bare number as a ratio. */
-  lineHeight: `${number}px`;
-  textTransform?: 'uppercase';
-  /** Large text grows less with the system setting, so that a long word still fits a line. */
-  maxFontSizeMultiplier?: number;
-}
-
-export const TEXT_VARIANTS = {
-  hero: {
-    fontFamily: 'extrabold',
-    fontSize: 40,
-    lineHeight: '46px',
-    letterSpacing: -1,
-    maxFontSizeMultiplier: 1.3,
-  },
+export const TEXT_STYLES = StyleSheet.create({
+  hero: { fontFamily: FONT_FAMILIES.extrabold, fontSize: 40, lineHeight: 46, letterSpacing: -1 },
   display: {
-    fontFamily: 'extrabold',
+    fontFamily: FONT_FAMILIES.extrabold,
     fontSize: 32,
-    lineHeight: '38px',
+    lineHeight: 38,
     letterSpacing: -0.9,
-    maxFontSizeMultiplier: 1.3,
   },
-  title: {
-    fontFamily: 'bold',
-    fontSize: 22,
-    lineHeight: '28px',
-    letterSpacing: -0.4,
-    maxFontSizeMultiplier: 1.6,
+  title: { fontFamily: FONT_FAMILIES.bold, fontSize: 22, lineHeight: 28, letterSpacing: -0.4 },
+  subtitle: { fontFamily: FONT_FAMILIES.bold, fontSize: 18, lineHeight: 24, letterSpacing: -0.2 },
+  value: {
+    fontFamily: FONT_FAMILIES.bold,
+    fontSize: 18,
+    lineHeight: 22,
+    fontVariant: ['tabular-nums'],
   },
-  subtitle: { fontFamily: 'bold', fontSize: 18, lineHeight: '24px', letterSpacing: -0.2 },
-  value: { fontFamily: 'bold', fontSize: 18, lineHeight: '22px' },
-  heading: { fontFamily: 'semibold', fontSize: 16, lineHeight: '21px', letterSpacing: -0.1 },
-  paragraph: { fontFamily: 'body', fontSize: 16, lineHeight: '24px' },
-  body: { fontFamily: 'body', fontSize: 15, lineHeight: '21px' },
-  bodyStrong: { fontFamily: 'semibold', fontSize: 15, lineHeight: '21px' },
-  control: { fontFamily: 'semibold', fontSize: 14, lineHeight: '18px' },
-  notice: { fontFamily: 'medium', fontSize: 13, lineHeight: '19px' },
-  small: { fontFamily: 'body', fontSize: 13, lineHeight: '18px' },
-  smallStrong: { fontFamily: 'semibold', fontSize: 13, lineHeight: '18px' },
+  heading: {
+    fontFamily: FONT_FAMILIES.semibold,
+    fontSize: 16,
+    lineHeight: 21,
+    letterSpacing: -0.1,
+  },
+  paragraph: { fontFamily: FONT_FAMILIES.body, fontSize: 16, lineHeight: 24 },
+  body: { fontFamily: FONT_FAMILIES.body, fontSize: 15, lineHeight: 21 },
+  bodyStrong: { fontFamily: FONT_FAMILIES.semibold, fontSize: 15, lineHeight: 21 },
+  control: { fontFamily: FONT_FAMILIES.semibold, fontSize: 14, lineHeight: 18 },
+  notice: { fontFamily: FONT_FAMILIES.medium, fontSize: 13, lineHeight: 19 },
+  small: { fontFamily: FONT_FAMILIES.body, fontSize: 13, lineHeight: 18 },
+  smallStrong: { fontFamily: FONT_FAMILIES.semibold, fontSize: 13, lineHeight: 18 },
   label: {
-    fontFamily: 'semibold',
+    fontFamily: FONT_FAMILIES.semibold,
     fontSize: 12,
-    lineHeight: '16px',
+    lineHeight: 16,
     letterSpacing: 0.7,
     textTransform: 'uppercase',
   },
-  caption: { fontFamily: 'medium', fontSize: 11, lineHeight: '14px', maxFontSizeMultiplier: 1.5 },
-  tab: {
-    fontFamily: 'semibold',
-    fontSize: 11,
-    lineHeight: '14px',
-    letterSpacing: -0.1,
-    maxFontSizeMultiplier: 1,
-  },
-  mono: { fontFamily: 'mono', fontSize: 12, lineHeight: '17px' },
-} as const satisfies Record<string, TextVariantStyle>;
-export type TextVariant = keyof typeof TEXT_VARIANTS;
+  caption: { fontFamily: FONT_FAMILIES.medium, fontSize: 11, lineHeight: 14 },
+  tab: { fontFamily: FONT_FAMILIES.semibold, fontSize: 11, lineHeight: 14, letterSpacing: -0.1 },
+  mono: { fontFamily: FONT_FAMILIES.mono, fontSize: 12, lineHeight: 17 },
+});
+export type TextVariant = keyof typeof TEXT_STYLES;
+
+/** These grow less with the system's text size, so that a long word still fits a line. */
+export const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
+  hero: 1.3,
+  display: 1.3,
+  title: 1.6,
+  caption: 1.5,
+  tab: 1,
+};

@@ -1,8 +1,10 @@
-import { useThemeName } from 'tamagui';
+import { createContext, use } from 'react';
 import { PALETTES, type ColorScheme, type Palette } from './colors';
 
+export const ColorSchemeContext = createContext<ColorScheme>('light');
+
 export function useActiveColorScheme(): ColorScheme {
-  return useThemeName() === 'dark' ? 'dark' : 'light';
+  return use(ColorSchemeContext);
 }
 
 /** Returns the theme's colours as plain strings, for SVG, Skia and React Native's own views. */

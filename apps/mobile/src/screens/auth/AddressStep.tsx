@@ -28,7 +28,7 @@ export function AddressStep({
 }: AddressStepProps): ReactNode {
   const { t } = useI18n();
   const form = useZodForm(formSchema, { email: initialEmail });
-  const submission = useFormSubmit(form, ({ email }) => onSubmit(email), { email_taken: 'email' });
+  const submitForm = useFormSubmit(form, ({ email }) => onSubmit(email), { email_taken: 'email' });
 
   return (
     <StackScreen
@@ -36,7 +36,9 @@ export function AddressStep({
       isTitleLarge
       hasGradient
       subtitle={subtitle}
-      footer={<SubmitButton label={t('auth.sendCode')} submission={submission} />}
+      footer={
+        <SubmitButton label={t('auth.sendCode')} control={form.control} onPress={submitForm} />
+      }
     >
       <Card>
         <FormTextField
@@ -45,7 +47,7 @@ export function AddressStep({
           name="email"
           label={t('auth.email')}
           returnKeyType="send"
-          onSubmitEditing={submission.submitForm}
+          onSubmitEditing={submitForm}
         />
       </Card>
       {children}

@@ -38,7 +38,7 @@ export function NewPasswordStep({ email, onChangeAddress }: NewPasswordStepProps
     await signIn({ email, password: reset.password }).catch(() => navigation.goBack());
   }
 
-  const submission = useFormSubmit(form, resetPassword, { invalid_code: 'code' });
+  const submitForm = useFormSubmit(form, resetPassword, { invalid_code: 'code' });
 
   return (
     <StackScreen
@@ -46,7 +46,9 @@ export function NewPasswordStep({ email, onChangeAddress }: NewPasswordStepProps
       isTitleLarge
       hasGradient
       subtitle={t('auth.reset.codeSubtitle', { email })}
-      footer={<SubmitButton label={t('auth.reset.submit')} submission={submission} />}
+      footer={
+        <SubmitButton label={t('auth.reset.submit')} control={form.control} onPress={submitForm} />
+      }
     >
       <Card>
         <FormTextField
@@ -65,7 +67,7 @@ export function NewPasswordStep({ email, onChangeAddress }: NewPasswordStepProps
           label={t('auth.reset.newPassword')}
           hint={t('auth.passwordHint', { count: MIN_PASSWORD_LENGTH })}
           returnKeyType="go"
-          onSubmitEditing={submission.submitForm}
+          onSubmitEditing={submitForm}
         />
       </Card>
       <Footnote icon="information-circle-outline" text={t('auth.reset.signsOutDevices')} />

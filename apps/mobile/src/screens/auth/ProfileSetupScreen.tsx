@@ -15,7 +15,7 @@ export function ProfileSetupScreen(): ReactNode {
   const requestSignOut = useSignOut();
   const languagePicker = useLanguagePicker();
   const form = useProfileForm();
-  const submission = useFormSubmit(form, updateProfile);
+  const submitForm = useFormSubmit(form, updateProfile);
 
   return (
     <StackScreen
@@ -31,7 +31,9 @@ export function ProfileSetupScreen(): ReactNode {
           onPress={requestSignOut}
         />
       }
-      footer={<SubmitButton label={t('common.continue')} submission={submission} />}
+      footer={
+        <SubmitButton label={t('common.continue')} control={form.control} onPress={submitForm} />
+      }
     >
       <Card>
         <ProfileFields control={form.control} />

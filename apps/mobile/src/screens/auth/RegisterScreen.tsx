@@ -22,7 +22,7 @@ export function RegisterScreen({ navigation }: ScreenProps<'Register'>): ReactNo
   const { t } = useI18n();
   const { registerAccount } = useAuthActions();
   const form = useZodForm(formSchema, { email: '', password: '' });
-  const submission = useFormSubmit(form, registerAccount, { email_taken: 'email' });
+  const submitForm = useFormSubmit(form, registerAccount, { email_taken: 'email' });
   useDiscardPrompt(form.formState.isDirty);
 
   return (
@@ -31,7 +31,9 @@ export function RegisterScreen({ navigation }: ScreenProps<'Register'>): ReactNo
       isTitleLarge
       hasGradient
       subtitle={t('auth.register.subtitle')}
-      footer={<SubmitButton label={t('auth.createAccount')} submission={submission} />}
+      footer={
+        <SubmitButton label={t('auth.createAccount')} control={form.control} onPress={submitForm} />
+      }
     >
       <Card>
         <FormTextField
@@ -50,7 +52,7 @@ export function RegisterScreen({ navigation }: ScreenProps<'Register'>): ReactNo
           label={t('auth.password')}
           hint={t('auth.passwordHint', { count: MIN_PASSWORD_LENGTH })}
           returnKeyType="go"
-          onSubmitEditing={submission.submitForm}
+          onSubmitEditing={submitForm}
         />
       </Card>
       <Footnote icon="shield-checkmark-outline" text={t('auth.register.promise')} />

@@ -17,7 +17,7 @@ export function SignInScreen({ route, navigation }: ScreenProps<'SignIn'>): Reac
     email: hasSession ? session.email : '',
     password: '',
   });
-  const submission = useFormSubmit(form, signIn, { invalid_credentials: 'password' });
+  const submitForm = useFormSubmit(form, signIn, { invalid_credentials: 'password' });
 
   // The root replaces a visitor's screens, but keeps them when an expired session is renewed.
   const isRenewed = hasSession && !session.isExpired;
@@ -34,7 +34,7 @@ export function SignInScreen({ route, navigation }: ScreenProps<'SignIn'>): Reac
       isTitleLarge
       hasGradient
       subtitle={t(hasSession ? 'auth.login.expiredSubtitle' : 'auth.login.subtitle')}
-      footer={<SubmitButton label={t('auth.signIn')} submission={submission} />}
+      footer={<SubmitButton label={t('auth.signIn')} control={form.control} onPress={submitForm} />}
     >
       <Card>
         <FormTextField
@@ -53,7 +53,7 @@ export function SignInScreen({ route, navigation }: ScreenProps<'SignIn'>): Reac
           isPassword
           autoComplete="current-password"
           returnKeyType="go"
-          onSubmitEditing={submission.submitForm}
+          onSubmitEditing={submitForm}
         />
       </Card>
       <Button

@@ -31,7 +31,7 @@ export function VerificationCodeStep({
     if (navigation.isFocused()) navigation.goBack();
   }
 
-  const submission = useFormSubmit(form, confirmCode, { invalid_code: 'code' });
+  const submitForm = useFormSubmit(form, confirmCode, { invalid_code: 'code' });
 
   return (
     <StackScreen
@@ -39,7 +39,13 @@ export function VerificationCodeStep({
       isTitleLarge
       hasGradient
       subtitle={t('auth.verification.codeSubtitle', { email })}
-      footer={<SubmitButton label={t('auth.verification.submit')} submission={submission} />}
+      footer={
+        <SubmitButton
+          label={t('auth.verification.submit')}
+          control={form.control}
+          onPress={submitForm}
+        />
+      }
     >
       <Card>
         <FormTextField
@@ -47,7 +53,7 @@ export function VerificationCodeStep({
           control={form.control}
           name="code"
           label={t('auth.code')}
-          onSubmitEditing={submission.submitForm}
+          onSubmitEditing={submitForm}
         />
       </Card>
       <Footnote icon="mail-outline" text={t('auth.verification.help')} />

@@ -39,10 +39,10 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactNode
       <YStack grow={1} justify="space-evenly" gap="4">
         {!isTextLarge && <ExampleCards isCompact={isCompact} />}
         <YStack maxW={330} self="center" gap="2">
-          <Text variant={isCompact ? 'title' : 'display'} headingLevel={2} text="center">
+          <Text variant={isCompact ? 'title' : 'display'} headingLevel={2} align="center">
             {t('auth.welcome.title')}
           </Text>
-          <Text variant={isCompact ? 'body' : 'paragraph'} color="textSecondary" text="center">
+          <Text variant={isCompact ? 'body' : 'paragraph'} color="textSecondary" align="center">
             {t('auth.welcome.message')}
           </Text>
         </YStack>

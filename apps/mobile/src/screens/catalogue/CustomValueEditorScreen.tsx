@@ -46,7 +46,7 @@ export function CustomValueEditorScreen({
     navigation.pop(getPreviousScreenName() === 'Trend' ? 2 : 1);
   }
 
-  const { submission, isDeletedElsewhere, requestDeletion } = useRecordEditor({
+  const { submitForm, isWriting, isDeletedElsewhere, requestDeletion } = useRecordEditor({
     form,
     original,
     isStored: storedValue !== null,
@@ -71,16 +71,19 @@ export function CustomValueEditorScreen({
     <StackScreen
       title={t(original ? 'catalogue.custom.editTitle' : 'catalogue.custom.newTitle')}
       actions={original && <TrendButton labValueId={original.id} />}
-      footer={<SubmitButton label={t('common.save')} submission={submission} />}
+      footer={
+        <SubmitButton
+          label={t('common.save')}
+          control={form.control}
+          onPress={submitForm}
+          isBusy={isWriting}
+        />
+      }
     >
       {isDeletedElsewhere && (
         <Banner variant="warning" message={t('catalogue.custom.deletedElsewhere')} />
       )}
-      <CustomValueFields
-        form={form}
-        isUnitFixed={resultCount > 0}
-        onSubmit={submission.submitForm}
-      />
+      <CustomValueFields form={form} isUnitFixed={resultCount > 0} onSubmit={submitForm} />
       {original && !isDeletedElsewhere && (
         <ListGroup>
           <ActionRow

@@ -56,7 +56,7 @@ const LabValueDetail = memo(function LabValueDetail({
         start={
           <>
             {patient && <PatientRangeCard labValue={labValue} patient={patient} />}
-            <Text variant="paragraph" color="textSecondary" p="1">
+            <Text variant="paragraph" color="textSecondary" style={{ padding: 4 }}>
               {labValue.descriptions[language]}
             </Text>
             {patient === null && ruleTable}

@@ -1,6 +1,6 @@
 import type { LabValue } from '@venula/catalogue';
 import { formatRange, type Range, type RangeOverride } from '@venula/domain';
-import { useState, type ReactNode } from 'react';
+import { useCallback, useState, type ReactNode } from 'react';
 import { appendUnit } from '../../components/measurementText';
 import { useSaveAction } from '../../components/useSaveAction';
 import { useOverrideActions } from '../../data';
@@ -14,13 +14,21 @@ interface OverrideButtonsProps {
   defaultRange: Range | null;
 }
 
-export function OverrideButtons(props: OverrideButtonsProps): ReactNode {
-  const { labValue, override } = props;
+export function OverrideButtons({
+  labValue,
+  override,
+  defaultRange,
+}: OverrideButtonsProps): ReactNode {
   const { t, language } = useI18n();
   const { deleteOverride } = useOverrideActions();
   const requestConfirmation = useConfirm();
   const runSave = useSaveAction();
-  const [sheet, setSheet] = useState({ isOpen: false, openingCount: 0 });
+  const [sheet, setSheet] = useState({ isOpen: false, openingCount: 0, original: override });
+  const closeSheet = useCallback(() => setSheet((current) => ({ ...current, isOpen: false })), []);
+
+  function openSheet(): void {
+    setSheet({ isOpen: true, openingCount: sheet.openingCount + 1, original: override });
+  }
 
   async function requestDefaultRange(removedOverride: RangeOverride): Promise<void> {
     const isConfirmed = await requestConfirmation({
@@ -41,7 +49,7 @@ export function OverrideButtons(props: OverrideButtonsProps): ReactNode {
         label={t(override ? 'catalogue.override.edit' : 'catalogue.override.action')}
         variant="secondary"
         isCompact
-        onPress={() => setSheet({ isOpen: true, openingCount: sheet.openingCount + 1 })}
+        onPress={openSheet}
       />
       {override && (
         <YStack mt="1" mb={-8}>
@@ -55,9 +63,11 @@ export function OverrideButtons(props: OverrideButtonsProps): ReactNode {
       )}
       <OverrideSheet
         key={sheet.openingCount}
-        {...props}
         isOpen={sheet.isOpen}
-        onClose={() => setSheet({ ...sheet, isOpen: false })}
+        labValue={labValue}
+        original={sheet.original}
+        defaultRange={defaultRange}
+        onClose={closeSheet}
       />
     </YStack>
   );

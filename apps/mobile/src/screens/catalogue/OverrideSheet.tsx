@@ -1,6 +1,6 @@
 import type { LabValue } from '@venula/catalogue';
 import { formatUnit, type Range, type RangeOverride } from '@venula/domain';
-import { useState, type ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { SubmitButton } from '../../components/SubmitButton';
 import { useDiscardConfirmation } from '../../components/useDiscardPrompt';
 import { useFormSubmit } from '../../components/useFormSubmit';
@@ -14,16 +14,17 @@ import { formatBoundTexts, overrideFormSchema } from './rangeForms';
 interface OverrideSheetProps {
   isOpen: boolean;
   labValue: LabValue;
-  override: RangeOverride | null;
+  /** The override at the time of opening. A later revision would hide a conflict. */
+  original: RangeOverride | null;
   defaultRange: Range | null;
   onClose: () => void;
 }
 
-/** Reads `override` and `defaultRange` once, so each opening needs a new `key`. */
-export function OverrideSheet({
+/** Fills the form once, so each opening needs a new `key`. */
+export const OverrideSheet = memo(function OverrideSheet({
   isOpen,
   labValue,
-  override,
+  original,
   defaultRange,
   onClose,
 }: OverrideSheetProps): ReactNode {
@@ -31,12 +32,11 @@ export function OverrideSheet({
   const { saveOverride } = useOverrideActions();
   const confirmDiscard = useDiscardConfirmation();
   const showSuccess = useSuccessToast();
-  const [original] = useState(override);
   const form = useZodForm(overrideFormSchema, formatBoundTexts(original ?? defaultRange, language));
   const { isDirty } = form.formState;
   const unitText = formatUnit(labValue.unit);
 
-  const submission = useFormSubmit(form, async (range) => {
+  const submitForm = useFormSubmit(form, async (range) => {
     await saveOverride({ ...range, labValueId: labValue.id }, original);
     showSuccess(t('catalogue.override.saved'));
     onClose();
@@ -52,7 +52,7 @@ export function OverrideSheet({
       onClose={() => void requestClose()}
       isDragDisabled={isDirty}
       title={t('catalogue.range.ownTitle')}
-      footer={<SubmitButton label={t('common.save')} submission={submission} />}
+      footer={<SubmitButton label={t('common.save')} control={form.control} onPress={submitForm} />}
     >
       <Text color="textSecondary">
         {t('catalogue.override.explanation', { name: labValue.shortNames[language] })}
@@ -65,8 +65,8 @@ export function OverrideSheet({
         lowName="low"
         highName="high"
         hasMinusKey={labValue.plausibleRange.low < 0}
-        onSubmit={submission.submitForm}
+        onSubmit={submitForm}
       />
     </Sheet>
   );
-}
+});

@@ -24,7 +24,7 @@ function RuleRow({ rule, unit }: { rule: RangeRule; unit: string }): ReactNode {
   return (
     <YStack accessible role="group" py="3" gap={2}>
       <XStack flexWrap="wrap" columnGap="3" items="center" justify="space-between">
-        <Text variant="bodyStrong" shrink={1}>
+        <Text variant="bodyStrong" style={{ flexShrink: 1 }}>
           {rule.sex === 'any' ? ageSpan : `${t(`common.sex.${rule.sex}`)}, ${ageSpan}`}
         </Text>
         <ValueWithUnit valueText={formatRange(rule, language)} unit={unit} />

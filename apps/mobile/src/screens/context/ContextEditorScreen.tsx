@@ -24,7 +24,7 @@ export function ContextEditorScreen({ route }: ScreenProps<'ContextEditor'>): Re
       ? createFormValues(original, language)
       : { ...EMPTY_FORM_VALUES, kind: initialKind, validFrom: today },
   );
-  const { submission, isDeletedElsewhere, requestDeletion } = useRecordEditor({
+  const { submitForm, isWriting, isDeletedElsewhere, requestDeletion } = useRecordEditor({
     form,
     original,
     isStored: storedEntry !== null,
@@ -39,7 +39,7 @@ export function ContextEditorScreen({ route }: ScreenProps<'ContextEditor'>): Re
 
   function endEntryToday(): void {
     form.setValue('validTo', today, { shouldDirty: true });
-    submission.submitForm();
+    submitForm();
   }
 
   function requestEntryDeletion(entry: ContextEntry): void {
@@ -53,7 +53,14 @@ export function ContextEditorScreen({ route }: ScreenProps<'ContextEditor'>): Re
   return (
     <StackScreen
       title={t(original ? 'context.editor.editTitle' : 'context.editor.newTitle')}
-      footer={<SubmitButton label={t('common.save')} submission={submission} />}
+      footer={
+        <SubmitButton
+          label={t('common.save')}
+          control={form.control}
+          onPress={submitForm}
+          isBusy={isWriting}
+        />
+      }
     >
       {isDeletedElsewhere && (
         <Banner variant="warning" message={t('context.editor.deletedElsewhere')} />

@@ -16,7 +16,7 @@ export function PinnedValues(): ReactNode {
       {measurements.length === 0 ? (
         <Card flexDirection="row" items="center">
           <IconTile icon="bookmark-outline" />
-          <Text color="textSecondary" flex={1}>
+          <Text color="textSecondary" style={{ flex: 1 }}>
             {t('dashboard.pinHint')}
           </Text>
         </Card>

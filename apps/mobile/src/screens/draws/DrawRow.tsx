@@ -1,7 +1,8 @@
 import type { EvaluatedDraw, IsoDate } from '@venula/domain';
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { VerdictChip } from '../../components/VerdictChip';
-import { Icon, RADII, Text, Touchable, XStack, YStack } from '../../design-system';
+import { Icon, RADII, Text, Touchable, useColors } from '../../design-system';
 import { useI18n } from '../../i18n';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { describeCounts } from './describeCounts';
@@ -9,18 +10,34 @@ import { TouchExtension } from './TouchExtension';
 
 const TILE_FONT_SCALE_LIMIT = 1.3;
 
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center' },
+  tile: { minWidth: 50, padding: 6, alignItems: 'center', borderRadius: RADII.field },
+  button: {
+    flex: 1,
+    paddingVertical: 14,
+    paddingLeft: 12,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+  },
+  texts: { flex: 1, gap: 3 },
+  counts: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6, rowGap: 4 },
+});
+
 function DateTile({ date }: { date: IsoDate }): ReactNode {
   const { formatDate } = useI18n();
+  const colors = useColors();
   const textProps = { color: 'accent', maxFontSizeMultiplier: TILE_FONT_SCALE_LIMIT } as const;
   return (
-    <YStack minW={50} p={6} items="center" rounded={RADII.field} bg="accentSurface">
+    <View style={[styles.tile, { backgroundColor: colors.accentSurface }]}>
       <Text variant="value" {...textProps}>
         {formatDate(date, 'day')}
       </Text>
       <Text variant="label" {...textProps}>
         {formatDate(date, 'month').replace('.', '')}
       </Text>
-    </YStack>
+    </View>
   );
 }
 
@@ -43,7 +60,7 @@ export function DrawRow({ evaluatedDraw }: { evaluatedDraw: EvaluatedDraw }): Re
   }
 
   return (
-    <XStack items="center">
+    <View style={styles.row}>
       <TouchExtension onPress={openDraw}>
         <DateTile date={draw.date} />
       </TouchExtension>
@@ -51,25 +68,23 @@ export function DrawRow({ evaluatedDraw }: { evaluatedDraw: EvaluatedDraw }): Re
         testID="draw-row"
         aria-label={labelParts.join(', ')}
         onPress={openDraw}
-        style={{ flex: 1 }}
+        style={styles.button}
       >
-        <XStack py={14} pl="3" gap="3" items="center">
-          <YStack flex={1} gap={3}>
-            <Text variant="heading" numberOfLines={2}>
-              {title}
+        <View style={styles.texts}>
+          <Text variant="heading" numberOfLines={2}>
+            {title}
+          </Text>
+          <View style={styles.counts}>
+            <Text variant="small" color="textSecondary">
+              {valueCountText}
             </Text>
-            <XStack flexWrap="wrap" items="center" columnGap={6} rowGap={4}>
-              <Text variant="small" color="textSecondary">
-                {valueCountText}
-              </Text>
-              {countDescriptions.map(({ verdict, label }) => (
-                <VerdictChip key={verdict} verdict={verdict} label={label} />
-              ))}
-            </XStack>
-          </YStack>
-          <Icon name="chevron-forward" size={17} />
-        </XStack>
+            {countDescriptions.map(({ verdict, label }) => (
+              <VerdictChip key={verdict} verdict={verdict} label={label} />
+            ))}
+          </View>
+        </View>
+        <Icon name="chevron-forward" size={17} />
       </Touchable>
-    </XStack>
+    </View>
   );
 }

@@ -1,5 +1,6 @@
 import { findChange, isConvertible, type Measurement } from '@venula/domain';
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { ConvertButton } from '../../components/ConvertButton';
 import {
   describeChange,
@@ -12,7 +13,7 @@ import { ResultValue } from '../../components/ResultValue';
 import { useLabValueName } from '../../components/useLabValueName';
 import { VerdictChip } from '../../components/VerdictChip';
 import { useEvaluatedRecord } from '../../data';
-import { Banner, Text, Touchable, useLayout, View, XStack, YStack } from '../../design-system';
+import { Banner, Text, Touchable, useLayout } from '../../design-system';
 import { useI18n } from '../../i18n';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { describePrintedRange } from './describePrintedRange';
@@ -23,6 +24,25 @@ interface ResultRowProps {
   measurement: Measurement;
   actions: ResultActions;
 }
+
+const styles = StyleSheet.create({
+  row: { paddingVertical: 12 },
+  button: { gap: 2, paddingBottom: 6 },
+  firstLine: { flexDirection: 'row', columnGap: 12, justifyContent: 'space-between' },
+  wrapped: { flexWrap: 'wrap' },
+  name: { flexShrink: 1 },
+  value: { maxWidth: '58%' },
+  wideValue: { maxWidth: '100%' },
+  secondLine: {
+    flexDirection: 'row-reverse',
+    flexWrap: 'wrap',
+    columnGap: 12,
+    alignItems: 'flex-start',
+  },
+  change: { flexGrow: 1 },
+  note: { paddingTop: 2 },
+  offer: { paddingTop: 6 },
+});
 
 /** One result of a draw. Its offers stand beneath the part that opens the trend. */
 export function ResultRow({ measurement, actions }: ResultRowProps): ReactNode {
@@ -61,49 +81,54 @@ export function ResultRow({ measurement, actions }: ResultRowProps): ReactNode {
   }
 
   return (
-    <YStack py="3" gap={6}>
-      <View>
-        <Touchable aria-label={labelParts.filter(Boolean).join(', ')} onPress={openTrend}>
-          <YStack gap={2} pb={6}>
-            <XStack
-              flexWrap={isTextLarge ? 'wrap' : 'nowrap'}
-              columnGap="3"
-              justify="space-between"
-            >
-              <Text variant="heading" shrink={1}>
-                {name}
-              </Text>
-              <View maxW={isTextLarge ? '100%' : '58%'}>
-                <ResultValue result={result} definition={definition} />
-              </View>
-            </XStack>
-            <View flexDirection="row-reverse" flexWrap="wrap" columnGap="3" items="flex-start">
-              <VerdictChip verdict={verdict} />
-              <Text variant="small" color="textSecondary" grow={1}>
-                {changeText}
-              </Text>
-            </View>
-          </YStack>
-        </Touchable>
-        <TouchExtension onPress={openTrend}>
-          <ReferenceBar range={range} measurement={measurement} />
-        </TouchExtension>
-        {notes.map((note) => (
-          <Text key={note} variant="small" color="textSecondary" pt={2}>
-            {note}
+    <View style={styles.row}>
+      <Touchable
+        aria-label={labelParts.filter(Boolean).join(', ')}
+        onPress={openTrend}
+        style={styles.button}
+      >
+        <View style={[styles.firstLine, isTextLarge && styles.wrapped]}>
+          <Text variant="heading" style={styles.name}>
+            {name}
           </Text>
-        ))}
-      </View>
+          <View style={isTextLarge ? styles.wideValue : styles.value}>
+            <ResultValue result={result} definition={definition} />
+          </View>
+        </View>
+        <View style={styles.secondLine}>
+          <VerdictChip verdict={verdict} />
+          <Text variant="small" color="textSecondary" style={styles.change}>
+            {changeText}
+          </Text>
+        </View>
+      </Touchable>
+      <TouchExtension onPress={openTrend}>
+        <ReferenceBar range={range} measurement={measurement} />
+      </TouchExtension>
+      {notes.map((note) => (
+        <Text key={note} variant="small" color="textSecondary" style={styles.note}>
+          {note}
+        </Text>
+      ))}
       {printedRange?.isDisagreeing && (
-        <Banner variant="warning" icon={null} message={printedRange.text} action={overrideAction} />
+        <View style={styles.offer}>
+          <Banner
+            variant="warning"
+            icon={null}
+            message={printedRange.text}
+            action={overrideAction}
+          />
+        </View>
       )}
       {isConvertible(measurement) && (
-        <ConvertButton
-          name={name}
-          targetUnit={definition.unit}
-          onPress={() => actions.convertUnits([measurement])}
-        />
+        <View style={styles.offer}>
+          <ConvertButton
+            name={name}
+            targetUnit={definition.unit}
+            onPress={() => actions.convertUnits([measurement])}
+          />
+        </View>
       )}
-    </YStack>
+    </View>
   );
 }

@@ -27,16 +27,16 @@ function DrawEditor({ original }: { original: Draw | null }): ReactNode {
   const [initialValues] = useState(() => createFormValues(original, today, language));
   const form = useZodForm(createDrawFormSchema({ today, birthDate }), initialValues);
   const entryList = useEntryList(form);
-  const { submission, isDeletedElsewhere, requestDrawDeletion } = useDrawEditor(
+  const { submitForm, isWriting, isDeletedElsewhere, requestDrawDeletion } = useDrawEditor(
     form,
     original,
     entryList.requestFocus,
   );
   const { activeIndex } = entryList;
-  const { errors } = form.formState;
+  const { errors, isSubmitting } = form.formState;
   // The field with the error may be scrolled out of view.
   const hasFieldError = Boolean(errors.date ?? errors.reason ?? errors.entries);
-  const errorMessage = hasFieldError ? t('editor.invalid') : submission.errorMessage;
+  const errorMessage = hasFieldError ? t('editor.invalid') : errors.root?.message;
 
   // A draw that has its results needs no template.
   const needsTemplate = original === null || original.results.length === 0;
@@ -59,8 +59,8 @@ function DrawEditor({ original }: { original: Draw | null }): ReactNode {
         <Button
           label={t('common.save')}
           flex={1}
-          isBusy={submission.isSubmitting}
-          onPress={submission.submitForm}
+          isBusy={isSubmitting || isWriting}
+          onPress={submitForm}
         />
       </XStack>
     </>

@@ -1,7 +1,7 @@
 import { evaluateResult } from '@venula/domain';
 import { memo, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
-import { Platform } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { useLabValueName } from '../../components/useLabValueName';
 import { VerdictChip } from '../../components/VerdictChip';
 import {
@@ -11,9 +11,6 @@ import {
   NumberKeys,
   Text,
   useFormField,
-  View,
-  XStack,
-  YStack,
 } from '../../design-system';
 import { useI18n } from '../../i18n';
 import type { DrawFormControl, DrawFormValues } from './drawForm';
@@ -25,6 +22,23 @@ import { getEntryLabValueId, readEntry, type ValueEntry } from './valueEntry';
 
 /** On iOS a return key would add a toolbar to the keypad; the footer has "Next value" instead. */
 const RETURN_KEY_TYPE = Platform.OS === 'ios' ? undefined : 'next';
+
+const styles = StyleSheet.create({
+  row: { paddingVertical: 10, gap: 8 },
+  line: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  stackedLine: { gap: 6 },
+  title: { flex: 1, alignItems: 'flex-start', gap: 2 },
+  stackedTitle: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: 8,
+    rowGap: 2,
+  },
+  name: { maxWidth: '100%' },
+  controls: { flexDirection: 'row', alignItems: 'center', gap: 8, marginRight: -12 },
+  unit: { marginRight: -10 },
+});
 
 interface EntryRowProps {
   control: DrawFormControl;
@@ -69,27 +83,16 @@ export const EntryRow = memo(function EntryRow({
   const verdict = result && rangeInputs && evaluateResult(result, rangeInputs).verdict;
 
   return (
-    <YStack py={10} gap="2">
-      <View
-        flexDirection={isStacked ? 'column' : 'row'}
-        items={isStacked ? 'stretch' : 'center'}
-        gap={6}
-      >
-        <View
-          flex={isStacked ? undefined : 1}
-          flexDirection={isStacked ? 'row' : 'column'}
-          flexWrap={isStacked ? 'wrap' : 'nowrap'}
-          items={isStacked ? 'center' : 'flex-start'}
-          columnGap="2"
-          rowGap={2}
-        >
-          <Text variant="heading" maxW="100%">
+    <View style={styles.row}>
+      <View style={isStacked ? styles.stackedLine : styles.line}>
+        <View style={isStacked ? styles.stackedTitle : styles.title}>
+          <Text variant="heading" style={styles.name}>
             {name}
           </Text>
           {verdict && <VerdictChip verdict={verdict} />}
         </View>
-        <XStack items="center" gap="2" mr={-12}>
-          <View {...fieldSize}>
+        <View style={styles.controls}>
+          <View style={fieldSize}>
             <NumberField
               ref={ref}
               label={name}
@@ -103,7 +106,7 @@ export const EntryRow = memo(function EntryRow({
               isCompact
             />
           </View>
-          <View mr={-10} {...unitSize}>
+          <View style={[styles.unit, unitSize]}>
             <UnitButton
               name={name}
               definition={rangeInputs?.definition}
@@ -117,7 +120,7 @@ export const EntryRow = memo(function EntryRow({
             label={t('editor.removeValue', { name })}
             onPress={() => onRemove(index)}
           />
-        </XStack>
+        </View>
       </View>
       {error !== undefined && <FieldError message={error} />}
       {isActive && (
@@ -130,6 +133,6 @@ export const EntryRow = memo(function EntryRow({
         isTyping={isActive}
         onChange={(changedEntry) => onReplace(index, changedEntry)}
       />
-    </YStack>
+    </View>
   );
 });

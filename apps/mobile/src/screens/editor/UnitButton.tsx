@@ -1,9 +1,14 @@
 import { formatUnit, type LabValueDefinition } from '@venula/domain';
 import { useState, type ReactNode } from 'react';
-import { Icon, MIN_TOUCH_SIZE, Text, Touchable, XStack } from '../../design-system';
+import { StyleSheet } from 'react-native';
+import { Icon, MIN_TOUCH_SIZE, Text, Touchable } from '../../design-system';
 import { useI18n } from '../../i18n';
-import { getUnitOptions } from './unitOptions';
 import { UnitSheet } from './UnitSheet';
+
+const styles = StyleSheet.create({
+  button: { minHeight: MIN_TOUCH_SIZE, flexDirection: 'row', alignItems: 'center', gap: 2 },
+  unit: { flexShrink: 1 },
+});
 
 interface UnitButtonProps {
   /** The name of the lab value. */
@@ -28,19 +33,18 @@ export function UnitButton({ name, definition, unit, onChange }: UnitButtonProps
       <Touchable
         aria-label={t('editor.unit.label', { name, unit: unitText })}
         onPress={() => setIsOpen(true)}
+        style={styles.button}
       >
-        <XStack minH={MIN_TOUCH_SIZE} gap={2} items="center">
-          {/* A zero-width space lets a long unit wrap after a slash. */}
-          <Text variant="small" color="textSecondary" shrink={1}>
-            {unitText.replaceAll('/', '/\u200b')}
-          </Text>
-          <Icon name="chevron-down" size={13} />
-        </XStack>
+        {/* A zero-width space lets a long unit wrap after a slash. */}
+        <Text variant="small" color="textSecondary" style={styles.unit}>
+          {unitText.replaceAll('/', '/\u200b')}
+        </Text>
+        <Icon name="chevron-down" size={13} />
       </Touchable>
       <UnitSheet
         isOpen={isOpen}
         name={name}
-        options={definition ? getUnitOptions(definition) : []}
+        definition={definition}
         unit={unit}
         onSelect={selectUnit}
         onClose={() => setIsOpen(false)}

@@ -1,4 +1,4 @@
-import { formatUnit, MAX_UNIT_LENGTH, unitSchema } from '@venula/domain';
+import { formatUnit, MAX_UNIT_LENGTH, unitSchema, type LabValueDefinition } from '@venula/domain';
 import type { ReactNode } from 'react';
 import { z } from 'zod';
 import {
@@ -14,18 +14,19 @@ import {
   YStack,
 } from '../../design-system';
 import { useI18n } from '../../i18n';
-import type { UnitOption } from './unitOptions';
+import { getUnitOptions } from './unitOptions';
 
 const otherUnitSchema = z.object({ unit: unitSchema.trim().min(1) });
 
 interface UnitChoiceProps {
-  options: UnitOption[];
+  definition: LabValueDefinition | undefined;
   unit: string;
   onSelect: (unit: string) => void;
 }
 
-function UnitChoice({ options, unit, onSelect }: UnitChoiceProps): ReactNode {
+function UnitChoice({ definition, unit, onSelect }: UnitChoiceProps): ReactNode {
   const { t } = useI18n();
+  const options = definition ? getUnitOptions(definition) : [];
   const isListed = options.some((option) => option.unit === unit);
   const { control, handleSubmit } = useZodForm(otherUnitSchema, { unit: isListed ? '' : unit });
   const submitOtherUnit = handleSubmit((values) => onSelect(values.unit));

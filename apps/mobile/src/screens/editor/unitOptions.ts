@@ -1,6 +1,6 @@
 import { convertValue, isDefinitionUnit, type LabValueDefinition } from '@venula/domain';
 
-export interface UnitOption {
+interface UnitOption {
   unit: string;
   relation: 'standard' | 'equivalent' | 'convertible';
 }

@@ -1,6 +1,5 @@
 import type { Draw } from '@venula/domain';
 import { v4 as createId } from 'uuid';
-import type { FormSubmission } from '../../components/useFormSubmit';
 import { useRecordEditor } from '../../components/useRecordEditor';
 import { useDrawActions, useSnapshot } from '../../data';
 import { useI18n } from '../../i18n';
@@ -10,7 +9,8 @@ import { useWarningPrompt } from './useWarningPrompt';
 import { readEntry } from './valueEntry';
 
 interface DrawEditorActions {
-  submission: FormSubmission;
+  submitForm: () => void;
+  isWriting: boolean;
   /** Another device deleted the draw during the edit. Saving then creates a new draw. */
   isDeletedElsewhere: boolean;
   requestDrawDeletion: (draw: Draw) => void;
@@ -48,7 +48,7 @@ export function useDrawEditor(
     else navigation.popTo('DrawDetail', { drawId });
   }
 
-  const { submission, isDeletedElsewhere, requestDeletion } = useRecordEditor({
+  const { submitForm, isWriting, isDeletedElsewhere, requestDeletion } = useRecordEditor({
     form,
     original,
     isStored,
@@ -70,5 +70,5 @@ export function useDrawEditor(
     });
   }
 
-  return { submission, isDeletedElsewhere, requestDrawDeletion };
+  return { submitForm, isWriting, isDeletedElsewhere, requestDrawDeletion };
 }

@@ -20,10 +20,10 @@ export function CaptureIntroduction({ icon, title, message }: CaptureIntroductio
         </View>
       </View>
       <YStack px="4" gap="2">
-        <Text variant="title" headingLevel={2} text="center">
+        <Text variant="title" headingLevel={2} align="center">
           {title}
         </Text>
-        <Text color="textSecondary" text="center">
+        <Text color="textSecondary" align="center">
           {message}
         </Text>
       </YStack>

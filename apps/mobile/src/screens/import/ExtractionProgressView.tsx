@@ -51,7 +51,7 @@ function StepRow({ label, state }: { label: string; state: keyof typeof STEP_ICO
   return (
     <XStack py={13} gap={10} items="center" accessible role="group" aria-label={description}>
       <Icon {...STEP_ICONS[state]} size={21} />
-      <Text flex={1}>{label}</Text>
+      <Text style={{ flex: 1 }}>{label}</Text>
     </XStack>
   );
 }
@@ -90,10 +90,10 @@ export function ExtractionProgressView({
       <YStack pt="6" pb="2" gap="6">
         <ReportIllustration isScanning />
         <YStack gap={2}>
-          <Text variant="title" headingLevel={2} text="center">
+          <Text variant="title" headingLevel={2} align="center">
             {t('import.progress.title')}
           </Text>
-          <Text color="textSecondary" text="center" aria-live="polite">
+          <Text color="textSecondary" align="center" aria-live="polite">
             {describeProgress()}
           </Text>
           <View

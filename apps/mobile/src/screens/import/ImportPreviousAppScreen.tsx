@@ -77,7 +77,7 @@ export function ImportPreviousAppScreen(): ReactNode {
   );
   return (
     <StackScreen title={title} footer={footer}>
-      <Text variant="paragraph" color="textSecondary" px="1">
+      <Text variant="paragraph" color="textSecondary" style={{ paddingHorizontal: 4 }}>
         {t('previousApp.introduction')}
       </Text>
       <SectionLabel label={t('previousApp.formatsTitle')} />

@@ -20,7 +20,7 @@ export function PageList({ files }: { files: ReportFiles }): ReactNode {
   const limit = IMPORT_LIMITS.maxOcrPageCount;
   return (
     <>
-      <Text color="textSecondary" px="1">
+      <Text color="textSecondary" style={{ paddingHorizontal: 4 }}>
         {t('import.capture.hint')}
       </Text>
       <XStack flexWrap="wrap" m={-CELL_PADDING}>

@@ -34,7 +34,12 @@ export function PageThumbnail({ uri, page, onRetake, onRemove }: PageThumbnailPr
           label={t('import.capture.retake', { page })}
           onPress={onRetake}
         />
-        <Text variant="smallStrong" text="center" flex={1} mx={-6} aria-hidden>
+        <Text
+          variant="smallStrong"
+          align="center"
+          aria-hidden
+          style={{ flex: 1, marginHorizontal: -6 }}
+        >
           {label}
         </Text>
         <IconButton

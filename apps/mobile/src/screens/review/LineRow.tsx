@@ -68,8 +68,7 @@ export function LineRow({ evaluatedLine, controls }: LineRowProps): ReactNode {
           <Text
             variant="heading"
             color={isIncluded ? 'textPrimary' : 'textSecondary'}
-            flex={1}
-            py="1"
+            style={{ flex: 1, paddingVertical: 4 }}
           >
             {getTitle()}
           </Text>

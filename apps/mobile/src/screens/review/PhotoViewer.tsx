@@ -29,7 +29,7 @@ export function PhotoViewer({ photos, line }: PhotoViewerProps): ReactNode {
             isDisabled={page === 1}
             onPress={() => setPage(page - 1)}
           />
-          <Text variant="bodyStrong" text="center" flex={1} aria-live="polite">
+          <Text variant="bodyStrong" align="center" aria-live="polite" style={{ flex: 1 }}>
             {pageLabel}
           </Text>
           <IconButton

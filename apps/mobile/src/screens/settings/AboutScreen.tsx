@@ -22,7 +22,7 @@ export function AboutScreen(): ReactNode {
     <StackScreen title={t('settings.about')}>
       <YStack items="center" py="4" gap="2">
         <Logo isLarge />
-        <Text color="textSecondary" text="center">
+        <Text color="textSecondary" align="center">
           {t('about.purpose')}
         </Text>
         {version !== undefined && (

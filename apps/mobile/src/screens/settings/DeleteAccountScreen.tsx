@@ -27,7 +27,7 @@ export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>
   const showToast = useToast();
   const { deleteAccount } = useAuthActions();
   const form = useZodForm(formSchema, { typedWord: '' });
-  const submission = useFormSubmit(form, async () => {
+  const submitForm = useFormSubmit(form, async () => {
     await deleteAccount();
     showToast(t('settings.deletion.done'), 'success');
   });
@@ -46,7 +46,8 @@ export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>
           <SubmitButton
             label={t('settings.deletion.submit')}
             variant="destructive"
-            submission={submission}
+            control={form.control}
+            onPress={submitForm}
             isDisabled={!isConfirmed || !isOnline}
           />
         </>

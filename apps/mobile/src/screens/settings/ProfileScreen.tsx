@@ -30,14 +30,19 @@ export function ProfileScreen({ navigation }: ScreenProps<'Profile'>): ReactNode
     navigation.goBack();
   }
 
-  const submission = useFormSubmit(form, saveProfile);
+  const submitForm = useFormSubmit(form, saveProfile);
 
   return (
     <StackScreen
       title={t('settings.profile.title')}
       isTitleLarge
       footer={
-        <SubmitButton label={t('common.save')} submission={submission} isDisabled={!isDirty} />
+        <SubmitButton
+          label={t('common.save')}
+          control={form.control}
+          onPress={submitForm}
+          isDisabled={!isDirty}
+        />
       }
     >
       <Card>

@@ -12,7 +12,7 @@ function renderBlock({ type, text }: SummaryBlock, index: number): ReactNode {
           {BULLET}
         </Text>
       )}
-      <Text variant="paragraph" color="textSecondary" flex={1} userSelect="text">
+      <Text variant="paragraph" color="textSecondary" selectable style={{ flex: 1 }}>
         {text}
       </Text>
     </XStack>

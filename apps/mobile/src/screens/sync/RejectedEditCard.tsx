@@ -25,10 +25,10 @@ function FieldRow({ label, value }: EditField): ReactNode {
       gap="3"
       justify="space-between"
     >
-      <Text color="textSecondary" maxW="55%">
+      <Text color="textSecondary" style={{ maxWidth: '55%' }}>
         {label}
       </Text>
-      <Text variant="bodyStrong" flex={1} text="right">
+      <Text variant="bodyStrong" align="right" style={{ flex: 1 }}>
         {value}
       </Text>
     </XStack>

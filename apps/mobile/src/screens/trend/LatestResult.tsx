@@ -23,11 +23,11 @@ export function LatestResult({ measurement }: { measurement: Measurement }): Rea
         <VerdictChip verdict={verdict} size="large" />
       </XStack>
       <XStack flexWrap="wrap" columnGap="3" justify="space-between">
-        <Text variant="small" color="textSecondary" shrink={1}>
+        <Text variant="small" color="textSecondary" style={{ flexShrink: 1 }}>
           {details.join(' · ')}
         </Text>
         {change && (
-          <Text variant="small" color="textSecondary" shrink={1}>
+          <Text variant="small" color="textSecondary" style={{ flexShrink: 1 }}>
             {describeChange(change, localization)}
           </Text>
         )}

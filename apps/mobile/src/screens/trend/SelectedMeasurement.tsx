@@ -38,7 +38,7 @@ export function SelectedMeasurement({ measurement }: { measurement: Measurement 
         </ChipRow>
       </XStack>
       {entries.length === 0 ? (
-        <Text variant="small" color="textSecondary" py={3}>
+        <Text variant="small" color="textSecondary" style={{ paddingVertical: 3 }}>
           {t('trend.noContext')}
         </Text>
       ) : (

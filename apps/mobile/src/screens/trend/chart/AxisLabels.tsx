@@ -3,7 +3,7 @@ import { Text, View } from '../../../design-system';
 import { LABEL_GAP, type ChartGeometry } from './chartGeometry';
 
 const HALF_LINE_HEIGHT = 7;
-const LABEL_PROPS = { variant: 'caption', color: 'textTertiary', position: 'absolute' } as const;
+const LABEL_PROPS = { variant: 'caption', color: 'textTertiary' } as const;
 /** A label that is wider than estimated extends into the card's padding and does not wrap. */
 const CARD_PADDING = 16;
 
@@ -16,14 +16,21 @@ export function AxisLabels({ geometry }: { geometry: ChartGeometry }): ReactNode
         <Text
           key={label}
           {...LABEL_PROPS}
-          l={plot.right + LABEL_GAP}
-          t={y - HALF_LINE_HEIGHT * labelScale}
+          style={{
+            position: 'absolute',
+            left: plot.right + LABEL_GAP,
+            top: y - HALF_LINE_HEIGHT * labelScale,
+          }}
         >
           {label}
         </Text>
       ))}
       {timeTicks.map(({ x, label }) => (
-        <Text key={label} {...LABEL_PROPS} l={x + LABEL_GAP / 2} t={plot.bottom + LABEL_GAP}>
+        <Text
+          key={label}
+          {...LABEL_PROPS}
+          style={{ position: 'absolute', left: x + LABEL_GAP / 2, top: plot.bottom + LABEL_GAP }}
+        >
           {label}
         </Text>
       ))}
