@@ -1,4 +1,4 @@
-import { Canvas, Path, Rect } from '@shopify/react-native-skia';
+import { Canvas, Path, Rect, Skia, type SkPath } from '@shopify/react-native-skia';
 import { Fragment, useMemo, type ReactNode } from 'react';
 import {
   getCirclePath,
@@ -13,6 +13,13 @@ import { getMarkerLayers, getMarkerRadius, MAX_MARKER_RADIUS } from './markerLay
 
 const TICK_LENGTH = 16;
 const STROKE = { style: 'stroke', strokeJoin: 'round', strokeCap: 'round' } as const;
+
+/** Skia would parse a path that it gets as text again for each step of a drag. */
+function parsePath(svgPath: string): SkPath {
+  const path = Skia.Path.MakeFromSVGString(svgPath);
+  if (path === null) throw new Error('svgPath is not a valid SVG path');
+  return path;
+}
 
 interface ChartCanvasProps {
   geometry: ChartGeometry;
@@ -73,7 +80,7 @@ function Plot({ geometry, colors }: { geometry: ChartGeometry; colors: Palette }
       />
       {linePath !== '' && (
         <Path
-          path={linePath}
+          path={parsePath(linePath)}
           {...STROKE}
           color={colors.accent}
           strokeWidth={Math.max(radius / 2, 1.25)}
@@ -92,7 +99,8 @@ interface MarkersProps {
 
 function Markers({ points, radius, colors }: MarkersProps): ReactNode {
   const hasOutline = radius === MAX_MARKER_RADIUS;
-  return getMarkerLayers(points, radius).map(({ key, verdict, isHollow, path }) => {
+  return getMarkerLayers(points, radius).map(({ key, verdict, isHollow, path: svgPath }) => {
+    const path = parsePath(svgPath);
     const color = getVerdictColor(verdict, colors);
     return (
       <Fragment key={key}>
