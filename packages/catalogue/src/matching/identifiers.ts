@@ -4,15 +4,31 @@ import { listStems } from './nameWords.ts';
 
 /** A letter, a Roman numeral or a short number, which can follow letters: "B", "VII", "48", "CD4". */
 const IDENTIFIER = /^(?:[a-z]|[ivx]{2,4}|[a-z]{0,4}\d{1,3}[a-z]?)$/;
-/** A letter before a full stop abbreviates a word, as in "Transaminasa G. Pirúvica". */
-const INITIAL = /(?<![\p{L}\d])\p{L}\./gu;
+/** Letters and numbers that select no other analyte. */
+const NON_IDENTIFIERS = [
+  // An initial: "Transaminasa G. Pirúvica".
+  /(?<![\p{L}\d])\p{L}\./gu,
+  // A footnote mark: "Ferritin 1)", "GPT (ALAT) ²".
+  /(?<=^[^(]*|\)) \d\)$| [¹²³⁴-⁹]$/g,
+  // The natural isomer: "L-Thyroxin".
+  /^l-/gi,
+  // A reagent or the generation of an assay.
+  /\b(?:p-?5-?p|arsenazo iii|o-cpc|gen\.? ?\d)\b/gi,
+  // The marker of all leukocytes.
+  /\bcd45\b/gi,
+];
 const FINAL_LETTER = /(?<=\p{L}{5} )[A-Z]$/u;
+/** A number after these selects a subtype. After others it is a charge or an assay: "Fe2+", "GGT2". */
+const SUBTYPE_SERIES = ['igg', 'iga', 'hdl', 'ldl', 'vldl', 'ld', 'ldh', 'ck'];
 /** A CD number selects a subset of any cell type, also of one whose names have no such number. */
 const CELL_MARKER_SERIES = 'cd';
 
 function listIdentifiers(name: string): string[] {
-  const stems = listStems(removeBloodAbbreviation(name).replace(INITIAL, ' '));
-  return stems.filter((stem) => IDENTIFIER.test(stem));
+  const remainingText = NON_IDENTIFIERS.reduce(
+    (text, pattern) => text.replace(pattern, ' '),
+    removeBloodAbbreviation(name),
+  );
+  return listStems(remainingText).filter((stem) => IDENTIFIER.test(stem));
 }
 
 /** Returns the letters of a numbered stem: "cd" for "cd4". */
@@ -27,9 +43,9 @@ function isOwnIdentifier(stem: string, labValue: LabValue): boolean {
 }
 
 function isIdentifyingSeries(series: string, labValue: LabValue): boolean {
-  const isOwnWord = series.length > 1 && isInVocabulary(labValue, series);
+  const hasSubtypes = SUBTYPE_SERIES.includes(series) && isInVocabulary(labValue, series);
   const isOwnSeries = listVocabulary(labValue).some((stem) => getSeries(stem) === series);
-  return series === CELL_MARKER_SERIES || isOwnWord || isOwnSeries;
+  return series === CELL_MARKER_SERIES || hasSubtypes || isOwnSeries;
 }
 
 /** Whether every identifier of `name` occurs in a name of `labValue`. */

@@ -17,6 +17,8 @@ const REWRITES: [RegExp, string][] = [
   [/(?<=\b(?:v?l|h)dl)-?c\b/g, ' cholesterol'],
   [/(?<=\bapo[a-z]* ?a)-?i\b/g, '1'],
   [/\b1[,.]25\b/, 'dihydroxy 25'],
+  // The 2 of "Vitamin D 2" is not that of calcitriol's "(OH)2".
+  [/\bd[ -]2\b/, 'd2'],
   [/(?<=\d)(?=(?:h|hrs?|min|std)\b)|(?<=\b1)\.a\b/g, ' '],
   [/\bred (?:blood )?cells?\b|globulos rojos|rote blutkorperchen/g, 'erythrocytes'],
   [/\bwhite (?:blood )?cells?\b|globulos blancos|weisse blutkorperchen/g, 'leukocytes'],

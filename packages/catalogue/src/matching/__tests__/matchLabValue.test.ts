@@ -109,6 +109,7 @@ describe('identifying numbers and letters', () => {
     ['CA 72-4', 'U/ml'],
     ['Insulin-like growth factor II', 'ng/ml'],
     ['Cystatin A', 'mg/l'],
+    ['Vitamin D 2', 'ng/ml'],
   ])('proposes nothing for "%s", which has another identifier', (name, unit) => {
     expect(matchId({ name, unit })).toBeNull();
   });
@@ -143,5 +144,26 @@ describe('identifying numbers and letters', () => {
     ['Vitamn B12', 'pg/ml', 'vitamin-b12'],
   ])('proposes the lab value that "%s" identifies', (name, unit, expectedId) => {
     expect(matchId({ name, unit })).toBe(expectedId);
+  });
+
+  it.each([
+    ['GPT (ALAT) 1)', 'U/l', 'alt'],
+    ['Freies T4 (fT4) ²', 'ng/dl', 'free-t4'],
+    ['Eisen (Fe2+)', 'µg/dl', 'iron'],
+    ['GGT (GGT2)', 'U/l', 'ggt'],
+    ['eGFR (CKD-EPI21)', 'ml/min/1.73m2', 'egfr'],
+    ['Lymphocytes (CD45+)', '/µl', 'lymphocytes-absolute'],
+  ])('ignores the number in "%s", which selects no other analyte', (name, unit, expectedId) => {
+    expect(matchId({ name, unit })).toBe(expectedId);
+  });
+
+  it.each([
+    ['Ferritin 1)', 'ng/ml', 'ferritin'],
+    ['ALT with P5P', 'U/l', 'alt'],
+    ['Calcio Arsenazo III', 'mg/dl', 'calcium'],
+    ['Kreatinin Jaffé Gen.2', 'mg/dl', 'creatinine'],
+    ['L-Thyroxin frei', 'ng/dl', 'free-t4'],
+  ])('finds the mentioned lab value in "%s"', (name, unit, expectedId) => {
+    expect(findMentionedLabValue({ name, unit })?.id).toBe(expectedId);
   });
 });
