@@ -198,6 +198,14 @@ describe('flag words', () => {
     expect(listResults(line)).toEqual([expected]);
   });
 
+  it.each([
+    ['1234 Colesterol de alta densidacl   44   mg/dL', 'hdl-cholesterol 44 mg/dL'],
+    ['1234 Prot. C react. alta sensib.   1.2   mg/L', 'hs-crp 1.2 mg/L'],
+    ['1234 High sensitivity C react prot   1.2   mg/L', 'hs-crp 1.2 mg/L'],
+  ])('reads no flag inside the misspelt or shortened name of "%s"', (line, expected) => {
+    expect(listResults(line)).toEqual([expected]);
+  });
+
   it('reads a flag word that is followed by a word of no catalogue name', () => {
     expect(listWarnings('Glucosa   80 alta confirmada   mg/dL   70-100')).toContain(
       'flag_mismatch',
@@ -214,6 +222,14 @@ describe('identifying numbers', () => {
     ['CA 72-4   <1,5   U/ml   <6,9', '"CA 72-4" <1.5 U/ml'],
   ])('proposes no lab value for "%s"', (line, expected) => {
     expect(listResults(line)).toEqual([expected]);
+  });
+
+  it('reads a result that is one space away from an abbreviation and precedes another result', () => {
+    expect(
+      listResults(`
+        Analyse         14.03.25   10.01.24   Einheit   Referenz
+        Cholesterin LDL 128        135        mg/dl     <116`),
+    ).toEqual(['ldl-cholesterol 128 mg/dl', 'ldl-cholesterol 135 mg/dl']);
   });
 
   it.each(['ALT 18   <45 U/l', 'ALT 18   10 - 45 U/l'])(

@@ -1,4 +1,4 @@
-import { isLabValueName } from '@venula/catalogue';
+import { acceptsUnit, findLabValuesByPrintedName, isLabValueName } from '@venula/catalogue';
 import type { Lexeme } from './lineText.ts';
 import { measureUnit } from './unitText.ts';
 import { isRangeLabel } from './vocabulary.ts';
@@ -63,13 +63,21 @@ function endsBareName(segment: Segment, index: number): boolean {
 /** In "IgG 4   0.5 g/l" and "CA 72-4   <2 U/ml", the result with its unit follows in the next column. */
 function isNumberOfAbbreviation(segment: Segment, index: number): boolean {
   const lexeme = segment.lexemes[index];
-  if (lexeme === undefined || !FINAL_ABBREVIATION.test(getPrefix(segment, index))) return false;
+  const prefix = getPrefix(segment, index);
+  if (lexeme === undefined || !FINAL_ABBREVIATION.test(prefix)) return false;
   const rest = segment.lineText.slice(lexeme.end);
   const [numberText, comparator] = NUMBER_AFTER_GAP.exec(rest) ?? [];
   // In "ALT 18   <45 U/l", the second number is the limit of the first.
   if (numberText === undefined || (comparator !== undefined && lexeme.kind === 'number'))
     return false;
-  return measureUnit(rest.slice(numberText.length)) > 0;
+  const afterNumber = rest.slice(numberText.length);
+  const unit = afterNumber.slice(0, measureUnit(afterNumber));
+  if (unit === '') return false;
+  // In "LDL 128   135 mg/dl", both numbers are results.
+  const canBeResult =
+    /^\d{2,}$/.test(getText(segment, lexeme)) &&
+    findLabValuesByPrintedName(prefix).some((labValue) => acceptsUnit(labValue, unit));
+  return !canBeResult;
 }
 
 /** Before the real result, a small integer is part of an unknown name, or the code of a site. */

@@ -6,6 +6,8 @@ import type { Lexeme } from './lineText.ts';
 const MAX_NAME_LEXEME_COUNT = 7;
 /** A shorter flag is ambiguous beside a name: "L Lactate", "Cortisol 8 H". */
 const FLAG_WORD = /\p{L}{3}/u;
+/** Before these words, "high" or "alta" also belongs to a name that is misspelt or shortened. */
+const NAME_CONTINUATION = /^ (?:densi|sensi)/i;
 
 /** Inclusive indices into the lexemes of a segment. */
 interface LexemeSpan {
@@ -40,9 +42,12 @@ function spellsName({ lineText, lexemes }: Segment, { first, last }: LexemeSpan)
 export function markNamesWithFlagWords(segment: Segment): Segment {
   const nameSpans = segment.lexemes.flatMap((lexeme, index) => {
     if (!isFlagWord(segment.lineText, lexeme)) return [];
-    return (
-      listSpansAround(index, segment.lexemes.length).find((span) => spellsName(segment, span)) ?? []
+    const nameSpan = listSpansAround(index, segment.lexemes.length).find((span) =>
+      spellsName(segment, span),
     );
+    if (nameSpan !== undefined) return [nameSpan];
+    const isContinued = NAME_CONTINUATION.test(segment.lineText.slice(lexeme.end));
+    return isContinued ? [{ first: index, last: index }] : [];
   });
   const lexemes = segment.lexemes.map((lexeme, index): Lexeme => {
     const isInName = nameSpans.some(({ first, last }) => first <= index && index <= last);
