@@ -50,6 +50,31 @@ describe('page layout', () => {
     ).toEqual(['glucose 92 mg/dL']);
   });
 
+  it('keeps the previous results beyond a text column when one test is pending', () => {
+    expect(
+      listResults(`
+        Test       Result    Unit    Reference   Material   10.01.2024   Reference
+        Glucose    92        mg/dL   70-100      Serum      88           70-100
+        Ferritin   pending   ng/mL   30-400      Serum      77           30-400`),
+    ).toEqual(['glucose 92 mg/dL', 'glucose 88 mg/dL', 'ferritin 77 ng/mL']);
+  });
+
+  it('does not split at a method column when one second unit has no conversion', () => {
+    expect(
+      listResults(`
+        Glucose   92   mg/dL    70-100   Photometry   5.1    mmol/L   3.9-5.5
+        Insulin   8    µIU/mL   3-25     CLIA         0.33   ng/mL    0.1-1.0`),
+    ).toEqual(['glucose 92 mg/dL', 'insulin 8 µIU/mL', 'insulin 0.33 ng/mL']);
+  });
+
+  it('splits tables whose rows share a unit but no range', () => {
+    expect(
+      listResults(`
+        Ferritin   80   ng/mL   30-400      Leptin    4    ng/mL   2-11
+        ALT        18   U/L     <45         Zonulin   31   ng/mL   10-48`),
+    ).toEqual(['ferritin 80 ng/mL', 'alt 18 U/L', '"Leptin" 4 ng/mL', '"Zonulin" 31 ng/mL']);
+  });
+
   it('reads cards whose names wrap differently', () => {
     expect(
       listResults(`

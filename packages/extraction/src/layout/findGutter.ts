@@ -1,16 +1,9 @@
-import { acceptsUnit, findLabValuesByPrintedName, matchLabValue } from '@venula/catalogue';
+import { findLabValuesByPrintedName } from '@venula/catalogue';
 import { foldText } from '@venula/domain';
-import {
-  isLimitCell,
-  isMeasurementCell,
-  isPlainNumber,
-  type Cell,
-  type Line,
-} from '../cells/cell.ts';
+import { isMeasurementCell, type Cell, type Line } from '../cells/cell.ts';
 import { isNameCell } from '../cells/lineContent.ts';
-import { removeBrackets } from '../cells/unitText.ts';
-import { isPreviousLabel, isRangeLabel, isResultLabel } from '../cells/vocabulary.ts';
 import { matchHeadingPhrase } from '../tables/headingVocabulary.ts';
+import { findGutterBetweenRows } from './findGutterBetweenRows.ts';
 import { getGap, type Span } from './geometry.ts';
 
 /** In font sizes. */
@@ -44,41 +37,6 @@ function findGutterBetweenNames({ cells }: Line): Span | null {
     if (isCardRow || (hasLeftResult && hasRightResult && !isCode)) {
       return { left: cells[index - 1]?.right ?? name.left, right: name.left };
     }
-  }
-  return null;
-}
-
-/** Whether `cells` are a name, followed by a result and a range in either order. */
-function isCompleteRow([name, ...dataCells]: Cell[]): boolean {
-  if (name?.kind !== 'text' || !name.startsSegment) return false;
-  const isLabel = [isResultLabel, isRangeLabel, isPreviousLabel].some((test) => test(name.text));
-  const measurements = dataCells.filter(isMeasurementCell);
-  const hasResult = measurements.some((cell) => isPlainNumber(cell) || cell.kind === 'textResult');
-  return !isLabel && hasResult && measurements.length > 1 && measurements.some(isLimitCell);
-}
-
-/** Whether `rightCells` can state the left number in a second unit, as they do after a method. */
-function canRepeatResult(name: Cell, leftCells: Cell[], rightCells: Cell[]): boolean {
-  if (!leftCells.some(isPlainNumber)) return false;
-  const unitCell = rightCells.find(({ kind }) => kind === 'unit');
-  if (unitCell === undefined) return true;
-  const unit = removeBrackets(unitCell.text);
-  const match = matchLabValue({ name: name.text, unit });
-  return match !== null && acceptsUnit(match.labValue, unit);
-}
-
-/** Finds the gap between two complete rows on a line, of which only one has a known name. */
-function findGutterBetweenRows({ cells }: Line): Span | null {
-  for (const [index, rightName] of cells.entries()) {
-    const [leftCells, rightCells] = [cells.slice(0, index), cells.slice(index)];
-    const [leftName] = leftCells;
-    if (leftName === undefined || rightName.text.length <= MAX_CODE_LENGTH) continue;
-    if (!isCompleteRow(leftCells) || !isCompleteRow(rightCells)) continue;
-    const isOtherAnalyte =
-      isNameCell(rightName) ||
-      (isNameCell(leftName) && !canRepeatResult(leftName, leftCells, rightCells));
-    if (isOtherAnalyte)
-      return { left: leftCells.at(-1)?.right ?? rightName.left, right: rightName.left };
   }
   return null;
 }
@@ -133,7 +91,7 @@ export function findGutter(lines: Line[], index: number): Span | null {
   const line = lines[index];
   return (
     (line && findGutterBetweenNames(line)) ??
-    (line && findGutterBetweenRows(line)) ??
+    (line && findGutterBetweenRows(line, lines)) ??
     findGutterBetweenCards(lines, index) ??
     findStaggeredGutter(lines, index)
   );
