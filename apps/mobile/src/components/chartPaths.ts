@@ -8,8 +8,6 @@ export interface ChartPoint {
 
 /** A triangle needs a larger radius than a circle to look as large. */
 const TRIANGLE_SCALE = 1.25;
-const DASH_LENGTH = 3;
-const DASH_PERIOD = 7;
 
 /** Rounds far below a pixel, because Skia needs much longer to parse a path with 17-digit numbers. */
 function roundCoordinate(coordinate: number): number {
@@ -20,24 +18,6 @@ function formatPoint(x: number, y: number): string {
   return `${roundCoordinate(x)} ${roundCoordinate(y)}`;
 }
 
-export function getCirclePath({ x, y }: { x: number; y: number }, radius: number): string {
-  const arc = `A${formatPoint(radius, radius)} 0 0 0`;
-  const leftPoint = formatPoint(x - radius, y);
-  return `M${leftPoint}${arc} ${formatPoint(x + radius, y)}${arc} ${leftPoint}Z`;
-}
-
-/** Returns the SVG path to fill for a dashed vertical line that is 1 pt wide. */
-export function getDashedLinePath(
-  x: number,
-  { top, bottom }: { top: number; bottom: number },
-): string {
-  const dashCount = Math.ceil((bottom - top - DASH_LENGTH) / DASH_PERIOD);
-  return Array.from({ length: dashCount }, (_, index) => {
-    const corner = formatPoint(x - 0.5, top + index * DASH_PERIOD);
-    return `M${corner}h1v${DASH_LENGTH}h-1Z`;
-  }).join('');
-}
-
 /** Returns the SVG path of a marker: a triangle that points down if low and up if high, or a circle. */
 export function getMarkerPath({ x, y, measurement }: ChartPoint, radius: number): string {
   if (measurement.verdict === 'low' || measurement.verdict === 'high') {
@@ -46,7 +26,9 @@ export function getMarkerPath({ x, y, measurement }: ChartPoint, radius: number)
     const baseY = y - tipOffset * 0.75;
     return `M${formatPoint(x - size, baseY)}H${roundCoordinate(x + size)}L${formatPoint(x, y + tipOffset)}Z`;
   }
-  return getCirclePath({ x, y }, radius);
+  const arc = `A${formatPoint(radius, radius)} 0 0 0`;
+  const leftPoint = formatPoint(x - radius, y);
+  return `M${leftPoint}${arc} ${formatPoint(x + radius, y)}${arc} ${leftPoint}Z`;
 }
 
 /** Returns the SVG path through `points`. It skips results with a comparator, which are only limits. */

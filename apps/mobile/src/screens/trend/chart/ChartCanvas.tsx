@@ -1,11 +1,15 @@
-import { Canvas, Path, Rect, Skia, type SkPath } from '@shopify/react-native-skia';
-import { Fragment, useMemo, type ReactNode } from 'react';
 import {
-  getCirclePath,
-  getDashedLinePath,
-  getLinePath,
-  type ChartPoint,
-} from '../../../components/chartPaths';
+  Canvas,
+  Circle,
+  DashPathEffect,
+  Line,
+  Path,
+  Rect,
+  Skia,
+  type SkPath,
+} from '@shopify/react-native-skia';
+import { Fragment, useMemo, type ReactNode } from 'react';
+import { getLinePath, type ChartPoint } from '../../../components/chartPaths';
 import { getVerdictColor } from '../../../components/verdictStyles';
 import { useColors, type Palette } from '../../../design-system';
 import { PLOT_INSET, type ChartGeometry } from './chartGeometry';
@@ -37,13 +41,15 @@ export function ChartCanvas({ geometry, selectedPoint }: ChartCanvasProps): Reac
       {plotNode}
       {selectedPoint && (
         <>
-          {/* Paths, because Skia compiles a shader for each further kind of shape. */}
-          <Path path={getDashedLinePath(selectedPoint.x, plot)} color={colors.accent} />
-          <Path
-            path={getCirclePath(selectedPoint, PLOT_INSET)}
+          <Line
+            p1={{ x: selectedPoint.x, y: plot.top }}
+            p2={{ x: selectedPoint.x, y: plot.bottom }}
             color={colors.accent}
-            opacity={0.2}
-          />
+            strokeWidth={1}
+          >
+            <DashPathEffect intervals={[3, 4]} />
+          </Line>
+          <Circle c={selectedPoint} r={PLOT_INSET} color={colors.accent} opacity={0.2} />
           <Markers points={[selectedPoint]} radius={MAX_MARKER_RADIUS} colors={colors} />
         </>
       )}
