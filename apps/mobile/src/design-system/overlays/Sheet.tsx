@@ -69,7 +69,9 @@ interface SheetLayerProps extends Pick<SheetProps, 'isOpen' | 'onClose'> {
 function SheetLayer({ isOpen, onClose, children }: SheetLayerProps): ReactNode {
   const { isCovered } = useSheetStack(isOpen);
   return (
+    // Without `collapsable`, no native view would receive VoiceOver's escape gesture.
     <View
+      collapsable={false}
       aria-hidden={!isOpen || isCovered}
       style={{ pointerEvents: isOpen ? 'auto' : 'none' }}
       onAccessibilityEscape={onClose}

@@ -38,6 +38,8 @@ export const OverrideSheet = memo(function OverrideSheet({
 
   const submitForm = useFormSubmit(form, async (range) => {
     await saveOverride({ ...range, labValueId: labValue.id }, original);
+    // A tap beside the closing sheet must not ask to discard what is saved.
+    form.reset(form.getValues());
     showSuccess(t('catalogue.override.saved'));
     onClose();
   });

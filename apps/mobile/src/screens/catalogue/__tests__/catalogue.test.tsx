@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import {
   buildAccountSnapshot,
   buildCustomLabValue,
@@ -6,7 +6,7 @@ import {
   buildRangeOverride,
   buildResult,
 } from '@venula/domain/testing';
-import { failStorageWrites } from '../../../../test/faults';
+import { disconnectDevice, failStorageWrites } from '../../../../test/faults';
 import { fillField } from '../../../../test/fillField';
 import { openTab } from '../../../../test/openTab';
 import { pressButton } from '../../../../test/pressButton';
@@ -59,6 +59,26 @@ it('keeps the typed bound when saving an override fails', async () => {
 
   expect(await screen.findByText('Something went wrong. Try again.')).toBeOnTheScreen();
   expect(screen.getByLabelText('Lower limit')).toHaveDisplayValue('33');
+});
+
+it('bases an override on the revision that was shown when its sheet opened', async () => {
+  const override = buildRangeOverride({ labValueId: 'ferritin', low: 20, high: 200 });
+  const services = await openFerritin({ overrides: [override] });
+  await pressButton('Edit your range');
+  await fillField('Lower limit', '33');
+  const otherRevision = { ...override, high: 250, revisionId: crypto.randomUUID() };
+  services.apiClient.accounts[0].snapshot.overrides = [otherRevision];
+  await disconnectDevice(services);
+  await act(() => services.connectivity.setIsConnected(true));
+  await screen.findByText('250', { includeHiddenElements: true });
+
+  await pressButton('Save');
+
+  await waitFor(() =>
+    expect(services.apiClient.requests.find(({ method }) => method === 'PUT')?.body).toMatchObject({
+      baseRevisionId: override.revisionId,
+    }),
+  );
 });
 
 it('fixes the unit of a custom value that has results', async () => {
