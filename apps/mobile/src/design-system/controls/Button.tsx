@@ -11,7 +11,7 @@ const VARIANTS = {
   primary: TONES.solid,
   secondary: TONES.accent,
   destructive: TONES.high,
-  plain: TONES.accent,
+  plain: { color: 'accent', surface: undefined },
 } as const;
 
 const styles = StyleSheet.create({
@@ -55,7 +55,7 @@ export function Button({
 }: ButtonProps): ReactNode {
   const colors = useColors();
   const { color, surface } = isDisabled ? TONES.neutral : VARIANTS[variant];
-  const backgroundColor = variant === 'plain' ? undefined : colors[surface];
+  const backgroundColor = surface && variant !== 'plain' ? colors[surface] : undefined;
   return (
     <Touchable
       aria-label={label}

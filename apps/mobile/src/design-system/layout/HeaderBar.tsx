@@ -10,7 +10,7 @@ export const HEADER_HEIGHT = 60;
 
 const styles = StyleSheet.create({
   bar: { position: 'absolute', top: 0, left: 0, right: 0, zIndex: 1 },
-  clear: { pointerEvents: 'box-none' },
+  touchTransparent: { pointerEvents: 'box-none' },
   backdrop: { position: 'absolute', inset: 0, justifyContent: 'flex-end', pointerEvents: 'none' },
   content: {
     height: HEADER_HEIGHT,
@@ -31,7 +31,7 @@ interface HeaderBarProps {
 export function HeaderBar({ isScrolled, sidePadding, children }: HeaderBarProps): ReactNode {
   const insets = useSafeAreaInsets();
   return (
-    <View style={[styles.bar, !isScrolled && styles.clear, { paddingTop: insets.top }]}>
+    <View style={[styles.bar, !isScrolled && styles.touchTransparent, { paddingTop: insets.top }]}>
       {isScrolled && (
         <Animated.View
           entering={FadeIn.duration(MOTION_DURATION_MS)}

@@ -63,7 +63,7 @@ export function ScreenBody<Item>({
 }: ScreenBodyProps<Item>): ReactNode {
   const colors = useColors();
   const [isRefreshing, setIsRefreshing] = useState(false);
-  const [isListComplete, setIsListComplete] = useState(false);
+  const [isFullRenderEnabled, setIsFullRenderEnabled] = useState(false);
   const listRef = useRef<FlashListRef<Item>>(null);
   const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
 
@@ -89,7 +89,7 @@ export function ScreenBody<Item>({
     scrollEventThrottle: 32,
     tabIndex: 0,
     onScroll: (event) => {
-      setIsListComplete(true);
+      setIsFullRenderEnabled(true);
       onScrolledChange(event.nativeEvent.contentOffset.y > COLLAPSE_OFFSET);
     },
     refreshControl: onRefresh && (
@@ -105,16 +105,16 @@ export function ScreenBody<Item>({
   } satisfies ScrollViewProps;
 
   if (list !== undefined) {
-    const isTruncated = !isListComplete && initialItemCount !== undefined;
+    const isTruncated = !isFullRenderEnabled && initialItemCount !== undefined;
     return (
       <FlashList
         {...scrollProps}
         {...list}
         ref={listRef}
         data={isTruncated ? list.data?.slice(0, initialItemCount) : list.data}
-        onEndReached={isTruncated ? () => setIsListComplete(true) : undefined}
+        onEndReached={isTruncated ? () => setIsFullRenderEnabled(true) : undefined}
         onEndReachedThreshold={0}
-        drawDistance={isListComplete ? DRAW_DISTANCE : 0}
+        drawDistance={isFullRenderEnabled ? DRAW_DISTANCE : 0}
         automaticallyAdjustKeyboardInsets
         // Android has no keyboard insets, so the last rows would stay behind the keyboard.
         keyboardDismissMode="on-drag"

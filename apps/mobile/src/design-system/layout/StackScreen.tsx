@@ -58,7 +58,6 @@ export function StackScreen<Item>({
     side,
   };
 
-  /** A list does not need the height, and would render all its rows again for it. */
   function storeFooterHeight(event: LayoutChangeEvent): void {
     setFooterHeight(event.nativeEvent.layout.height);
   }
@@ -110,6 +109,7 @@ export function StackScreen<Item>({
       {footer && (
         <KeyboardStickyView
           offset={{ opened: insets.bottom }}
+          // A list does not need the height, and would render all its rows again for it.
           onLayout={contentProps.list ? undefined : storeFooterHeight}
         >
           <YStack
