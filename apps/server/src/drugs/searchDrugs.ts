@@ -14,8 +14,8 @@ interface SearchTerm {
 
 interface TermMatch extends SearchTerm {
   rank: number;
-  /** Whether the term is the ingredient's name in the requested language. */
-  isDisplayedName: boolean;
+  /** Whether the query also matches the ingredient's name in the requested language. */
+  matchesDisplayedName: boolean;
   lengthDifference: number;
 }
 
@@ -54,7 +54,7 @@ function matchTerm(term: SearchTerm, query: string, language: Language): TermMat
   return {
     ...term,
     rank,
-    isDisplayedName: term.text === normalizeText(term.ingredient[language]),
+    matchesDisplayedName: findMatchRank(normalizeText(term.ingredient[language]), query) !== null,
     lengthDifference: Math.abs(term.text.length - query.length),
   };
 }
@@ -67,7 +67,7 @@ function compareMatches(first: TermMatch, second: TermMatch): number {
     prefer(({ rank }) => rank === MATCH_RANKS.exact) ||
     prefer(({ ingredient }) => ingredient.isCommon) ||
     first.rank - second.rank ||
-    prefer(({ isDisplayedName }) => isDisplayedName) ||
+    prefer(({ matchesDisplayedName }) => matchesDisplayedName) ||
     prefer(({ brandName }) => brandName === null) ||
     first.lengthDifference - second.lengthDifference
   );

@@ -82,6 +82,10 @@ describe('searchDrugs', () => {
     ).toEqual(['Acetylsalicylic acid', 'Insulin aspart']);
   });
 
+  it('breaks a tie between displayed names by the closest synonym', () => {
+    expect(searchDrugs('vit', 'en')[0].name).toBe('Vitamin D3 (colecalciferol)');
+  });
+
   it('ranks a brand that is typed in full above a displayed name', () => {
     expect(searchDrugs('Omep', 'de')[0]).toMatchObject({ name: 'Omeprazol', brandName: 'Omep' });
   });
