@@ -20,7 +20,7 @@ export { NumberKeys } from './fields/NumberKeys';
 export { OptionPicker } from './fields/OptionPicker';
 export { SearchField } from './fields/SearchField';
 export { SelectField } from './fields/SelectField';
-export { TextField } from './fields/TextField';
+export { TextField, type TextFieldProps } from './fields/TextField';
 export { FormDateField, FormNumberField, FormSelectField, FormTextField } from './forms/FormFields';
 export { numberTextSchema, quantityTextSchema } from './forms/numberSchemas';
 export { useFormField } from './forms/useFormField';

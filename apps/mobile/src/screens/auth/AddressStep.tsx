@@ -1,10 +1,10 @@
 import { emailSchema } from '@venula/domain';
 import type { ReactNode } from 'react';
 import { z } from 'zod';
-import { SubmitButton } from '../../components/SubmitButton';
 import { useFormSubmit } from '../../components/useFormSubmit';
-import { Card, FormTextField, StackScreen, useZodForm } from '../../design-system';
+import { Card, FormTextField, useZodForm } from '../../design-system';
 import { useI18n } from '../../i18n';
+import { AuthFormScreen } from './AuthFormScreen';
 import { EMAIL_INPUT_PROPS } from './inputProps';
 
 const formSchema = z.object({ email: emailSchema });
@@ -31,14 +31,12 @@ export function AddressStep({
   const submitForm = useFormSubmit(form, ({ email }) => onSubmit(email), { email_taken: 'email' });
 
   return (
-    <StackScreen
+    <AuthFormScreen
       title={title}
-      isTitleLarge
-      hasGradient
       subtitle={subtitle}
-      footer={
-        <SubmitButton label={t('auth.sendCode')} control={form.control} onPress={submitForm} />
-      }
+      submitLabel={t('auth.sendCode')}
+      control={form.control}
+      onSubmit={submitForm}
     >
       <Card>
         <FormTextField
@@ -51,6 +49,6 @@ export function AddressStep({
         />
       </Card>
       {children}
-    </StackScreen>
+    </AuthFormScreen>
   );
 }

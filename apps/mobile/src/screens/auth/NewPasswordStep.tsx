@@ -1,19 +1,12 @@
 import { MIN_PASSWORD_LENGTH, passwordResetSchema, type PasswordReset } from '@venula/domain';
 import type { ReactNode } from 'react';
-import { SubmitButton } from '../../components/SubmitButton';
 import { useDiscardPrompt } from '../../components/useDiscardPrompt';
 import { useFormSubmit } from '../../components/useFormSubmit';
 import { useAuthActions } from '../../data';
-import {
-  Card,
-  Footnote,
-  FormTextField,
-  StackScreen,
-  useToast,
-  useZodForm,
-} from '../../design-system';
+import { Card, Footnote, FormTextField, useToast, useZodForm } from '../../design-system';
 import { useI18n } from '../../i18n';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { AuthFormScreen } from './AuthFormScreen';
 import { CodeActions } from './CodeActions';
 import { MAIL_CODE_INPUT_PROPS, NEW_PASSWORD_INPUT_PROPS } from './inputProps';
 
@@ -41,14 +34,12 @@ export function NewPasswordStep({ email, onChangeAddress }: NewPasswordStepProps
   const submitForm = useFormSubmit(form, resetPassword, { invalid_code: 'code' });
 
   return (
-    <StackScreen
+    <AuthFormScreen
       title={t('auth.reset.title')}
-      isTitleLarge
-      hasGradient
       subtitle={t('auth.reset.codeSubtitle', { email })}
-      footer={
-        <SubmitButton label={t('auth.reset.submit')} control={form.control} onPress={submitForm} />
-      }
+      submitLabel={t('auth.reset.submit')}
+      control={form.control}
+      onSubmit={submitForm}
     >
       <Card>
         <FormTextField
@@ -76,6 +67,6 @@ export function NewPasswordStep({ email, onChangeAddress }: NewPasswordStepProps
         resentMessage={t('auth.reset.codeRequested')}
         onChangeAddress={onChangeAddress}
       />
-    </StackScreen>
+    </AuthFormScreen>
   );
 }

@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 import { ProfileFields } from '../../components/ProfileFields';
-import { SubmitButton } from '../../components/SubmitButton';
 import { useFormSubmit } from '../../components/useFormSubmit';
 import { useLanguagePicker } from '../../components/useLanguagePicker';
 import { useProfileForm } from '../../components/useProfileForm';
 import { useSignOut } from '../../components/useSignOut';
 import { useProfileActions } from '../../data';
-import { Button, Card, Footnote, SelectField, StackScreen } from '../../design-system';
+import { Button, Card, Footnote, SelectField } from '../../design-system';
 import { useI18n } from '../../i18n';
+import { AuthFormScreen } from './AuthFormScreen';
 
 export function ProfileSetupScreen(): ReactNode {
   const { t } = useI18n();
@@ -18,10 +18,8 @@ export function ProfileSetupScreen(): ReactNode {
   const submitForm = useFormSubmit(form, updateProfile);
 
   return (
-    <StackScreen
+    <AuthFormScreen
       title={t('auth.profile.title')}
-      isTitleLarge
-      hasGradient
       subtitle={t('auth.profile.reason')}
       actions={
         <Button
@@ -31,15 +29,15 @@ export function ProfileSetupScreen(): ReactNode {
           onPress={requestSignOut}
         />
       }
-      footer={
-        <SubmitButton label={t('common.continue')} control={form.control} onPress={submitForm} />
-      }
+      submitLabel={t('common.continue')}
+      control={form.control}
+      onSubmit={submitForm}
     >
       <Card>
         <ProfileFields control={form.control} />
         <SelectField {...languagePicker} />
       </Card>
       <Footnote icon="information-circle-outline" text={t('auth.profile.changeLater')} />
-    </StackScreen>
+    </AuthFormScreen>
   );
 }

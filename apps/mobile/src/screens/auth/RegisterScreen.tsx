@@ -1,20 +1,14 @@
 import { MIN_PASSWORD_LENGTH, registrationSchema } from '@venula/domain';
 import type { ReactNode } from 'react';
-import { SubmitButton } from '../../components/SubmitButton';
 import { useDiscardPrompt } from '../../components/useDiscardPrompt';
 import { useFormSubmit } from '../../components/useFormSubmit';
 import { useAuthActions } from '../../data';
-import {
-  Button,
-  Card,
-  Footnote,
-  FormTextField,
-  StackScreen,
-  useZodForm,
-} from '../../design-system';
+import { Button, Footnote, useZodForm } from '../../design-system';
 import { useI18n } from '../../i18n';
 import type { ScreenProps } from '../../navigation/routes';
-import { EMAIL_INPUT_PROPS, NEW_PASSWORD_INPUT_PROPS } from './inputProps';
+import { AuthFormScreen } from './AuthFormScreen';
+import { CredentialsCard } from './CredentialsCard';
+import { NEW_PASSWORD_INPUT_PROPS } from './inputProps';
 
 const formSchema = registrationSchema.pick({ email: true, password: true });
 
@@ -26,41 +20,27 @@ export function RegisterScreen({ navigation }: ScreenProps<'Register'>): ReactNo
   useDiscardPrompt(form.formState.isDirty);
 
   return (
-    <StackScreen
+    <AuthFormScreen
       title={t('auth.createAccount')}
-      isTitleLarge
-      hasGradient
       subtitle={t('auth.register.subtitle')}
-      footer={
-        <SubmitButton label={t('auth.createAccount')} control={form.control} onPress={submitForm} />
-      }
+      submitLabel={t('auth.createAccount')}
+      control={form.control}
+      onSubmit={submitForm}
     >
-      <Card>
-        <FormTextField
-          {...EMAIL_INPUT_PROPS}
-          control={form.control}
-          name="email"
-          label={t('auth.email')}
-          returnKeyType="next"
-          submitBehavior="submit"
-          onSubmitEditing={() => form.setFocus('password')}
-        />
-        <FormTextField
-          {...NEW_PASSWORD_INPUT_PROPS}
-          control={form.control}
-          name="password"
-          label={t('auth.password')}
-          hint={t('auth.passwordHint', { count: MIN_PASSWORD_LENGTH })}
-          returnKeyType="go"
-          onSubmitEditing={submitForm}
-        />
-      </Card>
+      <CredentialsCard
+        form={form}
+        passwordProps={{
+          ...NEW_PASSWORD_INPUT_PROPS,
+          hint: t('auth.passwordHint', { count: MIN_PASSWORD_LENGTH }),
+        }}
+        onSubmit={submitForm}
+      />
       <Footnote icon="shield-checkmark-outline" text={t('auth.register.promise')} />
       <Button
         label={t('auth.register.privacy')}
         variant="plain"
         onPress={() => navigation.navigate('Privacy')}
       />
-    </StackScreen>
+    </AuthFormScreen>
   );
 }

@@ -1,12 +1,12 @@
 import { credentialsSchema } from '@venula/domain';
 import { useEffect, type ReactNode } from 'react';
-import { SubmitButton } from '../../components/SubmitButton';
 import { useFormSubmit } from '../../components/useFormSubmit';
 import { useAuthActions, useSession } from '../../data';
-import { Button, Card, FormTextField, StackScreen, useZodForm } from '../../design-system';
+import { Button, useZodForm } from '../../design-system';
 import { useI18n } from '../../i18n';
 import type { ScreenProps } from '../../navigation/routes';
-import { EMAIL_INPUT_PROPS } from './inputProps';
+import { AuthFormScreen } from './AuthFormScreen';
+import { CredentialsCard } from './CredentialsCard';
 
 export function SignInScreen({ route, navigation }: ScreenProps<'SignIn'>): ReactNode {
   const { t } = useI18n();
@@ -29,38 +29,23 @@ export function SignInScreen({ route, navigation }: ScreenProps<'SignIn'>): Reac
   }, [isRenewed, navigation, route.key]);
 
   return (
-    <StackScreen
+    <AuthFormScreen
       title={t('auth.signIn')}
-      isTitleLarge
-      hasGradient
       subtitle={t(hasSession ? 'auth.login.expiredSubtitle' : 'auth.login.subtitle')}
-      footer={<SubmitButton label={t('auth.signIn')} control={form.control} onPress={submitForm} />}
+      submitLabel={t('auth.signIn')}
+      control={form.control}
+      onSubmit={submitForm}
     >
-      <Card>
-        <FormTextField
-          {...EMAIL_INPUT_PROPS}
-          control={form.control}
-          name="email"
-          label={t('auth.email')}
-          returnKeyType="next"
-          submitBehavior="submit"
-          onSubmitEditing={() => form.setFocus('password')}
-        />
-        <FormTextField
-          control={form.control}
-          name="password"
-          label={t('auth.password')}
-          isPassword
-          autoComplete="current-password"
-          returnKeyType="go"
-          onSubmitEditing={submitForm}
-        />
-      </Card>
+      <CredentialsCard
+        form={form}
+        passwordProps={{ autoComplete: 'current-password' }}
+        onSubmit={submitForm}
+      />
       <Button
         label={t('auth.login.forgotPassword')}
         variant="plain"
         onPress={() => navigation.navigate('PasswordReset', { email: form.getValues('email') })}
       />
-    </StackScreen>
+    </AuthFormScreen>
   );
 }

@@ -1,12 +1,12 @@
 import { emailVerificationSchema } from '@venula/domain';
 import type { ReactNode } from 'react';
-import { SubmitButton } from '../../components/SubmitButton';
 import { useFormSubmit } from '../../components/useFormSubmit';
 import { useSuccessToast } from '../../components/useSuccessToast';
 import { useAuthActions } from '../../data';
-import { Card, Footnote, FormTextField, StackScreen, useZodForm } from '../../design-system';
+import { Card, Footnote, FormTextField, useZodForm } from '../../design-system';
 import { useI18n } from '../../i18n';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { AuthFormScreen } from './AuthFormScreen';
 import { CodeActions } from './CodeActions';
 import { MAIL_CODE_INPUT_PROPS } from './inputProps';
 
@@ -34,18 +34,12 @@ export function VerificationCodeStep({
   const submitForm = useFormSubmit(form, confirmCode, { invalid_code: 'code' });
 
   return (
-    <StackScreen
+    <AuthFormScreen
       title={t('auth.verification.title')}
-      isTitleLarge
-      hasGradient
       subtitle={t('auth.verification.codeSubtitle', { email })}
-      footer={
-        <SubmitButton
-          label={t('auth.verification.submit')}
-          control={form.control}
-          onPress={submitForm}
-        />
-      }
+      submitLabel={t('auth.verification.submit')}
+      control={form.control}
+      onSubmit={submitForm}
     >
       <Card>
         <FormTextField
@@ -62,6 +56,6 @@ export function VerificationCodeStep({
         resentMessage={t('auth.codeSent')}
         onChangeAddress={onChangeAddress}
       />
-    </StackScreen>
+    </AuthFormScreen>
   );
 }
