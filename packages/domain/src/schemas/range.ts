@@ -36,3 +36,10 @@ export const rangeRuleSchema = z
   .refine(hasBound, boundRequiredIssue)
   .refine(hasOrderedBounds, boundOrderIssue);
 export type RangeRule = z.infer<typeof rangeRuleSchema>;
+
+export const ADULT_AGE_YEARS = 18;
+
+/** Whether `rule` covers any adult age. It may cover younger ages too. */
+export function isAdultRule(rule: RangeRule): boolean {
+  return rule.ageMaxYears > ADULT_AGE_YEARS;
+}

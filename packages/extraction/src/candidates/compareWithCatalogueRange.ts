@@ -1,11 +1,10 @@
 import type { LabValue } from '@venula/catalogue';
-import { convertValue, type PrintedRange } from '@venula/domain';
+import { convertValue, isAdultRule, type PrintedRange } from '@venula/domain';
 
 /** Laboratories agree on the limits of common values within about this share. */
 const MAX_BOUND_DEVIATION = 0.3;
 /** A pH is logarithmic, so 8.0 is not near 7.45. */
 const MAX_PH_DEVIATION = 0.02;
-const ADULT_AGE_YEARS = 18;
 
 /** No laboratory's range lies this far outside all the catalogue's ranges for the same value. */
 const MAX_RANGE_DISTANCE_FACTOR = 2.2;
@@ -15,7 +14,7 @@ export function contradictsCatalogueRange(labValue: LabValue, range: PrintedRang
   const [low = null, high = null] = [range.low, range.high].map((bound) =>
     bound === null ? null : convertValue(bound, range.unit, labValue),
   );
-  const adultRules = labValue.rangeRules.filter((rule) => rule.ageMaxYears > ADULT_AGE_YEARS);
+  const adultRules = labValue.rangeRules.filter(isAdultRule);
   return (
     adultRules.length > 0 &&
     adultRules.every(

@@ -1,5 +1,5 @@
 import { acceptsUnit, isPlausibleValue, type LabValue } from '@venula/catalogue';
-import { areUnitsEquivalent, convertValue, type Range } from '@venula/domain';
+import { areUnitsEquivalent, convertValue, isAdultRule, type Range } from '@venula/domain';
 import { getExcessFactor } from '../candidates/parsePrintedNumber.ts';
 import type { Reading } from '../candidates/reading.ts';
 import type { PrintedResult } from '../rows/readRowResults.ts';
@@ -23,7 +23,6 @@ const MAX_OPTION_COUNT = 14;
 /** Laboratories' ranges differ from the catalogue's by less; results, by less than the second. */
 const MAX_RANGE_FACTOR = 1.5;
 const MAX_VALUE_FACTOR = 4;
-const ADULT_AGE_YEARS = 18;
 
 interface ScoredReading {
   reading: Reading;
@@ -33,7 +32,7 @@ interface ScoredReading {
 /** Returns the span of the catalogue's limits for adults of `labValue`. */
 function getTypicalRange({ rangeRules, plausibleRange }: LabValue): Range {
   const bounds = rangeRules
-    .filter(({ ageMaxYears }) => (ageMaxYears ?? Infinity) > ADULT_AGE_YEARS)
+    .filter(isAdultRule)
     .flatMap(({ low, high }) => [low ?? 0, high ?? 0])
     .filter((bound) => bound > 0);
   return bounds.length === 0

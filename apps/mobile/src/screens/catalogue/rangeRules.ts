@@ -1,8 +1,6 @@
 import { rangeSources } from '@venula/catalogue';
-import type { RangeRule, Sex } from '@venula/domain';
+import { isAdultRule, type RangeRule, type Sex } from '@venula/domain';
 import type { Translate } from '../../i18n';
-
-const ADULT_AGE_YEARS = 18;
 
 function compareRules(first: RangeRule, second: RangeRule): number {
   return first.ageMinYears - second.ageMinYears || first.sex.localeCompare(second.sex);
@@ -15,8 +13,8 @@ export function splitRulesByAge(rules: RangeRule[]): {
 } {
   const sortedRules = [...rules].sort(compareRules);
   return {
-    adultRules: sortedRules.filter((rule) => rule.ageMaxYears > ADULT_AGE_YEARS),
-    childRules: sortedRules.filter((rule) => rule.ageMaxYears <= ADULT_AGE_YEARS),
+    adultRules: sortedRules.filter(isAdultRule),
+    childRules: sortedRules.filter((rule) => !isAdultRule(rule)),
   };
 }
 

@@ -1,5 +1,6 @@
 import { findLabValue, labValues } from '@venula/catalogue';
 import {
+  ADULT_AGE_YEARS,
   countVerdicts,
   isOutOfRange,
   type SummaryInput,
@@ -11,7 +12,6 @@ import { findInfluences, type ContextInfluence } from './findInfluences.ts';
 import { getFindingKey } from './findingKey.ts';
 import { GROUPS, type Group, type GroupText } from './ruleData.ts';
 
-const ADULT_AGE_YEARS = 18;
 const CUSTOM_GROUP_ID = 'custom';
 
 const MEAL_SENSITIVE_IDS = new Set([
