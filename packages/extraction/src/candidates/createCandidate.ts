@@ -1,7 +1,5 @@
-import type { ImportCandidate } from '@venula/domain';
+import { MAX_RAW_TEXT_LENGTH, type ImportCandidate } from '@venula/domain';
 import type { Reading } from './reading.ts';
-
-export const MAX_RAW_TEXT_LENGTH = 500;
 
 export function createCandidate(reading: Reading): ImportCandidate {
   const { record, result, match, value, comparator, unit, printedRange, warnings } = reading;

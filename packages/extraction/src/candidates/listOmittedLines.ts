@@ -1,9 +1,8 @@
 import { isLabValueName } from '@venula/catalogue';
-import type { OmittedLine } from '@venula/domain';
+import { MAX_RAW_TEXT_LENGTH, type OmittedLine } from '@venula/domain';
 import { isPlainNumber, type Cell } from '../cells/cell.ts';
 import type { ReportRecord } from '../rows/readRecords.ts';
 import { readWordHeadings } from '../tables/readHeadings.ts';
-import { MAX_RAW_TEXT_LENGTH } from './createCandidate.ts';
 import { findUnreadNames, listUnreadRecords, type UnreadName } from './findUnreadNames.ts';
 import { isNonAnalyteName } from './nonAnalyteNames.ts';
 import type { Reading } from './reading.ts';
