@@ -1,3 +1,4 @@
+import { appendToList } from '../appendToList.ts';
 import {
   defineCustomLabValue,
   getMeasuredId,
@@ -74,9 +75,7 @@ export function evaluateRecord(
     });
 
     for (const measurement of measurements) {
-      const history = histories.get(measurement.definition.id);
-      if (history === undefined) histories.set(measurement.definition.id, [measurement]);
-      else history.push(measurement);
+      appendToList(histories, measurement.definition.id, measurement);
     }
     return { draw, measurements, counts: countVerdicts(measurements) };
   });

@@ -1,3 +1,4 @@
+import { appendToList } from '../appendToList.ts';
 import type { IsoDate } from '../schemas/common.ts';
 import type { ImportCandidate, ImportWarningCode } from '../schemas/import.ts';
 import type { CustomLabValue } from '../schemas/labValue.ts';
@@ -88,8 +89,7 @@ export function createReview(
 ): Review {
   const customValuesByName = new Map<string, CustomLabValue[]>();
   for (const customValue of customValues) {
-    const nameKey = getNameKey(customValue.name);
-    customValuesByName.set(nameKey, [...(customValuesByName.get(nameKey) ?? []), customValue]);
+    appendToList(customValuesByName, getNameKey(customValue.name), customValue);
   }
 
   const groupsByDate = new Map<string, ReviewGroup>();

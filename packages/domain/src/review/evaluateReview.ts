@@ -1,3 +1,4 @@
+import { appendToList } from '../appendToList.ts';
 import { findDrawDateError } from '../dates/dateRules.ts';
 import {
   defineCustomLabValue,
@@ -38,12 +39,6 @@ export interface EvaluatedReview extends Pick<Review, 'overrides' | 'contextEntr
   groups: EvaluatedGroup[];
   /** The custom values that confirming creates. */
   customValues: NewCustomValue[];
-}
-
-function appendToList<Item>(lists: Map<string, Item[]>, key: string, item: Item): void {
-  const list = lists.get(key);
-  if (list === undefined) lists.set(key, [item]);
-  else list.push(item);
 }
 
 /** The returned function remembers the lines that it has seen, to recognise a repetition. */

@@ -1,3 +1,5 @@
+import { appendToList } from '../appendToList.ts';
+
 /** `10^exponent` of `dimension`: a milligram is `{ dimension: 'g', exponent: -3 }`. */
 export interface UnitReading {
   dimension: string;
@@ -107,17 +109,15 @@ const OTHER_SYMBOLS: [spellings: string[], dimension: string, exponent: number][
 
 function buildSymbolTable(): Map<string, UnitReading[]> {
   const table = new Map<string, UnitReading[]>();
-  function addReading(symbol: string, reading: UnitReading): void {
-    table.set(symbol, [...(table.get(symbol) ?? []), reading]);
-  }
-
   for (const [dimension, spellings] of Object.entries(BASE_SPELLINGS)) {
     for (const [prefix, exponent] of Object.entries(PREFIX_EXPONENTS)) {
-      for (const spelling of spellings) addReading(prefix + spelling, { dimension, exponent });
+      for (const spelling of spellings) {
+        appendToList(table, prefix + spelling, { dimension, exponent });
+      }
     }
   }
   for (const [spellings, dimension, exponent] of OTHER_SYMBOLS) {
-    for (const spelling of spellings) addReading(spelling, { dimension, exponent });
+    for (const spelling of spellings) appendToList(table, spelling, { dimension, exponent });
   }
   return table;
 }
