@@ -1,4 +1,4 @@
-import type { Measurement } from '@venula/domain';
+import { roundToDecimals, type Measurement } from '@venula/domain';
 
 export interface ChartPoint {
   x: number;
@@ -11,7 +11,7 @@ const TRIANGLE_SCALE = 1.25;
 
 /** Rounds far below a pixel, because Skia needs much longer to parse a path with 17-digit numbers. */
 function roundCoordinate(coordinate: number): number {
-  return Math.round(coordinate * 100) / 100;
+  return roundToDecimals(coordinate, 2);
 }
 
 function formatPoint(x: number, y: number): string {

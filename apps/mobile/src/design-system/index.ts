@@ -56,5 +56,5 @@ export {
   SCREEN_MARGIN,
   SHADOWS,
 } from './theme/metrics';
-export { FONT_ASSETS } from './theme/typography';
+export { FONT_ASSETS, MAX_CAPTION_SCALE } from './theme/typography';
 export { useColors } from './theme/useColors';

@@ -67,11 +67,13 @@ export const TEXT_STYLES = StyleSheet.create({
 });
 export type TextVariant = keyof typeof TEXT_STYLES;
 
+export const MAX_CAPTION_SCALE = 1.5;
+
 /** These grow less with the system's text size, so that a long word still fits a line. */
 export const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
   hero: 1.3,
   display: 1.3,
   title: 1.6,
-  caption: 1.5,
+  caption: MAX_CAPTION_SCALE,
   tab: 1,
 };

@@ -8,7 +8,7 @@ import {
   useTapGesture,
 } from 'react-native-gesture-handler';
 import { describeRange } from '../../../components/measurementText';
-import { useLayout } from '../../../design-system';
+import { MAX_CAPTION_SCALE, useLayout } from '../../../design-system';
 import { useI18n } from '../../../i18n';
 import { AxisLabels } from './AxisLabels';
 import { ChartCanvas } from './ChartCanvas';
@@ -16,8 +16,6 @@ import { findNearestPoint, getChartGeometry, type ChartData } from './chartGeome
 
 const PHONE_HEIGHT = 216;
 const TABLET_HEIGHT = 300;
-/** The limit of the caption text style. */
-const MAX_LABEL_SCALE = 1.5;
 const DRAG_THRESHOLD = 8;
 /** The stack's swipe back starts within 50 pt of the window's edge, and the chart starts at 32 pt. */
 const SWIPE_BACK_OVERLAP = 20;
@@ -32,7 +30,7 @@ export function TrendChart({ data, selected, onSelect }: TrendChartProps): React
   const localization = useI18n();
   const { t, formatDate } = localization;
   const height = useLayout().hasSideRail ? TABLET_HEIGHT : PHONE_HEIGHT;
-  const labelScale = Math.min(useWindowDimensions().fontScale, MAX_LABEL_SCALE);
+  const labelScale = Math.min(useWindowDimensions().fontScale, MAX_CAPTION_SCALE);
   const [width, setWidth] = useState(0);
   const geometry = useMemo(() => {
     if (width === 0) return null;
