@@ -61,14 +61,14 @@ function matchTerm(term: SearchTerm, query: string, language: Language): TermMat
 
 /** Orders matches best first. Each criterion breaks the ties of the one before it. */
 function compareMatches(first: TermMatch, second: TermMatch): number {
-  const prefer = (test: (match: TermMatch) => boolean) =>
-    Number(test(second)) - Number(test(first));
+  const compareByPredicate = (predicate: (match: TermMatch) => boolean) =>
+    Number(predicate(second)) - Number(predicate(first));
   return (
-    prefer(({ rank }) => rank === MATCH_RANKS.exact) ||
-    prefer(({ ingredient }) => ingredient.isCommon) ||
+    compareByPredicate(({ rank }) => rank === MATCH_RANKS.exact) ||
+    compareByPredicate(({ ingredient }) => ingredient.isCommon) ||
     first.rank - second.rank ||
-    prefer(({ matchesDisplayedName }) => matchesDisplayedName) ||
-    prefer(({ brandName }) => brandName === null) ||
+    compareByPredicate(({ matchesDisplayedName }) => matchesDisplayedName) ||
+    compareByPredicate(({ brandName }) => brandName === null) ||
     first.lengthDifference - second.lengthDifference
   );
 }
