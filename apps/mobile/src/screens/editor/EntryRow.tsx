@@ -1,5 +1,5 @@
 import { evaluateResult } from '@venula/domain';
-import { memo, type ReactNode } from 'react';
+import { memo, useCallback, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { Platform, StyleSheet, View } from 'react-native';
 import { useLabValueName } from '../../components/useLabValueName';
@@ -16,6 +16,7 @@ import { useI18n } from '../../i18n';
 import type { DrawFormControl, DrawFormValues } from './drawForm';
 import { EntryNotes } from './EntryNotes';
 import { UnitButton } from './UnitButton';
+import type { EntryInput } from './useEntryList';
 import type { FindRangeInputs } from './useRangeInputs';
 import { useRowLayout } from './useRowLayout';
 import { getEntryLabValueId, readEntry, type ValueEntry } from './valueEntry';
@@ -47,6 +48,7 @@ interface EntryRowProps {
   initialEntry: ValueEntry;
   isActive: boolean;
   findRangeInputs: FindRangeInputs;
+  registerInput: (index: number, input: EntryInput | null) => void;
   onFocus: (index: number) => void;
   onSubmit: (index: number) => void;
   onReplace: (index: number, entry: ValueEntry) => void;
@@ -60,6 +62,7 @@ export const EntryRow = memo(function EntryRow({
   initialEntry,
   isActive,
   findRangeInputs,
+  registerInput,
   onFocus,
   onSubmit,
   onReplace,
@@ -75,6 +78,13 @@ export const EntryRow = memo(function EntryRow({
     control,
     name: `entries.${index}.text`,
   });
+  const attachInput = useCallback(
+    (input: EntryInput | null) => {
+      ref(input);
+      registerInput(index, input);
+    },
+    [ref, registerInput, index],
+  );
 
   const name = useLabValueName()(getEntryLabValueId(entry));
   const { isStacked, fieldSize, unitSize } = useRowLayout(name, value);
@@ -94,7 +104,7 @@ export const EntryRow = memo(function EntryRow({
         <View style={styles.controls}>
           <View style={fieldSize}>
             <NumberField
-              ref={ref}
+              ref={attachInput}
               label={name}
               value={value}
               onChangeText={onChange}

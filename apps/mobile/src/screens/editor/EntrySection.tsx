@@ -40,6 +40,7 @@ export function EntrySection({ form, entryList, lastResults }: EntrySectionProps
             initialEntry={field}
             isActive={index === entryList.activeIndex}
             findRangeInputs={findRangeInputs}
+            registerInput={entryList.registerInput}
             onFocus={entryList.setActiveIndex}
             onSubmit={entryList.focusNextEntry}
             onReplace={entryList.replaceEntry}

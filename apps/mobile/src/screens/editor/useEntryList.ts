@@ -1,12 +1,15 @@
 import type { Result } from '@venula/domain';
-import { useCallback, useEffect, useState } from 'react';
+import { useCallback, useEffect, useRef, useState, type ComponentRef } from 'react';
 import { useFieldArray, type FieldArrayWithId } from 'react-hook-form';
+import type { TextInput } from 'react-native';
 import { MOTION_DURATION_MS } from '../../design-system';
 import type { DrawForm, DrawFormValues } from './drawForm';
 import { createRepeatedEntries, getEntryLabValueId, type ValueEntry } from './valueEntry';
 
 /** A closing sheet dismisses the keyboard, so a field takes the focus only after it has gone. */
 const FOCUS_DELAY_MS = MOTION_DURATION_MS + 50;
+
+export type EntryInput = ComponentRef<typeof TextInput>;
 
 export interface EntryList {
   /** Their `text` and `unit` are stale: each row reads its own from the form. */
@@ -21,6 +24,7 @@ export interface EntryList {
   repeatResults: (results: Result[]) => void;
   replaceEntry: (index: number, entry: ValueEntry) => void;
   removeEntry: (index: number) => void;
+  registerInput: (index: number, input: EntryInput | null) => void;
   /** Focuses the row at `index` once a closing sheet has gone. */
   requestFocus: (index: number) => void;
   /** Focuses the row after `index`, or opens the picker after the last row. */
@@ -32,6 +36,7 @@ export function useEntryList({ control, getValues, setValue, setFocus }: DrawFor
   const [activeIndex, setActiveIndex] = useState<number | null>(null);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const [focusRequest, setFocusRequest] = useState<{ index: number } | null>(null);
+  const inputsRef = useRef<(EntryInput | null)[]>([]);
 
   useEffect(() => {
     if (focusRequest === null) return;
@@ -72,13 +77,18 @@ export function useEntryList({ control, getValues, setValue, setFocus }: DrawFor
     [remove],
   );
 
+  const registerInput = useCallback((index: number, input: EntryInput | null) => {
+    inputsRef.current[index] = input;
+  }, []);
+
+  // `setFocus` waits for a timer, and a keystroke before that timer would miss the next row.
   const focusNextEntry = useCallback(
     (index: number) => {
       const isLast = index === getValues('entries').length - 1;
       if (isLast) setIsPickerOpen(true);
-      else setFocus(`entries.${index + 1}.text`);
+      else inputsRef.current[index + 1]?.focus();
     },
-    [getValues, setFocus],
+    [getValues],
   );
 
   return {
@@ -91,6 +101,7 @@ export function useEntryList({ control, getValues, setValue, setFocus }: DrawFor
     repeatResults,
     replaceEntry,
     removeEntry,
+    registerInput,
     requestFocus,
     focusNextEntry,
   };

@@ -1,5 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { buildAccountSnapshot, buildDraw, buildResult } from '@venula/domain/testing';
+import { TextInput } from 'react-native';
 import { disconnectDevice, failStorageWrites } from '../../../../test/faults';
 import { fillField } from '../../../../test/fillField';
 import { openTab } from '../../../../test/openTab';
@@ -38,6 +39,30 @@ it('renders only the typed row on a keystroke', async () => {
   expect(new Set(EntryNotes.mock.calls.map(([{ name }]) => name))).toEqual(
     new Set(['Haemoglobin']),
   );
+});
+
+/** Returns the labels of the fields that take the focus within the submit event of `label`. */
+async function submitField(label) {
+  const focusSpy = jest.spyOn(TextInput.prototype, 'focus').mockClear();
+  let focusedLabels;
+  await act(() => {
+    screen.getByLabelText(label).props.onSubmitEditing();
+    focusedLabels = focusSpy.mock.contexts.map(({ props }) => props['aria-label']);
+  });
+  return focusedLabels;
+}
+
+it('focuses the next row before another keystroke can arrive', async () => {
+  await openEditor([HAEMOGLOBIN, buildResult()]);
+
+  expect(await submitField('Haemoglobin')).toEqual(['Ferritin']);
+});
+
+it('focuses the row that follows a removed row', async () => {
+  await openEditor([HAEMOGLOBIN, buildResult({ labValueId: 'tsh', unit: 'mIU/L' }), buildResult()]);
+  await pressButton('Remove TSH');
+
+  expect(await submitField('Haemoglobin')).toEqual(['Ferritin']);
 });
 
 it('keeps a row intact when the row above it is removed', async () => {
